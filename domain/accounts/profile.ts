@@ -1,0 +1,34 @@
+import { z } from "zod";
+import type { Instant } from "../store/documents";
+
+export interface Profile {
+  id: string;
+  /** As its owner typed it. Permanent. */
+  handle: string;
+  /** The handle in lower case, for searching. */
+  handle_key: string;
+  avatar_url: string | null;
+  bio: string | null;
+  garage_public: boolean;
+  is_moderator: boolean;
+  suspended: boolean;
+  created_at: Instant;
+}
+
+export const HANDLE_LENGTH = { min: 3, max: 20 } as const;
+export const MAX_BIO = 160;
+export const HANDLE_TAKEN = "That handle is taken";
+
+export const handleSchema = z
+  .string()
+  .trim()
+  .overwrite((typed) => typed.replace(/^@/, ""))
+  .regex(/^\w*$/, "Use only letters, digits and underscores")
+  .min(HANDLE_LENGTH.min, `Use at least ${HANDLE_LENGTH.min} characters`)
+  .max(HANDLE_LENGTH.max, `Use at most ${HANDLE_LENGTH.max} characters`);
+
+export const newProfileSchema = z.object({
+  handle: handleSchema,
+  garage_public: z.boolean("Choose who can see your garage"),
+});
+export type NewProfile = z.infer<typeof newProfileSchema>;

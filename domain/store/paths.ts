@@ -1,0 +1,40 @@
+/** Where each kind of document lives in Firestore. docs/data.md says who reads and writes it. */
+export const paths = {
+  profiles: "profiles",
+  profile: (uid: string): string => `profiles/${uid}`,
+  settings: (uid: string): string => `profiles/${uid}/private/settings`,
+  revocation: (uid: string): string => `profiles/${uid}/private/revocation`,
+  allowance: (uid: string, action: string): string => `profiles/${uid}/allowances/${action}`,
+  garageTotals: (uid: string): string => `profiles/${uid}/totals`,
+  totals: (uid: string, vehicleId: string): string => `profiles/${uid}/totals/${vehicleId}`,
+  handle: (handle: string): string => `handles/${handle.toLowerCase()}`,
+
+  vehicles: "vehicles",
+  vehicle: (id: string): string => `vehicles/${id}`,
+  records: (vehicleId: string): string => `vehicles/${vehicleId}/installedParts`,
+  record: (vehicleId: string, id: string): string => `vehicles/${vehicleId}/installedParts/${id}`,
+  costs: (vehicleId: string): string => `vehicles/${vehicleId}/costs`,
+  cost: (vehicleId: string, recordId: string): string => `vehicles/${vehicleId}/costs/${recordId}`,
+  milestones: (vehicleId: string): string => `vehicles/${vehicleId}/milestones`,
+  milestone: (vehicleId: string, id: string): string => `vehicles/${vehicleId}/milestones/${id}`,
+  comments: (vehicleId: string): string => `vehicles/${vehicleId}/comments`,
+  comment: (vehicleId: string, id: string): string => `vehicles/${vehicleId}/comments/${id}`,
+
+  brands: "brands",
+  brand: (id: string): string => `brands/${id}`,
+  parts: "parts",
+  part: (id: string): string => `parts/${id}`,
+  catalogIndex: "catalogIndex",
+
+  follows: "follows",
+  follow: (uid: string, vehicleId: string): string => `follows/${uid}_${vehicleId}`,
+  notifications: "notifications",
+  notification: (id: string): string => `notifications/${id}`,
+
+  events: "events",
+  event: (id: string): string => `events/${id}`,
+  plates: (eventId: string): string => `events/${eventId}/plates`,
+  plate: (eventId: string, uid: string): string => `events/${eventId}/plates/${uid}`,
+  attendances: "attendances",
+  attendance: (eventId: string, uid: string): string => `attendances/${eventId}_${uid}`,
+} as const;

@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { formatCount } from "./numbers";
+
+/** Lower case without accents, so that "Škoda" and "skoda" compare equal. */
+export function fold(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+/** The folded runs of letters and digits in a text. */
+export function wordsOf(text: string): string[] {
+  return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Folded letters and digits alone, so that "RX-7" and "rx 7" compare equal. */
+export function squash(text: string): string {
+  return wordsOf(text).join("");
+}
+
+function boundedText(max: number): z.ZodString {
+  // Measured in UTF-16 units, as the Firestore rules measure it.
+  return z
+    .string()
+    .trim()
+    .refine((text) => text.length <= max, `Keep it to ${formatCount(max)} characters`);
+}
+
+export function requiredText(max: number, whenMissing: string): z.ZodString {
+  return boundedText(max).min(1, whenMissing);
+}
+
+/** A blank field is stored as null. */
+export function optionalText(max: number): z.ZodType<string | null, string | null> {
+  return boundedText(max)
+    .nullable()
+    .transform((text) => text || null);
+}

@@ -1,0 +1,43 @@
+import type { Profile } from "@domain/accounts/profile";
+import { paths } from "@domain/store/paths";
+import { collectionAt, docAt, readDoc, transact } from "../shared/firestore";
+import type { Change } from "../shared/onChange";
+
+const SWEEP_SIZE = 200;
+
+/** Brings some vehicles in line with the profile, which it re-reads so that a later change always wins. */
+function sweepOnce(uid: string): Promise<number> {
+  return transact(async (transaction) => {
+    const isPublic = (await readDoc<Profile>(paths.profile(uid), transaction))?.garage_public ?? false;
+    const differing = await transaction.get(
+      collectionAt(paths.vehicles)
+        .where("owner_id", "==", uid)
+        .where("is_public", "==", !isPublic)
+        .select()
+        .limit(SWEEP_SIZE),
+    );
+    for (const { ref } of differing.docs) transaction.update(ref, { is_public: isPublic });
+    return differing.size;
+  });
+}
+
+async function sweepGarage(uid: string): Promise<void> {
+  while ((await sweepOnce(uid)) > 0);
+}
+
+/**
+ * The profile goes first: from then on the rules refuse a new vehicle with the old visibility,
+ * so once the sweep finds none that differs, none can appear.
+ */
+export async function setGarageVisibility(
+  { id }: Profile,
+  { garage_public }: Pick<Profile, "garage_public">,
+): Promise<void> {
+  await docAt(paths.profile(id)).update({ garage_public });
+  await sweepGarage(id);
+}
+
+/** Completes the sweep of a call that was interrupted. */
+export async function finishVisibilityChange({ before, after }: Change<Profile>): Promise<void> {
+  if (before && after && before.garage_public !== after.garage_public) await sweepGarage(after.id);
+}

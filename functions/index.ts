@@ -1,0 +1,12 @@
+import { accountFunctions } from "./accounts";
+import type { ServerServices } from "./services";
+import type { FunctionSet } from "./shared/serve";
+import { vehicleFunctions } from "./vehicles";
+
+/** Every Cloud Function by its deployed name. The entry initializes firebase-admin first. */
+export function createFunctions(services: ServerServices): FunctionSet {
+  return {
+    ...accountFunctions(),
+    ...vehicleFunctions(services),
+  };
+}

@@ -1,0 +1,15 @@
+import type { PushSender } from "@domain/notifications/push";
+
+/** The server's side of the media store. Removing what is already gone succeeds. */
+export interface MediaCleaner {
+  /** Removes every rendition of the photo at a path. */
+  remove(path: string): Promise<void>;
+  /** Removes every photo beneath a folder. */
+  removeFolder(folder: string): Promise<void>;
+}
+
+/** What an entry hands to `createFunctions`. */
+export interface ServerServices {
+  media: MediaCleaner;
+  push?: Pick<PushSender, "send">;
+}

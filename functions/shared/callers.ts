@@ -1,0 +1,43 @@
+import type { Profile } from "@domain/accounts/profile";
+import type { Instant } from "@domain/store/documents";
+import { paths } from "@domain/store/paths";
+import type { DecodedIdToken } from "firebase-admin/auth";
+import { HttpsError } from "firebase-functions/https";
+import { readDoc } from "./firestore";
+
+/** Decides from a verified token whether its bearer may go on, and says who they are. */
+export type Guard<Caller extends { id: string }> = (token: DecodedIdToken | undefined) => Promise<Caller>;
+
+export interface Account {
+  id: string;
+  /** Null until the account has chosen its handle. */
+  profile: Profile | null;
+}
+
+/** A token outlives a suspension or a revocation by up to an hour, so both are checked live. */
+export const asAccount: Guard<Account> = async (token) => {
+  if (!token) throw new HttpsError("unauthenticated", "Sign in to do that.");
+  const [profile, revocation] = await Promise.all([
+    readDoc<Profile>(paths.profile(token.uid)),
+    readDoc<{ revoked_at: Instant }>(paths.revocation(token.uid)),
+  ]);
+  if (revocation && token.auth_time * 1000 < revocation.revoked_at) {
+    throw new HttpsError("unauthenticated", "Your session has ended. Sign in again.");
+  }
+  if (profile?.suspended) throw new HttpsError("permission-denied", "This account is suspended.");
+  return { id: token.uid, profile };
+};
+
+export const asMember: Guard<Profile> = async (token) => {
+  const { profile } = await asAccount(token);
+  if (!profile) throw new HttpsError("failed-precondition", "Choose your handle first.");
+  return profile;
+};
+
+export const asModerator: Guard<Profile> = async (token) => {
+  const profile = await asMember(token);
+  if (token?.moderator !== true || !profile.is_moderator) {
+    throw new HttpsError("permission-denied", "Only moderators can do that.");
+  }
+  return profile;
+};

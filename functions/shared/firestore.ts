@@ -1,0 +1,39 @@
+import { fromStored } from "@domain/store/documents";
+import {
+  getFirestore,
+  type CollectionReference,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type Transaction,
+} from "firebase-admin/firestore";
+
+export function docAt(path: string): DocumentReference {
+  return getFirestore().doc(path);
+}
+
+export function collectionAt(path: string): CollectionReference {
+  return getFirestore().collection(path);
+}
+
+export function transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  return getFirestore().runTransaction(work);
+}
+
+export function contentOf<Document>(snapshot: DocumentSnapshot | undefined): Document | null {
+  const fields = snapshot?.data();
+  return fields ? fromStored<Document>(fields) : null;
+}
+
+export async function readDoc<Document>(path: string, transaction?: Transaction): Promise<Document | null> {
+  return contentOf<Document>(await (transaction ? transaction.get(docAt(path)) : docAt(path).get()));
+}
+
+export async function readDocs<Document>(query: Query, transaction?: Transaction): Promise<Document[]> {
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return docs.map((snapshot) => fromStored<Document>(snapshot.data()));
+}
+
+export async function countDocs(query: Query, transaction: Transaction): Promise<number> {
+  return (await transaction.get(query.count())).data().count;
+}

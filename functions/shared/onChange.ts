@@ -1,0 +1,22 @@
+import { onDocumentWritten } from "firebase-functions/firestore";
+import type { ParamsOf } from "firebase-functions/v2";
+import { contentOf } from "./firestore";
+
+/** `before` is null for a new document and `after` for a deleted one. */
+export interface Change<Document> {
+  before: Document | null;
+  after: Document | null;
+}
+
+/**
+ * Makes a trigger that is retried until `handle` succeeds. Changes can arrive twice and out of order,
+ * so `handle` must work from what the database holds now and be safe to repeat.
+ */
+export function onChange<Document, Pattern extends string>(
+  pattern: Pattern,
+  handle: (change: Change<Document>, params: ParamsOf<Pattern>) => Promise<unknown>,
+): object {
+  return onDocumentWritten({ document: pattern, retry: true }, ({ data, params }) =>
+    handle({ before: contentOf<Document>(data?.before), after: contentOf<Document>(data?.after) }, params),
+  );
+}

@@ -1,0 +1,37 @@
+import { photoFolders } from "@domain/media/photos";
+import { paths } from "@domain/store/paths";
+import type { StoredVehicle } from "@domain/vehicles/vehicle";
+import { getFirestore } from "firebase-admin/firestore";
+import { HttpsError } from "firebase-functions/https";
+import type { MediaCleaner } from "../services";
+import { deleteEach } from "../shared/eachPage";
+import { collectionAt, docAt, readDoc, transact } from "../shared/firestore";
+
+/** Removes a vehicle that is marked `deleting`. It goes last, so that nobody can claim its id and inherit the rest. */
+export async function eraseVehicle(media: MediaCleaner, { id, owner_id }: StoredVehicle): Promise<void> {
+  const beneath = [paths.records, paths.costs, paths.milestones, paths.comments];
+  await Promise.all([
+    ...beneath.map((path) => deleteEach(collectionAt(path(id)).select())),
+    deleteEach(collectionAt(paths.follows).where("vehicle_id", "==", id).select()),
+    media.removeFolder(photoFolders.vehicle(owner_id, id)),
+    media.removeFolder(photoFolders.receipt(owner_id, id)),
+  ]);
+  await getFirestore()
+    .batch()
+    .delete(docAt(paths.totals(owner_id, id)))
+    .delete(docAt(paths.vehicle(id)))
+    .commit();
+}
+
+/** Marks the vehicle first: the rules then refuse anything new beneath it, and triggers leave it alone. */
+export async function deleteVehicle(media: MediaCleaner, uid: string, id: string): Promise<void> {
+  const marked = await transact(async (transaction) => {
+    const vehicle = await readDoc<StoredVehicle>(paths.vehicle(id), transaction);
+    if (!vehicle) return null;
+    if (vehicle.owner_id !== uid)
+      throw new HttpsError("permission-denied", "Only its owner can delete a vehicle.");
+    transaction.update(docAt(paths.vehicle(id)), { deleting: true });
+    return vehicle;
+  });
+  if (marked) await eraseVehicle(media, marked);
+}
