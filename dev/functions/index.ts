@@ -1,0 +1,18 @@
+import { createFunctions } from "@functions/index";
+import type { ServerServices } from "@functions/services";
+import { initializeApp } from "firebase-admin/app";
+import { diskPhotoStorage } from "../stand-ins/diskPhotoStorage";
+import type { Stack } from "../tools/stack/layout";
+import { startSchedule } from "./schedule";
+
+/** Written in by the bundler: the emulator first loads this file without the environment it was started in. */
+declare const STACK: Stack;
+
+initializeApp();
+
+const services: ServerServices = { media: diskPhotoStorage(STACK.photoFolder) };
+
+// Tests call the scheduled handlers themselves, at a moment of their choosing.
+if (STACK.name === "dev") startSchedule();
+
+export = createFunctions(services);

@@ -1,0 +1,48 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import express from "express";
+import { LOOPBACK } from "../../stand-ins/ports";
+import { ROOT, type Stack } from "./layout";
+import { Problem } from "./lifetime";
+import { listen } from "./listen";
+import { run, startService } from "./processes";
+
+/** How to run Expo for an entry. Metro keeps its cache in TMPDIR, which other checkouts would share. */
+export function expoOptions(entry: string): { cwd: string; env: Record<string, string> } {
+  const TMPDIR = join(ROOT, ".cache/metro");
+  mkdirSync(TMPDIR, { recursive: true });
+  return { cwd: join(ROOT, entry), env: { TMPDIR } };
+}
+
+export function startMetro(stack: Stack, entry: "dev/web" | "dev/phone", ...flags: string[]): Promise<void> {
+  return startService({
+    command: ["expo", "start", "--port", String(stack.ports.app), ...flags],
+    ...expoOptions(entry),
+    logFile: join(stack.folder, "metro.log"),
+    ready: /Waiting on http/,
+    shown: /error|failed|Unable to resolve/i,
+  });
+}
+
+/** Serves the browser build from source, with fast refresh. Resolves once the first bundle is built. */
+export async function serveWebFromSource(stack: Stack): Promise<void> {
+  await startMetro(stack, "dev/web", "--localhost");
+  const page = await (await fetch(stack.appUrl)).text();
+  const [, bundle] = /<script src="([^"]+)"/.exec(page) ?? [];
+  const response = bundle ? await fetch(new URL(bundle, stack.appUrl)) : null;
+  if (!response?.ok) throw new Problem("The app does not build.");
+  await response.arrayBuffer();
+}
+
+/** Makes a production export of the browser build and serves it as static files. */
+export async function serveWebExport(stack: Stack): Promise<void> {
+  const root = join(ROOT, "dev/web/dist", stack.name);
+  await run(["expo", "export", "--platform", "web", "--output-dir", root], {
+    ...expoOptions("dev/web"),
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  const site = express()
+    .use(express.static(root))
+    .use((_request, response) => response.sendFile("index.html", { root }));
+  await listen(site, stack.ports.app, LOOPBACK);
+}

@@ -1,0 +1,30 @@
+import { mkdir, rm } from "node:fs/promises";
+import cors from "cors";
+import express from "express";
+import { photoApi } from "../../../release/functions/photos/photoApi";
+import { diskPhotoStorage } from "../../stand-ins/diskPhotoStorage";
+import { LOOPBACK, type StackName } from "../../stand-ins/ports";
+import { startEmulators } from "./emulators";
+import { connectAdmin } from "./environment";
+import { watchFunctions } from "./functionsBundle";
+import { stackNamed, type Stack } from "./layout";
+import { listen } from "./listen";
+import { checkPrerequisites } from "./prerequisites";
+
+/** Checks that a stack can start, and so is not running, before it touches the stack's files. */
+export async function prepareStack(name: StackName, { keepData = false } = {}): Promise<Stack> {
+  const stack = stackNamed(name);
+  await checkPrerequisites(stack);
+  if (!keepData) await rm(stack.dataFolder, { recursive: true, force: true });
+  await mkdir(stack.dataFolder, { recursive: true });
+  return stack;
+}
+
+/** Starts the emulators and the photo server, and connects this process's firebase-admin to them. */
+export async function startBackend(stack: Stack, host = LOOPBACK): Promise<void> {
+  await watchFunctions(stack);
+  await startEmulators(stack, host);
+  connectAdmin(stack);
+  const photos = express().use(cors({ maxAge: 3600 }), photoApi(diskPhotoStorage(stack.photoFolder)));
+  await listen(photos, stack.ports.photos, host);
+}

@@ -1,0 +1,90 @@
+import { mkdir, rm, writeFile } from "node:fs/promises";
+import { dirname, join, relative } from "node:path";
+import { createProfileCall } from "@domain/accounts/calls";
+import deployed from "../../../firebase.json";
+import { LOOPBACK, PROJECT_ID } from "../../stand-ins/ports";
+import { ROOT, type Stack } from "./layout";
+import { Problem } from "./lifetime";
+import { startService } from "./processes";
+
+/** What the functions print, apart from routine notices, and what goes wrong in them or in the rules. */
+const WORTH_SHOWING =
+  /^> (?!.*(Debugger |For help, see|verification passed))|^Error|^⬢(?!.*will drop support)|^⚠ .*(Error|ERROR|killed|timed out)/;
+
+async function writeJson(file: string, value: object): Promise<void> {
+  await mkdir(dirname(file), { recursive: true });
+  await writeFile(file, JSON.stringify(value, null, 2));
+}
+
+/** The CLI takes ports only from firebase.json, so each stack gets its own. */
+function configOf({ ports, folder, functionsFolder }: Stack, host: string): object {
+  return {
+    firestore: { rules: join(ROOT, deployed.firestore.rules) },
+    functions: { source: relative(folder, functionsFolder), runtime: deployed.functions.runtime },
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.websocket },
+      functions: { host, port: ports.functions },
+      hub: { host: LOOPBACK, port: ports.hub },
+      eventarc: { host: LOOPBACK, port: ports.eventarc },
+      tasks: { host: LOOPBACK, port: ports.tasks },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+}
+
+/** The emulator starts the functions' process at the first call, and reports itself ready even if they did not load. */
+async function warmFunctions({ ports }: Stack): Promise<void> {
+  const url = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/us-central1/${createProfileCall.name}`;
+  const { ok } = await fetch(url, { method: "OPTIONS" });
+  if (!ok) throw new Problem("The functions did not load.");
+}
+
+export async function startEmulators(stack: Stack, host: string): Promise<void> {
+  const env = { XDG_CONFIG_HOME: join(stack.folder, "config"), TMPDIR: join(stack.folder, "tmp") };
+  await rm(env.TMPDIR, { recursive: true, force: true });
+  await mkdir(env.TMPDIR, { recursive: true });
+  await writeJson(join(stack.folder, "firebase.json"), configOf(stack, host));
+  // The CLI fetches a message of the day unless it holds a fresh one.
+  await writeJson(join(env.XDG_CONFIG_HOME, "configstore/firebase-tools.json"), {
+    motd: { fetched: Date.now() },
+    usage: false,
+  });
+
+  const keepData = stack.name === "dev" ? [`--import=${stack.snapshotFolder}`, "--export-on-exit"] : [];
+  await startService({
+    command: [
+      "firebase",
+      "emulators:start",
+      "--only=auth,firestore,functions",
+      `--project=${PROJECT_ID}`,
+      // One process for all the functions, in place of one for each function and each concurrent call.
+      `--inspect-functions=${stack.ports.inspector}`,
+      ...keepData,
+    ],
+    cwd: stack.folder,
+    env,
+    logFile: join(stack.folder, "emulators.log"),
+    ready: /All emulators ready/,
+    shown: WORTH_SHOWING,
+  });
+  await warmFunctions(stack);
+}
+
+/** Runs bulk writes with the Firestore triggers off. `work` must itself call the handlers that it needs. */
+export async function withoutTriggers<Result>(stack: Stack, work: () => Promise<Result>): Promise<Result> {
+  const ask = async (action: string): Promise<void> => {
+    const { ok } = await fetch(`http://${LOOPBACK}:${stack.ports.hub}/functions/${action}`, {
+      method: "PUT",
+    });
+    if (!ok) throw new Problem(`The emulator hub refused ${action}.`);
+  };
+  await ask("disableBackgroundTriggers");
+  try {
+    return await work();
+  } finally {
+    await ask("enableBackgroundTriggers");
+    await warmFunctions(stack);
+  }
+}

@@ -1,0 +1,74 @@
+import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
+import { once } from "node:events";
+import { createWriteStream } from "node:fs";
+import { delimiter, join, relative } from "node:path";
+import { createInterface } from "node:readline";
+import { stripVTControlCharacters } from "node:util";
+import { LOOPBACK_ENVIRONMENT } from "./environment";
+import { ROOT } from "./layout";
+import { fail, lifetime, onShutdown, Problem } from "./lifetime";
+
+type Command = [program: string, ...args: string[]];
+type Options = Pick<SpawnOptions, "cwd" | "env" | "stdio">;
+
+const PATIENCE_MS = 60_000;
+
+/** Interrupts a process and its children as Ctrl-C would, and waits for it to finish. */
+async function stop(child: ChildProcess): Promise<void> {
+  const { pid, exitCode, signalCode } = child;
+  if (pid === undefined || exitCode !== null || signalCode !== null) return;
+  const lastResort = setTimeout(() => process.kill(-pid, "SIGKILL"), PATIENCE_MS);
+  process.kill(-pid, "SIGINT");
+  await once(child, "exit");
+  clearTimeout(lastResort);
+}
+
+function start([program, ...args]: Command, { env, ...options }: Options): ChildProcess {
+  lifetime.throwIfAborted();
+  const PATH = [join(ROOT, "node_modules/.bin"), process.env.PATH].join(delimiter);
+  const child = spawn(program, args, {
+    cwd: ROOT,
+    ...options,
+    env: { ...process.env, ...LOOPBACK_ENVIRONMENT, PATH, ...env },
+    // Out of the terminal's reach: at a second interrupt the Firebase CLI drops its data and leaves Java running.
+    detached: true,
+  });
+  onShutdown(() => stop(child));
+  return child;
+}
+
+/** Runs a program to its end, with its output on the terminal. */
+export async function run(command: Command, options: Options = {}): Promise<void> {
+  const [exitCode] = await once(
+    start(command, { stdio: ["ignore", "inherit", "inherit"], ...options }),
+    "exit",
+  );
+  if (exitCode !== 0) throw new Problem(`\`${command.join(" ")}\` failed.`);
+}
+
+interface Service extends Omit<Options, "stdio"> {
+  command: Command;
+  logFile: string;
+  /** The line that says it has started. */
+  ready: RegExp;
+  /** The lines worth showing on the terminal too. */
+  shown: RegExp;
+}
+
+/** Starts a program that runs as long as the tool does. If it stops first, the tool fails. */
+export function startService({ command, logFile, ready, shown, ...options }: Service): Promise<void> {
+  const child = start(command, { ...options, stdio: "pipe" });
+  const log = createWriteStream(logFile);
+  child.on("exit", () => fail(new Problem(`${command[0]} stopped. See ${relative(ROOT, logFile)}.`)));
+
+  return new Promise((resolve) => {
+    for (const input of [child.stdout, child.stderr].filter((stream) => stream !== null)) {
+      createInterface({ input }).on("line", (styled) => {
+        const line = stripVTControlCharacters(styled);
+        log.write(`${line}\n`);
+        if (shown.test(line) && !lifetime.aborted) console.log(line);
+        if (ready.test(line)) resolve();
+      });
+    }
+  });
+}

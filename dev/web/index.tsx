@@ -1,0 +1,30 @@
+import "@expo/metro-runtime";
+import "./phoneColumn.css";
+import { createApp } from "@wrenchfolio/mobile/createApp";
+import { registerRootComponent } from "expo";
+import { browserLocalPersistence } from "firebase/auth";
+import { httpMediaStore } from "../../release/app/services/httpMediaStore";
+import { emulatorClients } from "../stand-ins/emulatorClients";
+import { LOOPBACK, offsetOf, portsAt } from "../stand-ins/ports";
+import { DatePicker } from "./services/DatePicker";
+import { notifications } from "./services/notifications";
+import { openSettings } from "./services/openSettings";
+import { putFile } from "./services/putFile";
+import { sessionStorage } from "./services/sessionStorage";
+import { sharing } from "./services/sharing";
+
+const offset = offsetOf(Number(location.port));
+const ports = portsAt(offset);
+const firebase = emulatorClients({ host: LOOPBACK, ports, persistence: browserLocalPersistence });
+
+const App = createApp({
+  firebase,
+  media: httpMediaStore(`http://${LOOPBACK}:${ports.photos}`, firebase.auth, putFile),
+  sessionStorage,
+  DatePicker,
+  sharing,
+  notifications,
+  openSettings,
+});
+
+registerRootComponent(App);

@@ -1,0 +1,7 @@
+import type { SessionStorage } from "@context/services";
+
+export const sessionStorage: SessionStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};

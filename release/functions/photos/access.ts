@@ -1,0 +1,27 @@
+import type { Profile } from "@domain/accounts/profile";
+import type { PhotoLocation } from "@domain/media/photos";
+import { paths } from "@domain/store/paths";
+import { asMember } from "@functions/shared/callers";
+import { readDoc } from "@functions/shared/firestore";
+import type { Request } from "express";
+import { getAuth, type DecodedIdToken } from "firebase-admin/auth";
+import { HttpsError } from "firebase-functions/https";
+
+/** A token that does not verify counts as none. */
+async function tokenOf(request: Request): Promise<DecodedIdToken | undefined> {
+  const [, token] = /^Bearer (.+)$/.exec(request.get("Authorization") ?? "") ?? [];
+  if (!token) return undefined;
+  return getAuth()
+    .verifyIdToken(token)
+    .catch(() => undefined);
+}
+
+export async function requireOwner(request: Request, { ownerId }: PhotoLocation): Promise<void> {
+  const caller = await asMember(await tokenOf(request));
+  if (caller.id !== ownerId) throw new HttpsError("permission-denied", "That photo belongs to someone else.");
+}
+
+export async function isPublic({ kind, ownerId }: PhotoLocation): Promise<boolean> {
+  if (kind !== "vehicle") return kind === "avatar";
+  return (await readDoc<Profile>(paths.profile(ownerId)))?.garage_public ?? false;
+}

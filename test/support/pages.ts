@@ -1,0 +1,34 @@
+import type { BrowserContextOptions, Page } from "@playwright/test";
+import { deleteApp } from "firebase/app";
+import { API_KEY } from "../../dev/stand-ins/emulatorClients";
+import { clientOf } from "./clients";
+import type { Login } from "./members";
+import { stack } from "./stack";
+
+const APP_FILES = `${stack.appUrl}/**`;
+
+/** What a browser holds after signing in, so that a test can skip the form. */
+export async function sessionOf(login: Login): Promise<BrowserContextOptions["storageState"]> {
+  const { auth } = await clientOf(login);
+  const session = { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(auth.currentUser) };
+  await deleteApp(auth.app);
+  return { cookies: [], origins: [{ origin: stack.appUrl, localStorage: [session] }] };
+}
+
+/** Airplane mode. The app's own files still load, as on a phone, so `page.reload()` is a cold start offline. */
+export async function goOffline(page: Page) {
+  await page.context().route(APP_FILES, async (route) => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({
+      status: response.status,
+      contentType: response.headers.get("Content-Type") ?? undefined,
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page) {
+  await page.context().setOffline(false);
+  await page.context().unroute(APP_FILES);
+}
