@@ -48,3 +48,9 @@ export const daySchema = z.iso
 
 /** For forms only: the server does not know what day it is where the owner lives. */
 export const pastDaySchema = daySchema.refine((day) => day <= today(), "That date is in the future");
+
+/** "19:30" as "7:30 PM". */
+export function formatClock(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "AM" : "PM"}`;
+}

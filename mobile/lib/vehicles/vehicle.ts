@@ -1,0 +1,39 @@
+import { paths } from "@domain/store/paths";
+import { withFigures, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
+import { useQuery } from "@tanstack/react-query";
+import { readDoc } from "../data/firestore";
+import type { Loadable } from "../data/loadable";
+import { isDenied } from "../data/problems";
+import { forgetOwnVehicle, rememberOwnVehicle, useGarage } from "./garage";
+
+/** Null for a vehicle that is gone or private, which a visitor need not tell apart. */
+async function readVehicle(id: string): Promise<Vehicle | null> {
+  try {
+    const stored = await readDoc<StoredVehicle>(paths.vehicle(id));
+    return stored && !stored.deleting ? withFigures(stored) : null;
+  } catch (error) {
+    if (isDenied(error)) return null;
+    throw error;
+  }
+}
+
+/** Reads one of the member's own vehicles again, for the figures that the server keeps on it. */
+export async function refreshOwnVehicle(id: string): Promise<Vehicle | null> {
+  const vehicle = await readVehicle(id);
+  if (vehicle) rememberOwnVehicle(vehicle);
+  else forgetOwnVehicle(id);
+  return vehicle;
+}
+
+/** Anyone's vehicle. The member's own comes from their garage, so it needs no request and reads offline. */
+export function useVehicle(id: string): Loadable<Vehicle | null> {
+  const own = useGarage().data?.find((vehicle) => vehicle.id === id);
+  const { data, error, refetch } = useQuery({
+    queryKey: ["vehicle", id, own ? "own" : "visited"],
+    queryFn: () => (own ? refreshOwnVehicle(id) : readVehicle(id)),
+    enabled: !own,
+    // Its garage may have gone private since the last visit.
+    gcTime: 0,
+  });
+  return { data: own ?? data, error, refetch };
+}
