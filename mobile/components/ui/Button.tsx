@@ -1,0 +1,116 @@
+import type { Tone } from "@constants/colors";
+import type { IconName } from "@constants/icons";
+import { RADIUS } from "@constants/layout";
+import { useColors } from "@context/theme";
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, type ViewStyle } from "react-native";
+import { Icon } from "./Icon";
+import { square } from "./Layout";
+import { Tap, type TapProps } from "./Tap";
+import { Text } from "./Text";
+
+type Kind = "primary" | "secondary" | "tinted" | "danger" | "link" | "onPhoto";
+
+const KINDS: Record<Kind, { ink: Tone; fill?: Tone; outline?: Tone }> = {
+  primary: { ink: "white", fill: "accent" },
+  secondary: { ink: "text", fill: "raised", outline: "line" },
+  tinted: { ink: "blue", fill: "blueTint" },
+  danger: { ink: "red", fill: "redTint" },
+  link: { ink: "blue" },
+  onPhoto: { ink: "white", fill: "photoButton" },
+};
+
+const SIZES = {
+  large: { minHeight: 52, borderRadius: RADIUS.button, paddingHorizontal: 24 },
+  small: { minHeight: 44, borderRadius: RADIUS.field, paddingHorizontal: 14 },
+  pill: { minHeight: 36, borderRadius: RADIUS.full, paddingHorizontal: 14 },
+  /** Sits in a line of text. */
+  inline: { minHeight: 28 },
+};
+
+function useSurface(kind: Kind): ViewStyle {
+  const colors = useColors();
+  const { fill, outline } = KINDS[kind];
+  return {
+    backgroundColor: fill && colors[fill],
+    borderColor: outline && colors[outline],
+    borderWidth: outline ? 1 : 0,
+  };
+}
+
+export interface ButtonProps extends Omit<TapProps, "children"> {
+  label: string;
+  icon?: IconName;
+  kind?: Kind;
+  size?: keyof typeof SIZES;
+  busy?: boolean;
+  /** Shares a row evenly with its siblings. */
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  icon,
+  kind = "primary",
+  size = "large",
+  busy,
+  grow,
+  disabled,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { ink } = KINDS[kind];
+  return (
+    <Tap
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      drawnSize={SIZES[size].minHeight}
+      style={[styles.button, SIZES[size], useSurface(kind), grow && styles.grow, style]}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={size === "large" ? 22 : 18} tone={ink} />
+      )}
+      <Text variant={size === "large" ? "button" : "strong"} tone={ink} centered>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+interface IconButtonProps extends Omit<TapProps, "children"> {
+  /** What a screen reader says. */
+  label: string;
+  icon: IconName;
+  kind?: Kind;
+  size?: number;
+}
+
+export function IconButton({
+  label,
+  icon,
+  kind = "secondary",
+  size = 40,
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
+  return (
+    <Tap
+      aria-label={label}
+      drawnSize={size}
+      style={[square(size, RADIUS.full), useSurface(kind), style]}
+      {...props}
+    >
+      <Icon name={icon} size={Math.round(size * 0.58)} tone={KINDS[kind].ink} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+  grow: { flex: 1, paddingHorizontal: 8 },
+});

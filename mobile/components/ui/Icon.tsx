@@ -1,0 +1,37 @@
+import { tonesOf, type Hue, type Tone } from "@constants/colors";
+import type { IconName } from "@constants/icons";
+import { RADIUS } from "@constants/layout";
+import { useColors } from "@context/theme";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { square } from "./Layout";
+
+export function Icon({
+  name,
+  size = 20,
+  tone = "text2",
+}: {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}): ReactElement {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[tone]} />;
+}
+
+interface TileProps {
+  name: IconName;
+  hue?: Hue;
+  size?: number;
+  round?: boolean;
+}
+
+/** An icon on its hue's tint. */
+export function IconTile({ name, hue = "blue", size = 40, round }: TileProps): ReactElement {
+  const { ink, fill } = tonesOf(hue);
+  return (
+    <View style={[square(size, round ? RADIUS.full : RADIUS.field), { backgroundColor: useColors()[fill] }]}>
+      <Icon name={name} size={Math.round(size * 0.55)} tone={ink} />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { services } from "@context/services";
+import { formatClock, formatDay } from "@domain/values/days";
+import type { ReactElement } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { Field, type Bound, type FieldLook } from "./Field";
+import { PickedValue } from "./PickedValue";
+
+const MODES = {
+  date: { icon: "calendar-blank-outline", format: formatDay, prompt: "Choose a date" },
+  time: { icon: "clock-outline", format: formatClock, prompt: "Choose a time" },
+} as const;
+
+interface Props<Typed extends FieldValues, Value> extends Bound<Typed, Value>, FieldLook {
+  mode?: keyof typeof MODES;
+  placeholder?: string;
+}
+
+/** Holds a day as YYYY-MM-DD, or a time as HH:mm. */
+export function DateField<Typed extends FieldValues, Value>({
+  control,
+  name,
+  mode = "date",
+  placeholder,
+  ...look
+}: Props<Typed, Value>): ReactElement {
+  const { DatePicker } = services();
+  const { field, fieldState } = useController({ control, name });
+  const { icon, format, prompt } = MODES[mode];
+  const value: string | null = field.value || null;
+  return (
+    <Field {...look} error={fieldState.error?.message}>
+      <DatePicker label={look.label} mode={mode} value={value} onChange={field.onChange}>
+        <PickedValue
+          icon={icon}
+          text={value && format(value)}
+          placeholder={placeholder ?? prompt}
+          invalid={fieldState.invalid}
+        />
+      </DatePicker>
+    </Field>
+  );
+}
