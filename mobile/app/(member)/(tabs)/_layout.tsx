@@ -1,0 +1,7 @@
+import { TabBar } from "@components/shell/TabBar";
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+
+export default function TabsLayout(): ReactElement {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

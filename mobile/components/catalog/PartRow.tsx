@@ -1,0 +1,79 @@
+import { CATEGORY_LOOKS } from "@constants/categories";
+import type { Hue } from "@constants/colors";
+import type { IconName } from "@constants/icons";
+import { CARD_PADDING } from "@constants/layout";
+import type { PartRecord } from "@domain/build-log/record";
+import { splitFitment } from "@domain/catalog/fitment";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { IconTile } from "../ui/Icon";
+import { Column, Row } from "../ui/Layout";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+
+const STATUS_LOOKS: Record<PartRecord["status"], { label: string; icon: IconName; hue: Hue }> = {
+  verified: { label: "Verified", icon: "check-decagram", hue: "blue" },
+  pending: { label: "Pending", icon: "clock-outline", hue: "amber" },
+  rejected: { label: "Not verified", icon: "alert-circle-outline", hue: "red" },
+  one_off: { label: "One-off", icon: "hammer-wrench", hue: "teal" },
+};
+
+export function PartStatusTag({ status }: Pick<PartRecord, "status">): ReactElement {
+  return <Tag {...STATUS_LOOKS[status]} />;
+}
+
+/** A part's name with its trailing fitment in a quieter voice. */
+export function PartName({ name, lines = 2 }: { name: string; lines?: number }): ReactElement {
+  const { product, fitment } = splitFitment(name);
+  return (
+    <Text variant="strong" numberOfLines={lines}>
+      {product}
+      {fitment !== "" && <Text tone="text2"> {fitment}</Text>}
+    </Text>
+  );
+}
+
+interface Props {
+  /** A catalog part or a record of one. */
+  part: Pick<PartRecord, "brand" | "name" | "category"> & { part_number?: string | null };
+  hue?: Hue;
+  /** Drawn in place of the category's tile. */
+  tile?: ReactNode;
+  /** At the right of the brand: a cost. */
+  corner?: ReactNode;
+  /** At the right of the whole row. */
+  trailing?: ReactNode;
+  /** Under the name: tags, a date. */
+  children?: ReactNode;
+}
+
+/** How a part reads in every list. */
+export function PartRow({ part, hue = "neutral", tile, corner, trailing, children }: Props): ReactElement {
+  const category = CATEGORY_LOOKS[part.category];
+  return (
+    <Row gap={12} style={styles.row}>
+      <Row grow gap={12} align="flex-start">
+        {tile ?? <IconTile name={category.icon} hue={hue} />}
+        <Column grow gap={2}>
+          <Row spread>
+            <Text variant="detailStrong" tone="text2" numberOfLines={1}>
+              {part.brand ?? category.label}
+              {part.part_number && (
+                <Text variant="detail" tone="text3">
+                  {" "}
+                  · {part.part_number}
+                </Text>
+              )}
+            </Text>
+            {corner && <Column>{corner}</Column>}
+          </Row>
+          <PartName name={part.name} />
+          {children}
+        </Column>
+      </Row>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: CARD_PADDING, paddingVertical: 12 } });

@@ -1,0 +1,43 @@
+import { useSession } from "@context/session";
+import { useOwnProfile } from "@lib/accounts/ownProfile";
+import { Stack } from "expo-router";
+import { hide } from "expo-splash-screen";
+import { useEffect, useState, type ReactElement } from "react";
+
+type Stage = "signedOut" | "firstRun" | "member";
+
+/** Undefined while it is not known yet. */
+function useStage(): Stage | undefined {
+  const uid = useSession((session) => session.uid);
+  const profile = useOwnProfile();
+  if (uid === null) return "signedOut";
+  if (profile.data) return "member";
+  return profile.data === null || profile.error ? "firstRun" : undefined;
+}
+
+/** The one guard: only the routes of the current stage exist. */
+export function SessionStack(): ReactElement | null {
+  // Between two stages the earlier screen stays, and at launch that is the splash.
+  const known = useStage();
+  const [stage, setStage] = useState(known);
+  if (known && known !== stage) setStage(known);
+
+  useEffect(() => {
+    if (stage) hide();
+  }, [stage]);
+
+  if (!stage) return null;
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+      <Stack.Protected guard={stage === "member"}>
+        <Stack.Screen name="(member)" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "firstRun"}>
+        <Stack.Screen name="first-run" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "signedOut"}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
