@@ -1,11 +1,41 @@
-import { serveWebFromSource } from "./stack/app";
+import { existsSync } from "node:fs";
+import { seedDemo } from "../demo/seedDemo";
+import { LOOPBACK } from "../stand-ins/ports";
+import { readDevOptions, type DevOptions } from "./devOptions";
+import { serveWebFromSource, startMetro } from "./stack/app";
 import { prepareStack, startBackend } from "./stack/backend";
-import { runTool, untilInterrupted } from "./stack/lifetime";
+import { saveSnapshot } from "./stack/emulators";
+import { stackNamed, type Stack } from "./stack/layout";
+import { lifetime, onShutdown, Problem, runTool, untilInterrupted } from "./stack/lifetime";
+
+function serveApp(stack: Stack, { forPhone, lan }: DevOptions): Promise<void> {
+  if (!forPhone) return serveWebFromSource(stack);
+  return startMetro(stack, "dev/phone", "--dev-client", lan ? "--lan" : "--localhost");
+}
+
+/** Only a complete demo is ever saved, so a stack with a snapshot needs no seeding. */
+const isSeeded = (stack: Stack): boolean => existsSync(stack.snapshotFolder);
+
+async function serveData(stack: Stack, options: DevOptions): Promise<void> {
+  await startBackend(stack, options.lan ? "0.0.0.0" : LOOPBACK);
+  if (!isSeeded(stack)) await seedDemo(stack, options);
+  lifetime.throwIfAborted();
+  onShutdown(() => saveSnapshot(stack));
+}
 
 runTool(async () => {
-  const stack = await prepareStack("dev", { keepData: !process.argv.includes("--reset") });
-  console.log("Starting the emulators and bundling the app…");
-  await Promise.all([startBackend(stack), serveWebFromSource(stack)]);
-  console.log(`Ready at ${stack.appUrl}`);
+  const options = readDevOptions();
+  const keepData = !options.reset && isSeeded(stackNamed("dev"));
+  if (keepData && (options.catalog ?? options.photos)) {
+    throw new Problem("--catalog and --photos shape a new demo. Add --reset to replace the data you have.");
+  }
+
+  const stack = await prepareStack("dev", { keepData });
+  console.log("Starting the emulators and the bundler…");
+  await Promise.all([serveApp(stack, options), serveData(stack, options)]);
+
+  console.log(`\nReady at ${stack.appUrl}`);
+  if (options.lan) console.log("On the phone, use this computer's address in place of localhost.");
+  console.log("Demo logins are in dev/README.md. Ctrl-C saves the data and stops.");
   await untilInterrupted();
 });

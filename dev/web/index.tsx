@@ -5,7 +5,8 @@ import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
 import { httpMediaStore } from "../../release/app/services/httpMediaStore";
 import { emulatorClients } from "../stand-ins/emulatorClients";
-import { LOOPBACK, offsetOf, portsAt } from "../stand-ins/ports";
+import { LOOPBACK, offsetOf, portsAt, STACK_OFFSETS } from "../stand-ins/ports";
+import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 import { DatePicker } from "./services/DatePicker";
 import { notifications } from "./services/notifications";
 import { openSettings } from "./services/openSettings";
@@ -27,4 +28,5 @@ const App = createApp({
   openSettings,
 });
 
-registerRootComponent(App);
+// Only the development stack holds the demo.
+registerRootComponent(offset < STACK_OFFSETS.test ? withDemoSignIn(App, firebase.auth) : App);

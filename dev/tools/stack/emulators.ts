@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import { dirname, join, relative } from "node:path";
 import { createProfileCall } from "@domain/accounts/calls";
@@ -5,7 +6,7 @@ import deployed from "../../../firebase.json";
 import { LOOPBACK, PROJECT_ID } from "../../stand-ins/ports";
 import { ROOT, type Stack } from "./layout";
 import { Problem } from "./lifetime";
-import { startService } from "./processes";
+import { run, startService } from "./processes";
 
 /** What the functions print, apart from routine notices, and what goes wrong in them or in the rules. */
 const WORTH_SHOWING =
@@ -41,18 +42,24 @@ async function warmFunctions({ ports }: Stack): Promise<void> {
   if (!ok) throw new Problem("The functions did not load.");
 }
 
+/** The CLI finds running emulators through a file in TMPDIR that is named after the project alone. */
+function environmentOf({ folder }: Stack): Record<"XDG_CONFIG_HOME" | "TMPDIR", string> {
+  return { XDG_CONFIG_HOME: join(folder, "config"), TMPDIR: join(folder, "tmp") };
+}
+
+/** The CLI fetches a message of the day unless it holds a fresh one. */
+function keepCliOffline(stack: Stack): Promise<void> {
+  const file = join(environmentOf(stack).XDG_CONFIG_HOME, "configstore/firebase-tools.json");
+  return writeJson(file, { motd: { fetched: Date.now() }, usage: false });
+}
+
 export async function startEmulators(stack: Stack, host: string): Promise<void> {
-  const env = { XDG_CONFIG_HOME: join(stack.folder, "config"), TMPDIR: join(stack.folder, "tmp") };
+  const env = environmentOf(stack);
   await rm(env.TMPDIR, { recursive: true, force: true });
   await mkdir(env.TMPDIR, { recursive: true });
   await writeJson(join(stack.folder, "firebase.json"), configOf(stack, host));
-  // The CLI fetches a message of the day unless it holds a fresh one.
-  await writeJson(join(env.XDG_CONFIG_HOME, "configstore/firebase-tools.json"), {
-    motd: { fetched: Date.now() },
-    usage: false,
-  });
+  await keepCliOffline(stack);
 
-  const keepData = stack.name === "dev" ? [`--import=${stack.snapshotFolder}`, "--export-on-exit"] : [];
   await startService({
     command: [
       "firebase",
@@ -61,7 +68,7 @@ export async function startEmulators(stack: Stack, host: string): Promise<void> 
       `--project=${PROJECT_ID}`,
       // One process for all the functions, in place of one for each function and each concurrent call.
       `--inspect-functions=${stack.ports.inspector}`,
-      ...keepData,
+      ...(existsSync(stack.snapshotFolder) ? [`--import=${stack.snapshotFolder}`] : []),
     ],
     cwd: stack.folder,
     env,
@@ -70,6 +77,17 @@ export async function startEmulators(stack: Stack, host: string): Promise<void> 
     shown: WORTH_SHOWING,
   });
   await warmFunctions(stack);
+}
+
+/** Unlike --export-on-exit, this cannot replace a good snapshot with that of emulators interrupted while starting. */
+export async function saveSnapshot(stack: Stack): Promise<void> {
+  console.log("Saving the data…");
+  await keepCliOffline(stack);
+  await run(["firebase", "emulators:export", stack.snapshotFolder, "--force", `--project=${PROJECT_ID}`], {
+    cwd: stack.folder,
+    env: environmentOf(stack),
+    stdio: "ignore",
+  });
 }
 
 /** Runs bulk writes with the Firestore triggers off. `work` must itself call the handlers that it needs. */

@@ -1,5 +1,5 @@
 import { join, resolve } from "node:path";
-import { portsAt, STACK_OFFSETS, type Ports, type StackName } from "../../stand-ins/ports";
+import { LOOPBACK, portsAt, STACK_OFFSETS, type Ports, type StackName } from "../../stand-ins/ports";
 
 export const ROOT = resolve(__dirname, "../../..");
 
@@ -8,6 +8,7 @@ export interface Stack {
   name: StackName;
   ports: Ports;
   appUrl: string;
+  photosUrl: string;
   /** Configuration, logs and temporary files. */
   folder: string;
   /** Everything that users made: the two folders below. */
@@ -26,6 +27,7 @@ export function stackNamed(name: StackName): Stack {
     name,
     ports,
     appUrl: `http://localhost:${ports.app}`,
+    photosUrl: `http://${LOOPBACK}:${ports.photos}`,
     folder,
     dataFolder,
     snapshotFolder: join(dataFolder, "emulators"),

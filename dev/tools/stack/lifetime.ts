@@ -15,10 +15,14 @@ export function onShutdown(cleanup: () => unknown): void {
   cleanups.push(cleanup);
 }
 
+function report(error: unknown): void {
+  console.error(error instanceof Problem ? error.message : error);
+}
+
 const shutDown = once(async (exitCode: number): Promise<void> => {
   ending.abort();
   for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
-    await Promise.resolve().then(cleanup).catch(console.error);
+    await Promise.resolve().then(cleanup).catch(report);
   }
   process.exit(exitCode);
 });
@@ -26,7 +30,7 @@ const shutDown = once(async (exitCode: number): Promise<void> => {
 /** Ends the tool. Whatever fails during a shutdown failed because of it, and is not reported. */
 export function fail(error: unknown): void {
   if (lifetime.aborted) return;
-  console.error(error instanceof Problem ? error.message : error);
+  report(error);
   void shutDown(1);
 }
 

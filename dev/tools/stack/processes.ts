@@ -24,13 +24,12 @@ async function stop(child: ChildProcess): Promise<void> {
 }
 
 function start([program, ...args]: Command, { env, ...options }: Options): ChildProcess {
-  lifetime.throwIfAborted();
   const PATH = [join(ROOT, "node_modules/.bin"), process.env.PATH].join(delimiter);
   const child = spawn(program, args, {
     cwd: ROOT,
     ...options,
     env: { ...process.env, ...LOOPBACK_ENVIRONMENT, PATH, ...env },
-    // Out of the terminal's reach: at a second interrupt the Firebase CLI drops its data and leaves Java running.
+    // Out of the terminal's reach: the emulators must outlive Ctrl-C until their data is saved.
     detached: true,
   });
   onShutdown(() => stop(child));

@@ -1,0 +1,21 @@
+import { DateTime } from "luxon";
+import { withoutTriggers } from "../tools/stack/emulators";
+import type { Stack } from "../tools/stack/layout";
+import type { Demo } from "./Demo";
+import { demoPhotos } from "./photos";
+import { STEPS } from "./steps";
+
+export async function seedDemo(stack: Stack, folders: { catalog?: string; photos?: string }): Promise<void> {
+  const now = DateTime.now();
+  const demo: Demo = {
+    daysAgo: (days) => Math.round(now.minus({ days }).toMillis()),
+    photos: demoPhotos(stack, folders.photos),
+    catalogFolder: folders.catalog,
+  };
+  await withoutTriggers(stack, async () => {
+    for (const [name, step] of Object.entries(STEPS)) {
+      console.log(`Seeding ${name}…`);
+      await step(demo);
+    }
+  });
+}

@@ -1,0 +1,12 @@
+import type { Demo } from "./Demo";
+import { seedBuilders } from "./seedBuilders";
+import { seedVehicles } from "./seedVehicles";
+
+/**
+ * Run in order, with firebase-admin connected and the triggers off. A step calls the server's own
+ * handlers for whatever a trigger would have worked out.
+ */
+export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
+  builders: seedBuilders,
+  vehicles: seedVehicles,
+};
