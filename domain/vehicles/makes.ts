@@ -1,5 +1,5 @@
 import { squash, wordsOf } from "../values/text";
-import table from "./makes.json";
+import table from "./modelsByMake.json";
 
 const MAKES = Object.entries(table).map(([name, { aliases, models }]) => ({ name, aliases, models }));
 const BY_SPELLING = new Map(
