@@ -16,6 +16,8 @@ export interface Notification {
   id: string;
   user_id: string;
   kind: NotificationKind;
+  /** Names what happened, the same however often it is reported: a comment's path, an event's path and revision. */
+  cause: string;
   target_type: "vehicle" | "part" | "event";
   target_id: string;
   /** The name of the vehicle, part or event that it is about. */

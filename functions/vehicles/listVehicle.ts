@@ -1,16 +1,18 @@
 import type { Profile } from "@domain/accounts/profile";
+import { listingOf } from "@domain/discovery/listing";
 import { paths } from "@domain/store/paths";
 import { Timestamp } from "firebase-admin/firestore";
 import { docAt, readDoc, transact } from "../shared/firestore";
 import { readVehicle } from "./readVehicle";
 
-/** Writes what lists of builds show and sort by. Firestore leaves a document without the field out of a sorted list. */
+/** Writes what lists of builds show, filter and sort by. Firestore leaves a document without the field out of a sorted list. */
 export function listVehicle(id: string): Promise<void> {
   return transact(async (transaction) => {
     const vehicle = await readVehicle(id, transaction);
     const owner = vehicle && (await readDoc<Profile>(paths.profile(vehicle.owner_id), transaction));
     if (!vehicle || !owner) return;
     transaction.update(docAt(paths.vehicle(id)), {
+      ...listingOf({ ...vehicle, owner_handle: owner.handle }),
       owner_handle: owner.handle,
       owner_avatar_url: owner.avatar_url,
       follower_count: vehicle.follower_count,
