@@ -8,6 +8,13 @@ export const RECORD_LIMITS = { notes: 2000, quantity: 999, photos: 6, earlier_pe
 export const RECORD_STATES = ["planned", "ordered", "installed", "removed"] as const;
 export type RecordState = (typeof RECORD_STATES)[number];
 
+/** Visitors see a record only with one of these statuses and in one of these states. */
+export const PUBLIC_STATUSES: PartRecord["status"][] = ["verified", "one_off"];
+export const PUBLIC_STATES: RecordState[] = ["installed", "removed"];
+
+/** A planned part's cost is only an estimate. */
+export const PAID_STATES: RecordState[] = ["ordered", "installed", "removed"];
+
 /** One part's whole life on one vehicle: a document in `installedParts`. */
 export interface PartRecord {
   id: string;

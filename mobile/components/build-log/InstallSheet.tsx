@@ -1,0 +1,79 @@
+import { blankInstall, installFormSchema, type InstallDetails } from "@domain/build-log/install";
+import { partFields } from "@domain/build-log/newRecord";
+import type { Part } from "@domain/catalog/part";
+import type { Day } from "@domain/values/days";
+import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
+import { useBuildLog } from "@lib/build-log/log";
+import { addRecord } from "@lib/build-log/records";
+import { toastDone } from "@utils/toast";
+import type { ReactElement } from "react";
+import { z } from "zod";
+import { Button } from "../ui/Button";
+import { Tag } from "../ui/Tag";
+import { FormSheet } from "../ui/form/FormSheet";
+import { useForm, useRecordId } from "../ui/form/useForm";
+import { InstallFields } from "./InstallFields";
+import { PartHeading } from "./PartHeading";
+
+const schema = z.object({ install: installFormSchema });
+
+interface Props {
+  vehicle: Vehicle;
+  part: Part;
+  initialState?: InstallDetails["state"];
+  initialDay?: Day;
+  offerAnother?: boolean;
+  /** The sheet says that the part was added. Closing it is left to its parent. */
+  onAdded(result: { day: Day | null; another: boolean }): void;
+  onClose(): void;
+}
+
+/** Logs a catalog part on a vehicle. */
+export function InstallSheet({
+  vehicle,
+  part,
+  initialState,
+  initialDay,
+  offerAnother,
+  onAdded,
+  onClose,
+}: Props): ReactElement {
+  const id = useRecordId();
+  const form = useForm(schema, { install: blankInstall(initialState, initialDay) });
+  const logged = useBuildLog(vehicle).data?.records.some(
+    (record) => record.part_id === part.id && record.id !== id,
+  );
+
+  const add = (another: boolean): (() => void) =>
+    form.submit(async ({ install }) => {
+      await addRecord(vehicle, id, partFields(part), install);
+      toastDone(`${install.state === "planned" ? "Planned for" : "Added to"} ${vehicleName(vehicle)}`);
+      onAdded({ day: install.installed_on, another });
+    });
+
+  const footer = (
+    <>
+      <Button label="Add" busy={form.saving} onPress={add(false)} />
+      {offerAnother && (
+        <Button kind="secondary" label="Add and pick another" disabled={form.saving} onPress={add(true)} />
+      )}
+    </>
+  );
+  const header = (
+    <PartHeading part={part} lines={2}>
+      {logged && <Tag label="Already in this log" />}
+    </PartHeading>
+  );
+  return (
+    <FormSheet
+      title={`Add to ${vehicleName(vehicle)}`}
+      header={header}
+      changed={form.changed}
+      problem={form.problem}
+      footer={footer}
+      onClose={onClose}
+    >
+      <InstallFields control={form.control} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { CATEGORY_LOOKS } from "@constants/categories";
+import type { PartDescription } from "@domain/build-log/newRecord";
+import type { PartRecord } from "@domain/build-log/record";
+import { splitFitment } from "@domain/catalog/fitment";
+import { compact } from "es-toolkit";
+import type { ReactElement, ReactNode } from "react";
+import { PartStatusTag } from "../catalog/PartRow";
+import { IconTile } from "../ui/Icon";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+interface Props {
+  part: PartDescription & Pick<PartRecord, "status">;
+  /** Cuts a long name short, where it would crowd out a form. */
+  lines?: number;
+  /** Beside the status. */
+  children?: ReactNode;
+}
+
+export function PartHeading({ part, lines, children }: Props): ReactElement {
+  const category = CATEGORY_LOOKS[part.category];
+  const { product, fitment } = splitFitment(part.name);
+  return (
+    <Row gap={12} align="flex-start">
+      <IconTile name={category.icon} size={48} />
+      <Column grow gap={2}>
+        <Text variant="detailStrong" tone="text2" numberOfLines={lines}>
+          {compact([part.brand ?? category.label, part.part_number]).join(" · ")}
+        </Text>
+        <Text role="heading" variant="heading" numberOfLines={lines}>
+          {product}
+        </Text>
+        {fitment !== "" && (
+          <Text tone="text2" numberOfLines={lines}>
+            {fitment}
+          </Text>
+        )}
+        <Row wrap style={{ paddingTop: 4 }}>
+          <PartStatusTag status={part.status} />
+          {children}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
