@@ -22,7 +22,7 @@ export const installDetailsSchema = z.object({
 });
 export type InstallDetails = z.output<typeof installDetailsSchema>;
 
-export interface TypedInstall {
+export interface InstallFormValues {
   state: InstallDetails["state"];
   installed_on: string;
   cost_cents: string;
@@ -30,11 +30,14 @@ export interface TypedInstall {
 }
 
 /** The same as it is typed. A form holds it under the key `install`. A plan's hidden date is not judged. */
-export const installFormSchema: z.ZodType<InstallDetails, TypedInstall> = z
-  .custom<TypedInstall>()
+export const installFormSchema: z.ZodType<InstallDetails, InstallFormValues> = z
+  .custom<InstallFormValues>()
   .transform((typed) => (typed.state === "planned" ? { ...typed, installed_on: "" } : typed))
   .pipe(installDetailsSchema.extend({ installed_on: knownDayField, cost_cents: costField }));
 
-export function blankInstall(state: InstallDetails["state"] = "installed", day: Day = today()): TypedInstall {
+export function getInstallDefaults(
+  state: InstallDetails["state"] = "installed",
+  day: Day = today(),
+): InstallFormValues {
   return { state, installed_on: day, cost_cents: "", notes: "" };
 }

@@ -9,12 +9,12 @@ export interface BuildLog {
   costs: Record<string, RecordCost>;
   milestones: Milestone[];
   /** False while it holds only the first screenful of parts. */
-  whole: boolean;
+  isComplete: boolean;
   /** It is at least as new as this revision of the owner's totals. */
   revision: number;
 }
 
-export const EMPTY_LOG: BuildLog = { records: [], costs: {}, milestones: [], whole: true, revision: 0 };
+export const EMPTY_LOG: BuildLog = { records: [], costs: {}, milestones: [], isComplete: true, revision: 0 };
 
 /** An entry as it now stands: null once it is deleted. */
 export type EntryUpdate =
@@ -25,7 +25,7 @@ function replace<Item extends { id: string }>(items: Item[], id: string, item: I
   return items.filter((each) => each.id !== id).concat(item ?? []);
 }
 
-export function applyUpdate(log: BuildLog, update: EntryUpdate): BuildLog {
+export function applyEntryUpdate(log: BuildLog, update: EntryUpdate): BuildLog {
   const { id } = update;
   if ("milestone" in update) return { ...log, milestones: replace(log.milestones, id, update.milestone) };
   return {
@@ -35,6 +35,6 @@ export function applyUpdate(log: BuildLog, update: EntryUpdate): BuildLog {
   };
 }
 
-export function centsOf({ costs }: BuildLog, record: PartRecord): number | null {
+export function getCostCents({ costs }: BuildLog, record: PartRecord): number | null {
   return costs[record.id]?.cost_cents ?? null;
 }

@@ -1,4 +1,4 @@
-import type { TypedInstall } from "@domain/build-log/install";
+import type { InstallFormValues } from "@domain/build-log/install";
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPath } from "react-hook-form";
 import { Row } from "../ui/Layout";
@@ -7,18 +7,18 @@ import type { Bound } from "../ui/form/Field";
 import type { Option } from "../ui/options";
 import { CostField, KnownDayField, NotesField } from "./fields";
 
-const STATES: Option<TypedInstall["state"]>[] = [
+const STATES: Option<InstallFormValues["state"]>[] = [
   { value: "installed", label: "Installed", icon: "check-circle" },
   { value: "planned", label: "Planned", icon: "clipboard-list-outline" },
 ];
 
 /** State, date, cost and notes, for any form that holds `installFormSchema` under the key `install`. */
-export function InstallFields<Typed extends { install: TypedInstall }, Value>({
+export function InstallFields<Typed extends { install: InstallFormValues }, Value>({
   control,
 }: {
   control: Control<Typed, unknown, Value>;
 }): ReactElement {
-  const bind = (key: keyof TypedInstall): Bound<Typed, Value> => ({
+  const bind = (key: keyof InstallFormValues): Bound<Typed, Value> => ({
     control,
     name: `install.${key}` as FieldPath<Typed>,
   });

@@ -1,5 +1,5 @@
-import { blankInstall, installFormSchema, type InstallDetails } from "@domain/build-log/install";
-import { partFields } from "@domain/build-log/newRecord";
+import { getInstallDefaults, installFormSchema, type InstallDetails } from "@domain/build-log/install";
+import { getPartFields } from "@domain/build-log/createRecord";
 import type { Part } from "@domain/catalog/part";
 import type { Day } from "@domain/values/days";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
@@ -39,14 +39,14 @@ export function InstallSheet({
   onClose,
 }: Props): ReactElement {
   const id = useRecordId();
-  const form = useForm(schema, { install: blankInstall(initialState, initialDay) });
+  const form = useForm(schema, { install: getInstallDefaults(initialState, initialDay) });
   const logged = useBuildLog(vehicle).data?.records.some(
     (record) => record.part_id === part.id && record.id !== id,
   );
 
   const add = (another: boolean): (() => void) =>
     form.submit(async ({ install }) => {
-      await addRecord(vehicle, id, partFields(part), install);
+      await addRecord(vehicle, id, getPartFields(part), install);
       toastDone(`${install.state === "planned" ? "Planned for" : "Added to"} ${vehicleName(vehicle)}`);
       onAdded({ day: install.installed_on, another });
     });

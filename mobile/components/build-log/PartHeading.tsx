@@ -1,5 +1,5 @@
 import { CATEGORY_LOOKS } from "@constants/categories";
-import type { PartDescription } from "@domain/build-log/newRecord";
+import type { PartDescription } from "@domain/build-log/createRecord";
 import type { PartRecord } from "@domain/build-log/record";
 import { splitFitment } from "@domain/catalog/fitment";
 import { compact } from "es-toolkit";

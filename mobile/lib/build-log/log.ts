@@ -1,5 +1,5 @@
 import { useMe } from "@context/session";
-import { applyUpdate, type BuildLog, type EntryUpdate } from "@domain/build-log/log";
+import { applyEntryUpdate, type BuildLog, type EntryUpdate } from "@domain/build-log/log";
 import { changesSince, type BuildTotals } from "@domain/build-log/totals";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
@@ -21,7 +21,7 @@ function ownLogKey(vehicleId: string): QueryKey {
 }
 
 /** The device's copy of one of the member's own logs. */
-export function heldLog(vehicleId: string): BuildLog | undefined {
+export function getCachedLog(vehicleId: string): BuildLog | undefined {
   return queryClient.getQueryData(ownLogKey(vehicleId));
 }
 
@@ -29,10 +29,10 @@ export function heldLog(vehicleId: string): BuildLog | undefined {
 async function catchUp(uid: string, vehicleId: string): Promise<BuildLog> {
   await mirrorRestored();
   const totals = await readDoc<BuildTotals>(paths.totals(uid, vehicleId));
-  const held = heldLog(vehicleId);
-  const missed = held?.whole && changesSince(totals, held.revision);
+  const held = getCachedLog(vehicleId);
+  const missed = held?.isComplete && changesSince(totals, held.revision);
   const log = missed
-    ? (await Promise.all(missed.map((entry) => readEntry(vehicleId, entry)))).reduce(applyUpdate, held)
+    ? (await Promise.all(missed.map((entry) => readEntry(vehicleId, entry)))).reduce(applyEntryUpdate, held)
     : await readOwnLog(vehicleId, (start) => showEarly(ownLogKey(vehicleId), start));
   return { ...log, revision: totals?.revision ?? 0 };
 }
@@ -51,16 +51,18 @@ function visitedLogQuery(vehicleId: string): LogQuery {
   };
 }
 
-export function useOwns(vehicle: Vehicle): boolean {
+export function useIsOwner(vehicle: Vehicle): boolean {
   return useMe().id === vehicle.owner_id;
 }
 
 /** A vehicle's log as the member may see it. Their own reads offline. */
 export function useBuildLog(vehicle: Vehicle): Loadable<BuildLog> {
-  return useQuery(useOwns(vehicle) ? ownLogQuery(vehicle.owner_id, vehicle.id) : visitedLogQuery(vehicle.id));
+  return useQuery(
+    useIsOwner(vehicle) ? ownLogQuery(vehicle.owner_id, vehicle.id) : visitedLogQuery(vehicle.id),
+  );
 }
 
 /** Shows a change that the server has accepted. */
-export function rememberEntry(vehicleId: string, update: EntryUpdate): void {
-  amendQuery<BuildLog>(ownLogKey(vehicleId), (log) => applyUpdate(log, update));
+export function cacheEntry(vehicleId: string, update: EntryUpdate): void {
+  amendQuery<BuildLog>(ownLogKey(vehicleId), (log) => applyEntryUpdate(log, update));
 }

@@ -19,7 +19,7 @@ async function readEntries(
 ): Promise<BuildLog> {
   const listed = query(collectionAt(paths.records(vehicleId)), ...constraints, ...LISTED_ORDER);
   const [records, milestones] = await Promise.all([
-    readAll<PartRecord>(listed, (first) => onScreenful({ ...EMPTY_LOG, records: first, whole: false })),
+    readAll<PartRecord>(listed, (first) => onScreenful({ ...EMPTY_LOG, records: first, isComplete: false })),
     readAll<Milestone>(collectionAt(paths.milestones(vehicleId))),
   ]);
   return { ...EMPTY_LOG, records, milestones };

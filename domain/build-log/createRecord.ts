@@ -12,7 +12,7 @@ export type PartDescription = Pick<PartRecord, (typeof DESCRIBING)[number]>;
 export type PartFields = PartDescription &
   Pick<PartRecord, "part_id" | "category_order" | "status" | "reject_reason">;
 
-export function oneOffFields(description: PartDescription): PartFields {
+export function getOneOffFields(description: PartDescription): PartFields {
   return {
     ...pick(description, DESCRIBING),
     category_order: CATEGORIES.indexOf(description.category),
@@ -23,11 +23,16 @@ export function oneOffFields(description: PartDescription): PartFields {
 }
 
 /** What a record copies from its catalog part. */
-export function partFields(part: Part): PartFields {
-  return { ...oneOffFields(part), part_id: part.id, status: part.status, reject_reason: part.reject_reason };
+export function getPartFields(part: Part): PartFields {
+  return {
+    ...getOneOffFields(part),
+    part_id: part.id,
+    status: part.status,
+    reject_reason: part.reject_reason,
+  };
 }
 
-export interface NewRecord<Stamp> {
+export interface RecordDocuments<Stamp> {
   record: Omit<PartRecord, "created_at" | "state_changed_at"> & {
     created_at: Stamp;
     state_changed_at: Stamp;
@@ -36,12 +41,12 @@ export interface NewRecord<Stamp> {
 }
 
 /** The two documents of a newly logged part, to be written together. `now` is the writer's kind of timestamp. */
-export function newRecord<Stamp>(
+export function createRecordDocuments<Stamp>(
   { id, vehicle_id }: Pick<PartRecord, "id" | "vehicle_id">,
   part: PartFields,
   { state, installed_on, cost_cents, notes }: InstallDetails,
   now: Stamp,
-): NewRecord<Stamp> {
+): RecordDocuments<Stamp> {
   return {
     record: {
       id,
