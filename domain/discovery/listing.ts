@@ -1,7 +1,7 @@
 import { fold, squash } from "../values/text";
 import { spellMake } from "../vehicles/makes";
 import type { Vehicle } from "../vehicles/vehicle";
-import { searchKeys, type Searchable } from "./search";
+import { buildSearchKeys, type Searchable } from "./search";
 
 /** The first year of a decade. Everything older than the 1950s shares the earliest. */
 export type Era = number;
@@ -16,34 +16,34 @@ export interface Listing {
   search_keys: Record<string, true>;
 }
 
-export function makeKey(make: string): string {
+export function buildMakeKey(make: string): string {
   return squash(spellMake(make)) || fold(make);
 }
 
 /** The same for every spelling of one model: "Chevy C-10" and "chevrolet c10". */
-export function modelKey({ make, model }: Pick<Vehicle, "make" | "model">): string {
-  return `${makeKey(make)}:${squash(model) || fold(model)}`;
+export function buildModelKey({ make, model }: Pick<Vehicle, "make" | "model">): string {
+  return `${buildMakeKey(make)}:${squash(model) || fold(model)}`;
 }
 
-export function eraOf(year: number): Era {
+export function getEra(year: number): Era {
   return Math.max(EARLIEST_ERA, year - (year % 10));
 }
 
 /** Newest first. */
-export function erasUpTo(year: number): Era[] {
-  const latest = eraOf(year);
+export function listEras(year: number): Era[] {
+  const latest = getEra(year);
   return Array.from({ length: (latest - EARLIEST_ERA) / 10 + 1 }, (_, index) => latest - index * 10);
 }
 
-export function eraName(era: Era): string {
+export function formatEra(era: Era): string {
   return era === EARLIEST_ERA ? `Before ${era + 10}` : `${era}s`;
 }
 
-export function listingOf(vehicle: Searchable): Listing {
+export function buildListing(vehicle: Searchable): Listing {
   return {
-    make_key: makeKey(vehicle.make),
-    model_key: modelKey(vehicle),
-    era: eraOf(vehicle.year),
-    search_keys: Object.fromEntries(searchKeys(vehicle).map((key) => [key, true])),
+    make_key: buildMakeKey(vehicle.make),
+    model_key: buildModelKey(vehicle),
+    era: getEra(vehicle.year),
+    search_keys: Object.fromEntries(buildSearchKeys(vehicle).map((key) => [key, true])),
   };
 }

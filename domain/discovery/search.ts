@@ -41,7 +41,7 @@ function handleKeys(handle: string): string[] {
 }
 
 /** A vehicle matches a search when it has a key for each of the search's terms. */
-export function searchKeys({ year, make, model, trim, nickname, owner_handle }: Searchable): string[] {
+export function buildSearchKeys({ year, make, model, trim, nickname, owner_handle }: Searchable): string[] {
   const names = [make, spellMake(make), ...(ALIASES.get(spellMake(make)) ?? []), model, trim, nickname];
   return uniq([
     ...yearKeys(year),
@@ -51,7 +51,7 @@ export function searchKeys({ year, make, model, trim, nickname, owner_handle }: 
 }
 
 /** A word that starts with @ matches handles alone. */
-export function searchTerms(typed: string): string[] {
+export function parseSearchTerms(typed: string): string[] {
   const terms = typed.split(/\s+/).flatMap((word) => {
     const [mark, parts] = word.startsWith("@")
       ? ["@", [squash(word)]]

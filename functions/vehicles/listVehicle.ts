@@ -1,5 +1,5 @@
 import type { Profile } from "@domain/accounts/profile";
-import { listingOf } from "@domain/discovery/listing";
+import { buildListing } from "@domain/discovery/listing";
 import { paths } from "@domain/store/paths";
 import { Timestamp } from "firebase-admin/firestore";
 import { docAt, readDoc, transact } from "../shared/firestore";
@@ -12,7 +12,7 @@ export function listVehicle(id: string): Promise<void> {
     const owner = vehicle && (await readDoc<Profile>(paths.profile(vehicle.owner_id), transaction));
     if (!vehicle || !owner) return;
     transaction.update(docAt(paths.vehicle(id)), {
-      ...listingOf({ ...vehicle, owner_handle: owner.handle }),
+      ...buildListing({ ...vehicle, owner_handle: owner.handle }),
       owner_handle: owner.handle,
       owner_avatar_url: owner.avatar_url,
       follower_count: vehicle.follower_count,

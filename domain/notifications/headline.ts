@@ -1,9 +1,9 @@
 import type { Notification, NotificationKind } from "./notification";
 import type { PushPayload } from "./push";
 
-type Worded = Pick<Notification, "kind" | "subject" | "actor_handle">;
+type HeadlineFields = Pick<Notification, "kind" | "subject" | "actor_handle">;
 
-/** A sentence in three parts, of which a screen stresses the first and the last. */
+/** A sentence in three segments. The UI renders the first and last in bold. */
 export type Headline = [lead: string, verb: string, object?: string];
 
 const HEADLINES: Record<NotificationKind, (actor: string, subject: string) => Headline> = {
@@ -19,15 +19,15 @@ const HEADLINES: Record<NotificationKind, (actor: string, subject: string) => He
   event_removed: (actor, event) => [actor, "removed you from", event],
 };
 
-export function headlineOf({ kind, subject, actor_handle }: Worded): Headline {
+export function buildHeadline({ kind, subject, actor_handle }: HeadlineFields): Headline {
   return HEADLINES[kind](actor_handle ? `@${actor_handle}` : "Someone", subject);
 }
 
-export function titleOf(notification: Worded): string {
-  return headlineOf(notification).join(" ");
+export function formatHeadline(notification: HeadlineFields): string {
+  return buildHeadline(notification).join(" ");
 }
 
-export function pushPayloadOf(notification: Omit<Notification, "created_at">): PushPayload {
+export function buildPushPayload(notification: Omit<Notification, "created_at">): PushPayload {
   const { target_type, target_id, detail } = notification;
-  return { target_type, target_id, title: titleOf(notification), body: detail };
+  return { target_type, target_id, title: formatHeadline(notification), body: detail };
 }

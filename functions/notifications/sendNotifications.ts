@@ -1,0 +1,79 @@
+import { createHash } from "node:crypto";
+import type { Profile } from "@domain/accounts/profile";
+import { buildPushPayload } from "@domain/notifications/headline";
+import type { Notification } from "@domain/notifications/notification";
+import { paths } from "@domain/store/paths";
+import { chunk, uniqBy } from "es-toolkit";
+import { FieldValue } from "firebase-admin/firestore";
+import { warn } from "firebase-functions/logger";
+import type { ServerServices } from "../services";
+import { docAt, transact } from "../shared/firestore";
+
+const BATCH_SIZE = 250;
+
+export type NotificationServices = Pick<ServerServices, "push">;
+
+export interface NotificationDraft extends Pick<
+  Notification,
+  "user_id" | "kind" | "cause" | "target_type" | "target_id" | "subject" | "detail"
+> {
+  /** Null for moderators, who are anonymous. */
+  actor: Pick<Profile, "id" | "handle" | "avatar_url"> | null;
+}
+
+type NewNotification = Omit<Notification, "created_at">;
+
+/** The id is a hash of recipient, kind, target and cause, which makes creation idempotent. */
+function buildNotification({ actor, ...draft }: NotificationDraft): NewNotification {
+  const identity = JSON.stringify([draft.user_id, draft.kind, draft.target_id, draft.cause]);
+  return {
+    ...draft,
+    id: createHash("sha256").update(identity).digest("hex").slice(0, 32),
+    actor_id: actor?.id ?? null,
+    actor_handle: actor?.handle ?? null,
+    actor_avatar_url: actor?.avatar_url ?? null,
+    read: false,
+  };
+}
+
+/** Creates the `notifications` whose ids do not exist yet, and returns those. */
+function createMissingNotifications(notifications: NewNotification[]): Promise<NewNotification[]> {
+  return transact(async (transaction) => {
+    const stored = await transaction.getAll(...notifications.map(({ id }) => docAt(paths.notification(id))));
+    const missing = notifications.filter((_, index) => !stored[index]?.exists);
+    for (const notification of missing) {
+      transaction.create(docAt(paths.notification(notification.id)), {
+        ...notification,
+        created_at: FieldValue.serverTimestamp(),
+      });
+    }
+    return missing;
+  });
+}
+
+/** `notification` is already stored, so a gateway error is logged and not rethrown. */
+async function sendPush({ push }: NotificationServices, notification: NewNotification): Promise<void> {
+  try {
+    await push?.send(notification.user_id, buildPushPayload(notification));
+  } catch (error) {
+    warn(`PushSender.send failed for notification ${notification.id}`, error);
+  }
+}
+
+/**
+ * Stores and pushes `drafts`. Idempotent per recipient, kind, target and cause.
+ * Drafts whose recipient is their actor are dropped.
+ */
+export async function sendNotifications(
+  services: NotificationServices,
+  drafts: NotificationDraft[],
+): Promise<void> {
+  const notifications = uniqBy(
+    drafts.filter(({ user_id, actor }) => user_id !== actor?.id).map(buildNotification),
+    ({ id }) => id,
+  );
+  for (const batch of chunk(notifications, BATCH_SIZE)) {
+    const created = await createMissingNotifications(batch);
+    await Promise.all(created.map((notification) => sendPush(services, notification)));
+  }
+}
