@@ -1,0 +1,16 @@
+import { createApp } from "@wrenchfolio/mobile/createApp";
+import { authPersistence, createNativeServices } from "@wrenchfolio/release-app/nativeServices";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { emulatorClients } from "../stand-ins/emulatorClients";
+import { offsetOf, portsAt } from "../stand-ins/ports";
+import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
+
+// The emulators run on the same host as the Metro server.
+const { hostname: host, port } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const ports = portsAt(offsetOf(Number(port)));
+const firebase = emulatorClients({ host, ports, persistence: authPersistence });
+
+const App = createApp(createNativeServices(firebase, `http://${host}:${ports.photos}`));
+
+registerRootComponent(withDemoSignIn(App, firebase.auth));

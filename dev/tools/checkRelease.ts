@@ -1,0 +1,58 @@
+import { readdirSync, readFileSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { parseEnv } from "node:util";
+import { mapValues, sumBy } from "es-toolkit";
+import { expoOptions } from "./stack/app";
+import { ROOT } from "./stack/layout";
+import { Problem, runTool } from "./stack/lifetime";
+import { run } from "./stack/processes";
+
+const ENTRY_DIRECTORY = "release/app";
+const OUTPUT_DIRECTORY = join(ROOT, ENTRY_DIRECTORY, "dist");
+
+/** Paths in the source maps are relative to the workspace root. */
+const DEVELOPMENT_SOURCE = /^\/(dev|test|bench)\//;
+
+function listFiles(directory: string, extension = ""): string[] {
+  return readdirSync(join(OUTPUT_DIRECTORY, directory))
+    .filter((name) => name.endsWith(extension))
+    .map((name) => join(OUTPUT_DIRECTORY, directory, name));
+}
+
+function formatTotalSize(files: string[]): string {
+  return `${(sumBy(files, (file) => statSync(file).size) / 1e6).toFixed(2)} MB`;
+}
+
+function readSourcePaths(sourceMapFile: string): string[] {
+  return (JSON.parse(readFileSync(sourceMapFile, "utf8")) as { sources: string[] }).sources;
+}
+
+function checkBundle(platform: "ios" | "android"): void {
+  const directory = `_expo/static/js/${platform}`;
+  const sources = listFiles(directory, ".map").flatMap(readSourcePaths);
+  if (!sources.includes(`/${ENTRY_DIRECTORY}/index.ts`)) {
+    throw new Problem(
+      `Cannot check the ${platform} bundle: its source map lacks /${ENTRY_DIRECTORY}/index.ts.`,
+    );
+  }
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+  if (developmentSources.length > 0) {
+    throw new Problem(`The ${platform} bundle contains development code: ${developmentSources.join(", ")}.`);
+  }
+  const size = formatTotalSize(listFiles(directory, ".hbc"));
+  console.log(`${platform} Hermes bundle: ${size}, ${sources.length} modules, none from dev/`);
+}
+
+runTool(async () => {
+  const { cwd, env } = expoOptions(ENTRY_DIRECTORY);
+  // The bundles are inspected and never run, so every setting gets a placeholder value.
+  const settings = mapValues(parseEnv(readFileSync(join(cwd, ".env.example"), "utf8")), () => "com.example");
+  await run(["expo", "export", "--source-maps"], {
+    cwd,
+    env: { ...env, ...settings },
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  checkBundle("ios");
+  checkBundle("android");
+  console.log(`Assets (fonts and images): ${formatTotalSize(listFiles("assets"))}`);
+});

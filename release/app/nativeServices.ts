@@ -1,0 +1,24 @@
+import type { FirebaseClients, Services } from "@context/services";
+import { getReactNativePersistence } from "firebase/auth";
+import { Linking } from "react-native";
+import { DatePicker } from "./services/DatePicker";
+import { httpMediaStore } from "./services/httpMediaStore";
+import { notifications } from "./services/notifications";
+import { putFile } from "./services/putFile";
+import { sessionStorage } from "./services/sessionStorage";
+import { sharing } from "./services/sharing";
+
+export const authPersistence = getReactNativePersistence(sessionStorage);
+
+/** Combines the native modules with a backend. Shared by the release entry and the development build. */
+export function createNativeServices(firebase: FirebaseClients, photosUrl: string): Services {
+  return {
+    firebase,
+    media: httpMediaStore(photosUrl, firebase.auth, putFile),
+    sessionStorage,
+    DatePicker,
+    sharing,
+    notifications,
+    openSettings: () => Linking.openSettings(),
+  };
+}

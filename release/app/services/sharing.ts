@@ -1,0 +1,18 @@
+import type { Sharing } from "@context/services";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async shareFile({ name, mimeType, text }) {
+    // `name` can contain user input with path separators, such as "Charger R/T".
+    const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, "-"));
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};
