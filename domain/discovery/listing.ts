@@ -1,14 +1,14 @@
 import { fold, squash } from "../values/text";
 import { spellMake } from "../vehicles/makes";
 import type { Vehicle } from "../vehicles/vehicle";
-import { buildSearchKeys, type Searchable } from "./search";
+import { buildSearchKeys, type SearchableFields } from "./search";
 
 /** The first year of a decade. Everything older than the 1950s shares the earliest. */
 export type Era = number;
 
 const EARLIEST_ERA: Era = 1940;
 
-/** What the server stores on a vehicle so that queries can find it. No screen shows it. */
+/** Server-written vehicle fields that queries filter on. */
 export interface Listing {
   make_key: string;
   model_key: string;
@@ -39,7 +39,7 @@ export function formatEra(era: Era): string {
   return era === EARLIEST_ERA ? `Before ${era + 10}` : `${era}s`;
 }
 
-export function buildListing(vehicle: Searchable): Listing {
+export function buildListing(vehicle: SearchableFields): Listing {
   return {
     make_key: buildMakeKey(vehicle.make),
     model_key: buildModelKey(vehicle),

@@ -16,15 +16,15 @@ export interface Notification {
   id: string;
   user_id: string;
   kind: NotificationKind;
-  /** Names what happened, the same however often it is reported: a comment's path, an event's path and revision. */
+  /** The idempotency key of the source change: a comment's path, or an event's path and revision. */
   cause: string;
   target_type: "vehicle" | "part" | "event";
   target_id: string;
-  /** The name of the vehicle, part or event that it is about. */
+  /** The display name of the target. */
   subject: string;
   /** A second line: a comment's text, a new time, a reason. */
   detail: string | null;
-  /** Who caused it. Null for moderators, who stay unnamed. */
+  /** The user who caused it. Null for moderators, who are anonymous. */
   actor_id: string | null;
   actor_handle: string | null;
   actor_avatar_url: string | null;

@@ -1,13 +1,26 @@
-import type { Notification } from "./notification";
+import { buildMessage, type MessageFields } from "./message";
+import { getNotificationRoute, type RouteFields } from "./route";
 
-export interface PushPayload extends Pick<Notification, "target_type" | "target_id"> {
+export interface PushPayload {
   title: string;
-  body: string | null;
+  body: string;
+  /** The app route to open on tap. A gateway delivers it as `data.route`. */
+  route: string;
 }
 
-/** A push gateway. The app's entry hands in `register` and the server's hands in `send`; both are optional. */
+/** A push gateway. The app entry provides `register` and the server entry provides `send`; both are optional. */
 export interface PushSender {
-  /** This device's token. */
+  /** Returns this device's push token. */
   register(): Promise<string>;
   send(userId: string, payload: PushPayload): Promise<void>;
+}
+
+/** The document at `paths.settings(uid)`, which only its owner can read. */
+export interface PushSettings {
+  push_token: string | null;
+}
+
+export function buildPushPayload(notification: MessageFields & RouteFields): PushPayload {
+  const { headline, details } = buildMessage(notification);
+  return { title: headline.join(" "), body: details.join("\n"), route: getNotificationRoute(notification) };
 }

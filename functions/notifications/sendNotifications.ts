@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import type { Profile } from "@domain/accounts/profile";
-import { buildPushPayload } from "@domain/notifications/headline";
+import { buildPushPayload } from "@domain/notifications/push";
 import type { Notification } from "@domain/notifications/notification";
 import { paths } from "@domain/store/paths";
 import { chunk, uniqBy } from "es-toolkit";

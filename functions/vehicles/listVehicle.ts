@@ -5,7 +5,10 @@ import { Timestamp } from "firebase-admin/firestore";
 import { docAt, readDoc, transact } from "../shared/firestore";
 import { readVehicle } from "./readVehicle";
 
-/** Writes what lists of builds show, filter and sort by. Firestore leaves a document without the field out of a sorted list. */
+/**
+ * Writes the fields that build lists render, filter and sort by. The sort fields are written even at their
+ * defaults, because `orderBy` excludes a document that lacks the field.
+ */
 export function listVehicle(id: string): Promise<void> {
   return transact(async (transaction) => {
     const vehicle = await readVehicle(id, transaction);

@@ -1,0 +1,39 @@
+import type { Profile } from "@domain/accounts/profile";
+import { photoFolders } from "@domain/media/photos";
+import { paths } from "@domain/store/paths";
+import { getFirestore, type Query, type Transaction } from "firebase-admin/firestore";
+import type { MediaCleaner } from "../services";
+import { removeDroppedPhotos } from "../shared/droppedPhotos";
+import { collectionAt, readDoc } from "../shared/firestore";
+import type { Change } from "../shared/onChange";
+import { syncField } from "../shared/syncField";
+
+/** Maps each field that copies a profile's `avatar_url` to the documents that hold it. */
+function queryAvatarCopies(uid: string): Record<string, Query> {
+  return {
+    owner_avatar_url: collectionAt(paths.vehicles).where("owner_id", "==", uid),
+    author_avatar_url: getFirestore().collectionGroup("comments").where("author_id", "==", uid),
+    actor_avatar_url: collectionAt(paths.notifications).where("actor_id", "==", uid),
+    host_avatar_url: collectionAt(paths.events).where("host_id", "==", uid),
+    user_avatar_url: collectionAt(paths.attendances).where("user_id", "==", uid),
+  };
+}
+
+/** Propagates a changed `avatar_url` to its denormalized copies, then deletes the previous photo. */
+export async function syncAvatar(media: MediaCleaner, { before, after }: Change<Profile>): Promise<void> {
+  if (!before || !after || before.avatar_url === after.avatar_url) return;
+  const readAvatarUrl = async (transaction?: Transaction): Promise<string | null | undefined> =>
+    (await readDoc<Profile>(paths.profile(after.id), transaction))?.avatar_url;
+
+  await Promise.all(
+    Object.entries(queryAvatarCopies(after.id)).map(([field, query]) =>
+      syncField(query, field, readAvatarUrl),
+    ),
+  );
+  await removeDroppedPhotos(
+    media,
+    photoFolders.avatar(after.id),
+    [before.avatar_url],
+    [await readAvatarUrl()],
+  );
+}
