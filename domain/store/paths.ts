@@ -24,7 +24,9 @@ export const paths = {
   brand: (id: string): string => `brands/${id}`,
   parts: "parts",
   part: (id: string): string => `parts/${id}`,
-  catalogIndex: "catalogIndex",
+  partIdentity: (hash: string): string => `partIdentities/${hash}`,
+  reviewOutbox: (id: string): string => `reviewOutbox/${id}`,
+  vocabulary: "catalogIndex/vocabulary",
 
   follows: "follows",
   follow: (uid: string, vehicleId: string): string => `follows/${uid}_${vehicleId}`,
