@@ -1,3 +1,4 @@
+import type { Instant } from "@domain/store/documents";
 import { onDocumentWritten } from "firebase-functions/firestore";
 import type { ParamsOf } from "firebase-functions/v2";
 import { contentOf } from "./firestore";
@@ -14,9 +15,11 @@ export interface Change<Document> {
  */
 export function onChange<Document, Pattern extends string>(
   pattern: Pattern,
-  handle: (change: Change<Document>, params: ParamsOf<Pattern>) => Promise<unknown>,
+  handle: (change: Change<Document>, params: ParamsOf<Pattern>, committedAt: Instant) => Promise<unknown>,
 ): object {
-  return onDocumentWritten({ document: pattern, retry: true }, ({ data, params }) =>
-    handle({ before: contentOf<Document>(data?.before), after: contentOf<Document>(data?.after) }, params),
-  );
+  return onDocumentWritten({ document: pattern, retry: true }, ({ data, params, time }) => {
+    const change = { before: contentOf<Document>(data?.before), after: contentOf<Document>(data?.after) };
+    // A deleted document has no update time.
+    return handle(change, params, data?.after.updateTime?.toMillis() ?? Date.parse(time));
+  });
 }

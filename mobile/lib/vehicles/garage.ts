@@ -4,11 +4,12 @@ import { paths } from "@domain/store/paths";
 import { deleteVehicleCall } from "@domain/vehicles/calls";
 import { withFigures, type StoredVehicle, type Vehicle, type VehicleFields } from "@domain/vehicles/vehicle";
 import { useQuery } from "@tanstack/react-query";
+import { isEqual } from "es-toolkit";
 import { orderBy, query, serverTimestamp, where } from "firebase/firestore";
 import { collectionAt, commit, docAt, readAll } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
-import { amendQuery, showEarly } from "../data/queryClient";
+import { amendQuery, queryClient, showEarly } from "../data/queryClient";
 import { call } from "../data/request";
 
 const GARAGE = mirroredKey("essential", "garage");
@@ -39,6 +40,12 @@ export function rememberOwnVehicle(vehicle: Vehicle): void {
       ? garage.map((each) => (each.id === vehicle.id ? vehicle : each))
       : [vehicle, ...garage],
   );
+}
+
+/** Merges `fields` into a cached vehicle. Equal values are skipped, because each update rewrites the offline cache. */
+export function updateCachedVehicle(id: string, fields: Partial<Vehicle>): void {
+  const cached = queryClient.getQueryData<Vehicle[]>(GARAGE)?.find((vehicle) => vehicle.id === id);
+  if (cached && !isEqual(cached, { ...cached, ...fields })) rememberOwnVehicle({ ...cached, ...fields });
 }
 
 export function forgetOwnVehicle(id: string): void {
