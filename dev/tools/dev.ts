@@ -17,7 +17,7 @@ function serveApp(stack: Stack, { forPhone, lan }: DevOptions): Promise<void> {
 const isSeeded = (stack: Stack): boolean => existsSync(stack.snapshotFolder);
 
 async function serveData(stack: Stack, options: DevOptions): Promise<void> {
-  await startBackend(stack, options.lan ? "0.0.0.0" : LOOPBACK);
+  await startBackend(stack, { host: options.lan ? "0.0.0.0" : LOOPBACK });
   if (!isSeeded(stack)) await seedDemo(stack, options);
   lifetime.throwIfAborted();
   onShutdown(() => saveSnapshot(stack));

@@ -34,9 +34,13 @@ export async function serveWebFromSource(stack: Stack): Promise<void> {
   await response.arrayBuffer();
 }
 
+export function getWebExportDirectory(stack: Stack): string {
+  return join(ROOT, "dev/web/dist", stack.name);
+}
+
 /** Makes a production export of the browser build and serves it as static files. */
 export async function serveWebExport(stack: Stack): Promise<void> {
-  const root = join(ROOT, "dev/web/dist", stack.name);
+  const root = getWebExportDirectory(stack);
   await run(["expo", "export", "--platform", "web", "--output-dir", root], {
     ...expoOptions("dev/web"),
     stdio: ["ignore", "ignore", "inherit"],

@@ -20,9 +20,18 @@ export async function prepareStack(name: StackName, { keepData = false } = {}): 
   return stack;
 }
 
+interface BackendOptions {
+  host?: string;
+  /** The functions entry point, relative to the workspace root. */
+  functionsEntry?: string;
+}
+
 /** Starts the emulators and the photo server, and connects this process's firebase-admin to them. */
-export async function startBackend(stack: Stack, host = LOOPBACK): Promise<void> {
-  await watchFunctions(stack);
+export async function startBackend(
+  stack: Stack,
+  { host = LOOPBACK, functionsEntry = "dev/functions/index.ts" }: BackendOptions = {},
+): Promise<void> {
+  await watchFunctions(stack, functionsEntry);
   await startEmulators(stack, host);
   connectAdmin(stack);
   const photos = express().use(cors({ maxAge: 3600 }), photoApi(diskPhotoStorage(stack.photoFolder)));

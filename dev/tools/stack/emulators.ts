@@ -35,10 +35,13 @@ function configOf({ ports, folder, functionsFolder }: Stack, host: string): obje
   };
 }
 
+export function getFunctionUrl({ ports }: Stack, functionName: string): string {
+  return `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/us-central1/${functionName}`;
+}
+
 /** The emulator starts the functions' process at the first call, and reports itself ready even if they did not load. */
-async function warmFunctions({ ports }: Stack): Promise<void> {
-  const url = `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/us-central1/${createProfileCall.name}`;
-  const { ok } = await fetch(url, { method: "OPTIONS" });
+async function warmFunctions(stack: Stack): Promise<void> {
+  const { ok } = await fetch(getFunctionUrl(stack, createProfileCall.name), { method: "OPTIONS" });
   if (!ok) throw new Problem("The functions did not load.");
 }
 

@@ -5,12 +5,12 @@ import { FUNCTIONS_BUNDLE } from "../../../release/scripts/functionsBundle";
 import { ROOT, type Stack } from "./layout";
 import { onShutdown, Problem } from "./lifetime";
 
-/** Bundles the development entry, and again after every change, which the emulator then loads. */
-export async function watchFunctions(stack: Stack): Promise<void> {
+/** Bundles `entryPoint` and rebuilds it on every change. The emulator reloads the output. */
+export async function watchFunctions(stack: Stack, entryPoint: string): Promise<void> {
   const bundler = await context({
     ...FUNCTIONS_BUNDLE,
-    entryPoints: [join(ROOT, "dev/functions/index.ts")],
-    outdir: stack.functionsFolder,
+    entryPoints: [join(ROOT, entryPoint)],
+    outfile: join(stack.functionsFolder, "index.js"),
     define: { STACK: JSON.stringify(stack) },
     // Discovery does not inherit this setting, and without it Google's libraries probe for a metadata server.
     banner: { js: 'process.env.METADATA_SERVER_DETECTION = "none";' },
