@@ -4,17 +4,17 @@ import type { Part } from "../catalog/part";
 import type { InstallDetails } from "./install";
 import type { PartRecord, RecordCost } from "./record";
 
-const DESCRIBING = ["brand", "name", "part_number", "category"] as const;
+const DESCRIPTION_KEYS = ["brand", "name", "part_number", "category"] as const;
 
-export type PartDescription = Pick<PartRecord, (typeof DESCRIBING)[number]>;
+export type PartDescription = Pick<PartRecord, (typeof DESCRIPTION_KEYS)[number]>;
 
-/** The fields of a record that say which part it is. */
+/** The record fields that identify its part. */
 export type PartFields = PartDescription &
   Pick<PartRecord, "part_id" | "category_order" | "status" | "reject_reason">;
 
 export function getOneOffFields(description: PartDescription): PartFields {
   return {
-    ...pick(description, DESCRIBING),
+    ...pick(description, DESCRIPTION_KEYS),
     category_order: CATEGORIES.indexOf(description.category),
     part_id: null,
     status: "one_off",
@@ -22,7 +22,7 @@ export function getOneOffFields(description: PartDescription): PartFields {
   };
 }
 
-/** What a record copies from its catalog part. */
+/** Returns the fields that a record copies from the catalog `part`. */
 export function getPartFields(part: Part): PartFields {
   return {
     ...getOneOffFields(part),
@@ -32,21 +32,21 @@ export function getPartFields(part: Part): PartFields {
   };
 }
 
-export interface RecordDocuments<Stamp> {
+export interface RecordDocuments<Timestamp> {
   record: Omit<PartRecord, "created_at" | "state_changed_at"> & {
-    created_at: Stamp;
-    state_changed_at: Stamp;
+    created_at: Timestamp;
+    state_changed_at: Timestamp;
   };
   cost: RecordCost;
 }
 
-/** The two documents of a newly logged part, to be written together. `now` is the writer's kind of timestamp. */
-export function createRecordDocuments<Stamp>(
+/** Builds a new record and its cost, which must be written atomically. `now` is the calling SDK's timestamp. */
+export function createRecordDocuments<Timestamp>(
   { id, vehicle_id }: Pick<PartRecord, "id" | "vehicle_id">,
   part: PartFields,
   { state, installed_on, cost_cents, notes }: InstallDetails,
-  now: Stamp,
-): RecordDocuments<Stamp> {
+  now: Timestamp,
+): RecordDocuments<Timestamp> {
   return {
     record: {
       id,

@@ -7,13 +7,13 @@ import { RECORD_LIMITS } from "./record";
 
 export const costField = parsedField(parseMoney);
 export const notesField = optionalText(RECORD_LIMITS.notes);
-/** Left blank by an owner who does not know the day. */
-export const knownDayField = z
+/** A past day. Blank parses to null, which means unknown. */
+export const optionalDayField = z
   .string()
   .transform((text) => text || null)
   .pipe(pastDaySchema.nullable());
 
-/** What is asked when a part is logged, as a callable receives it. */
+/** The parsed details of a newly logged part, as a callable receives them. */
 export const installDetailsSchema = z.object({
   state: z.enum(["installed", "planned"]),
   installed_on: daySchema.nullable(),
@@ -29,11 +29,11 @@ export interface InstallFormValues {
   notes: string | null;
 }
 
-/** The same as it is typed. A form holds it under the key `install`. A plan's hidden date is not judged. */
+/** Parses the `install` key of a form. The date field is hidden for a planned part, so it is ignored. */
 export const installFormSchema: z.ZodType<InstallDetails, InstallFormValues> = z
   .custom<InstallFormValues>()
-  .transform((typed) => (typed.state === "planned" ? { ...typed, installed_on: "" } : typed))
-  .pipe(installDetailsSchema.extend({ installed_on: knownDayField, cost_cents: costField }));
+  .transform((values) => (values.state === "planned" ? { ...values, installed_on: "" } : values))
+  .pipe(installDetailsSchema.extend({ installed_on: optionalDayField, cost_cents: costField }));
 
 export function getInstallDefaults(
   state: InstallDetails["state"] = "installed",

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import type { Instant } from "../store/documents";
 import type { Day } from "../values/days";
 
@@ -12,6 +13,9 @@ export const MILESTONE_LIMITS = {
 export const MILESTONE_TYPES = ["purchase", "install", "dyno", "show", "track", "other"] as const;
 export type MilestoneType = (typeof MILESTONE_TYPES)[number];
 
+export const TIME_KINDS = ["lap", "quarter_mile"] as const;
+export type TimeKind = (typeof TIME_KINDS)[number];
+
 export interface Milestone {
   id: string;
   vehicle_id: string;
@@ -24,7 +28,31 @@ export interface Milestone {
   photo_url: string | null;
   power_hp: number | null;
   torque_lbft: number | null;
-  time_kind: "lap" | "quarter_mile" | null;
+  time_kind: TimeKind | null;
   time_ms: number | null;
   created_at: Instant;
+}
+
+/** The fields that the milestone form edits. */
+export type MilestoneFields = Omit<Milestone, "id" | "vehicle_id" | "created_at">;
+
+/** The vehicle fields that are derived from its milestones. */
+export interface MilestoneFigures {
+  milestone_count: number;
+  odometer: number | null;
+  power_hp: number | null;
+}
+
+/** Sorts oldest first. Milestones of one day keep the order in which they were logged. */
+export function sortMilestones(milestones: Milestone[]): Milestone[] {
+  return sortBy(milestones, ["happened_on", "created_at", "id"]);
+}
+
+export function getMilestoneFigures(milestones: Milestone[]): MilestoneFigures {
+  const newestFirst = sortMilestones(milestones).reverse();
+  return {
+    milestone_count: milestones.length,
+    odometer: newestFirst.find(({ odometer }) => odometer !== null)?.odometer ?? null,
+    power_hp: newestFirst.find(({ power_hp }) => power_hp !== null)?.power_hp ?? null,
+  };
 }

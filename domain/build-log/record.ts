@@ -56,3 +56,8 @@ export interface RecordCost {
   receipt_url: string | null;
   private_note: string | null;
 }
+
+/** Whether `record` counts in the vehicle's public part count, part ids and feed activity. */
+export function isPubliclyInstalled({ state, status }: PartRecord): boolean {
+  return state === "installed" && PUBLIC_STATUSES.includes(status);
+}

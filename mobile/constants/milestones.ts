@@ -1,4 +1,4 @@
-import type { MilestoneType } from "@domain/build-log/milestone";
+import type { MilestoneType, TimeKind } from "@domain/build-log/milestone";
 import type { Hue } from "./colors";
 import type { IconName } from "./icons";
 
@@ -9,4 +9,9 @@ export const MILESTONE_LOOKS: Record<MilestoneType, { label: string; icon: IconN
   show: { label: "Show", icon: "trophy", hue: "amber" },
   track: { label: "Track", icon: "flag-checkered", hue: "red" },
   other: { label: "Other", icon: "star-four-points", hue: "teal" },
+};
+
+export const TIME_KIND_STYLES: Record<TimeKind, { label: string }> = {
+  lap: { label: "Lap" },
+  quarter_mile: { label: "Quarter mile" },
 };

@@ -5,33 +5,38 @@ import { Row } from "../ui/Layout";
 import { Segmented } from "../ui/Segmented";
 import type { Bound } from "../ui/form/Field";
 import type { Option } from "../ui/options";
-import { CostField, KnownDayField, NotesField } from "./fields";
+import { CostField, NotesField, OptionalDayField } from "./fields";
 
-const STATES: Option<InstallFormValues["state"]>[] = [
+const STATE_OPTIONS: Option<InstallFormValues["state"]>[] = [
   { value: "installed", label: "Installed", icon: "check-circle" },
   { value: "planned", label: "Planned", icon: "clipboard-list-outline" },
 ];
 
 /** State, date, cost and notes, for any form that holds `installFormSchema` under the key `install`. */
-export function InstallFields<Typed extends { install: InstallFormValues }, Value>({
+export function InstallFields<Values extends { install: InstallFormValues }, Result>({
   control,
 }: {
-  control: Control<Typed, unknown, Value>;
+  control: Control<Values, unknown, Result>;
 }): ReactElement {
-  const bind = (key: keyof InstallFormValues): Bound<Typed, Value> => ({
+  const bindField = (key: keyof InstallFormValues): Bound<Values, Result> => ({
     control,
-    name: `install.${key}` as FieldPath<Typed>,
+    name: `install.${key}` as FieldPath<Values>,
   });
-  const { field: state } = useController(bind("state"));
-  const planned = state.value === "planned";
+  const { field: state } = useController(bindField("state"));
+  const isPlanned = state.value === "planned";
   return (
     <>
-      <Segmented<unknown> label="State" options={STATES} value={state.value} onChange={state.onChange} />
+      <Segmented<unknown>
+        label="State"
+        options={STATE_OPTIONS}
+        value={state.value}
+        onChange={state.onChange}
+      />
       <Row gap={12} align="flex-start">
-        {!planned && <KnownDayField {...bind("installed_on")} label="Install date" />}
-        <CostField {...bind("cost_cents")} estimate={planned} />
+        {!isPlanned && <OptionalDayField {...bindField("installed_on")} label="Install date" />}
+        <CostField {...bindField("cost_cents")} label={isPlanned ? "Estimate" : "Cost"} />
       </Row>
-      <NotesField {...bind("notes")} />
+      <NotesField {...bindField("notes")} />
     </>
   );
 }

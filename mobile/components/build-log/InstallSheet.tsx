@@ -1,5 +1,5 @@
-import { getInstallDefaults, installFormSchema, type InstallDetails } from "@domain/build-log/install";
 import { getPartFields } from "@domain/build-log/createRecord";
+import { getInstallDefaults, installFormSchema, type InstallDetails } from "@domain/build-log/install";
 import type { Part } from "@domain/catalog/part";
 import type { Day } from "@domain/values/days";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
@@ -23,7 +23,7 @@ interface Props {
   initialState?: InstallDetails["state"];
   initialDay?: Day;
   offerAnother?: boolean;
-  /** The sheet says that the part was added. Closing it is left to its parent. */
+  /** Called after the save and its toast. The parent closes the sheet. */
   onAdded(result: { day: Day | null; another: boolean }): void;
   onClose(): void;
 }
@@ -40,11 +40,11 @@ export function InstallSheet({
 }: Props): ReactElement {
   const id = useRecordId();
   const form = useForm(schema, { install: getInstallDefaults(initialState, initialDay) });
-  const logged = useBuildLog(vehicle).data?.records.some(
+  const isAlreadyLogged = useBuildLog(vehicle).data?.records.some(
     (record) => record.part_id === part.id && record.id !== id,
   );
 
-  const add = (another: boolean): (() => void) =>
+  const createSubmitHandler = (another: boolean): (() => void) =>
     form.submit(async ({ install }) => {
       await addRecord(vehicle, id, getPartFields(part), install);
       toastDone(`${install.state === "planned" ? "Planned for" : "Added to"} ${vehicleName(vehicle)}`);
@@ -53,15 +53,20 @@ export function InstallSheet({
 
   const footer = (
     <>
-      <Button label="Add" busy={form.saving} onPress={add(false)} />
+      <Button label="Add" busy={form.saving} onPress={createSubmitHandler(false)} />
       {offerAnother && (
-        <Button kind="secondary" label="Add and pick another" disabled={form.saving} onPress={add(true)} />
+        <Button
+          kind="secondary"
+          label="Add and pick another"
+          disabled={form.saving}
+          onPress={createSubmitHandler(true)}
+        />
       )}
     </>
   );
   const header = (
     <PartHeading part={part} lines={2}>
-      {logged && <Tag label="Already in this log" />}
+      {isAlreadyLogged && <Tag label="Already in this log" />}
     </PartHeading>
   );
   return (

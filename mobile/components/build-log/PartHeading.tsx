@@ -11,9 +11,9 @@ import { Text } from "../ui/Text";
 
 interface Props {
   part: PartDescription & Pick<PartRecord, "status">;
-  /** Cuts a long name short, where it would crowd out a form. */
+  /** Truncates each text to this many lines. */
   lines?: number;
-  /** Beside the status. */
+  /** Rendered after the status tag. */
   children?: ReactNode;
 }
 

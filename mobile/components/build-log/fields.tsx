@@ -9,19 +9,23 @@ import { TextField } from "../ui/form/TextField";
 
 export const PRIVATE_HINT = { hint: "Only you see this", hintIcon: "lock" } as const;
 
-type Labelled<Typed extends FieldValues, Value> = Bound<Typed, Value> & { label: string };
+type LabelledField<Values extends FieldValues, Result> = Bound<Values, Result> & { label: string };
 
-/** A day that the owner may not know. It shares a row. */
-export function KnownDayField<Typed extends FieldValues, Value>({
+/** A date field that can be cleared to "unknown". Its parent must be a `Row`. */
+export function OptionalDayField<Values extends FieldValues, Result>({
   label,
-  ...bound
-}: Labelled<Typed, Value>): ReactElement {
-  const { field } = useController(bound);
+  ...binding
+}: LabelledField<Values, Result>): ReactElement {
+  const { field } = useController(binding);
   return (
     <Column grow gap={6}>
-      <DateField {...bound} label={label} placeholder="Unknown" />
+      <DateField {...binding} label={label} placeholder="Unknown" />
       {field.value !== "" && (
-        <Tap drawnSize={18} onPress={() => field.onChange("")}>
+        <Tap
+          drawnSize={18}
+          accessibilityHint={`Clears the ${label.toLowerCase()}`}
+          onPress={() => field.onChange("")}
+        >
           <Text variant="detailStrong" tone="blue">
             {"I don't know when"}
           </Text>
@@ -31,16 +35,14 @@ export function KnownDayField<Typed extends FieldValues, Value>({
   );
 }
 
-/** It shares a row. */
-export function CostField<Typed extends FieldValues, Value>({
-  estimate,
-  ...bound
-}: Bound<Typed, Value> & { estimate?: boolean }): ReactElement {
+/** Its parent must be a `Row`. */
+export function CostField<Values extends FieldValues, Result>(
+  props: LabelledField<Values, Result>,
+): ReactElement {
   return (
     <TextField
-      {...bound}
+      {...props}
       {...PRIVATE_HINT}
-      label={estimate ? "Estimated cost" : "Cost"}
       optional
       grow
       prefix="$"
@@ -51,10 +53,10 @@ export function CostField<Typed extends FieldValues, Value>({
   );
 }
 
-export function NotesField<Typed extends FieldValues, Value>(bound: Bound<Typed, Value>): ReactElement {
+export function NotesField<Values extends FieldValues, Result>(binding: Bound<Values, Result>): ReactElement {
   return (
     <TextField
-      {...bound}
+      {...binding}
       label="Notes"
       optional
       multiline

@@ -14,17 +14,17 @@ import { Text } from "./Text";
 
 interface Props {
   photos: { url: string; caption?: string }[];
-  startAt: number;
+  initialIndex: number;
   onClose(): void;
 }
 
 /** Full-screen photos to swipe through, pinch and double-tap. Open while it is mounted. */
-export function PhotoViewer({ photos, startAt, onClose }: Props): ReactElement {
+export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
-  const [index, setIndex] = useState(startAt);
+  const [index, setIndex] = useState(initialIndex);
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Photos" onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
@@ -32,7 +32,7 @@ export function PhotoViewer({ photos, startAt, onClose }: Props): ReactElement {
         <Gallery
           ref={gallery}
           data={photos}
-          initialIndex={startAt}
+          initialIndex={initialIndex}
           windowSize={3}
           onIndexChange={setIndex}
           renderItem={({ url, caption }) => (

@@ -1,7 +1,7 @@
 import { GUTTER } from "@constants/layout";
-import { useMe } from "@context/session";
 import { themedStyles } from "@context/theme";
 import { specLine, vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
+import { useIsOwner } from "@lib/build-log/log";
 import { goBack } from "@utils/navigation";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
@@ -14,30 +14,36 @@ import { ShareButton } from "../ui/ShareButton";
 import { Text } from "../ui/Text";
 import { VehicleThumbnail } from "./VehicleCover";
 
-/** Its height below the status bar, without children. */
+/** Excludes the status bar and `children`. */
 export const VEHICLE_BAR_HEIGHT = 64;
 
 interface Props {
   vehicle: Vehicle;
-  /** Once the hero has scrolled away, the bar names the vehicle itself. */
-  solid: boolean;
+  /** True once the hero has scrolled away. The bar then shows the vehicle's name. */
+  isSolid: boolean;
   children?: ReactNode;
 }
 
 /** The buttons that float over a vehicle's page. */
-export function VehicleBar({ vehicle, solid, children }: Props): ReactElement {
+export function VehicleBar({ vehicle, isSolid, children }: Props): ReactElement {
   const styles = useStyles();
-  const own = useMe().id === vehicle.owner_id;
-  const kind = solid ? "secondary" : "onPhoto";
+  const isOwner = useIsOwner(vehicle);
+  const kind = isSolid ? "secondary" : "onPhoto";
   const route = `/vehicles/${vehicle.id}`;
   const specs = specLine(vehicle);
   return (
-    <View style={[styles.bar, solid ? styles.solid : styles.clear, { paddingTop: useSafeAreaInsets().top }]}>
-      {!solid && <LightStatusBar />}
-      <Row style={[styles.buttons, styles.clear]}>
+    <View
+      style={[
+        styles.bar,
+        isSolid ? styles.opaque : styles.passThrough,
+        { paddingTop: useSafeAreaInsets().top },
+      ]}
+    >
+      {!isSolid && <LightStatusBar />}
+      <Row style={[styles.buttons, styles.passThrough]}>
         <IconButton kind={kind} icon="chevron-left" label="Back" onPress={goBack} />
-        <Row grow gap={10} style={styles.clear}>
-          {solid && (
+        <Row grow gap={10} style={styles.passThrough}>
+          {isSolid && (
             <>
               <VehicleThumbnail vehicle={vehicle} size={40} />
               <Column grow>
@@ -53,8 +59,16 @@ export function VehicleBar({ vehicle, solid, children }: Props): ReactElement {
             </>
           )}
         </Row>
-        <ShareButton kind={kind} title={vehicleName(vehicle)} route={route} />
-        {own && (
+        {!isSolid && (
+          <IconButton
+            kind={kind}
+            icon="image-multiple-outline"
+            label="All photos"
+            onPress={() => router.navigate(`${route}/photos`)}
+          />
+        )}
+        {!(isSolid && isOwner) && <ShareButton kind={kind} title={vehicleName(vehicle)} route={route} />}
+        {isOwner && (
           <IconButton
             kind={kind}
             icon="pencil"
@@ -70,8 +84,8 @@ export function VehicleBar({ vehicle, solid, children }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   bar: { position: "absolute", top: 0, left: 0, right: 0, paddingHorizontal: GUTTER },
-  solid: { backgroundColor: colors.canvas },
-  clear: { pointerEvents: "box-none" },
+  opaque: { backgroundColor: colors.canvas },
+  passThrough: { pointerEvents: "box-none" },
   buttons: { minHeight: VEHICLE_BAR_HEIGHT },
   pinned: { paddingBottom: 8 },
 }));

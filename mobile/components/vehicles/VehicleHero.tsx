@@ -108,7 +108,7 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
       {viewing !== null && (
         <PhotoViewer
           photos={urls.map((url) => ({ url, caption: name }))}
-          startAt={viewing}
+          initialIndex={viewing}
           onClose={() => setViewing(null)}
         />
       )}

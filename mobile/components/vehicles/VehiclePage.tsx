@@ -1,9 +1,9 @@
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { useVehicle } from "@lib/vehicles/vehicle";
 import type { FlashListRef } from "@shopify/flash-list";
-import { router, useLocalSearchParams } from "expo-router";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { router } from "expo-router";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
@@ -12,89 +12,97 @@ import { Screen } from "../ui/Screen";
 import { Segmented } from "../ui/Segmented";
 import { VEHICLE_BAR_HEIGHT, VehicleBar } from "./VehicleBar";
 import { useHeroHeight, VehicleHero } from "./VehicleHero";
-import type { SectionRow, VehicleSection } from "./section";
+import { useSectionName, type SectionRow, type VehicleSection } from "./section";
 
-const NAME_HEIGHT = 80;
-const SEGMENTS_AND_MARGIN = 60;
-
-/** The name of the section that the route asks for. */
-export function useSectionName(): string | undefined {
-  return useLocalSearchParams<{ section?: string }>().section;
-}
+/** The bar turns solid when it reaches the vehicle's name, this far above the bottom of the hero. */
+const HERO_TITLE_HEIGHT = 80;
 
 interface Props {
   vehicle: Vehicle;
-  sections: VehicleSection[];
-  /** Between the hero and the segments. */
+  /** The first is the default. */
+  sections: [VehicleSection, ...VehicleSection[]];
+  /** Rendered after the rows of the default section. */
+  footer?: ReactElement;
+  /** Rendered between the hero and the segments. */
   children: ReactNode;
 }
 
-/** The scrolling of a vehicle's page: the bar turns solid past the hero, then takes over the segments. */
-export function VehiclePage({ vehicle, sections, children }: Props): ReactElement {
-  const asked = useSectionName();
-  const section = sections.find(({ name }) => name === asked) ?? sections[0];
-  const { refetch } = useVehicle(vehicle.id);
-  const list = useRef<FlashListRef<SectionRow>>(null);
+/** The scrolling layout of a vehicle's page: the bar turns solid past the hero, and then pins the segments. */
+export function VehiclePage({ vehicle, sections, footer, children }: Props): ReactElement {
+  const sectionName = useSectionName();
+  const section = sections.find(({ name }) => name === sectionName) ?? sections[0];
+  const { refetch: refetchVehicle } = useVehicle(vehicle.id);
+  const source = { ...section.rows, refetch: () => Promise.all([refetchVehicle(), section.rows.refetch()]) };
+
+  const listRef = useRef<FlashListRef<SectionRow>>(null);
   const barHeight = useSafeAreaInsets().top + VEHICLE_BAR_HEIGHT;
-  const heroHeight = useHeroHeight();
-  const [segmentsTop, setSegmentsTop] = useState(Infinity);
-  const [pastHero, setPastHero] = useState(false);
-  const [pastSegments, setPastSegments] = useState(false);
+  const solidBarOffset = useHeroHeight() - HERO_TITLE_HEIGHT - barHeight;
+  const [segmentsOffset, setSegmentsOffset] = useState<number | null>(null);
+  const [isBarSolid, setIsBarSolid] = useState(false);
+  const [areSegmentsPinned, setAreSegmentsPinned] = useState(false);
 
-  const source = {
-    data: [],
-    error: null,
-    ...section?.rows,
-    refetch: () => Promise.all([refetch(), section?.rows.refetch()]),
-  };
+  // A link to a section scrolls to it once, when its rows have loaded.
+  const isInitialScrollPending = useRef(sectionName !== undefined);
+  const hasLoaded = section.rows.data !== undefined;
+  useEffect(() => {
+    if (!isInitialScrollPending.current || !hasLoaded || segmentsOffset === null) return;
+    isInitialScrollPending.current = false;
+    // The list sizes its content in the frame after it receives the rows.
+    requestAnimationFrame(() => listRef.current?.scrollToOffset({ offset: segmentsOffset, animated: false }));
+  }, [hasLoaded, segmentsOffset]);
 
-  const open = (name?: string): void => {
+  const openSection = (name: string): void => {
     router.setParams({ section: name });
-    if (pastSegments) list.current?.scrollToOffset({ offset: segmentsTop - barHeight, animated: false });
+    if (areSegmentsPinned) listRef.current?.scrollToOffset({ offset: segmentsOffset ?? 0, animated: false });
   };
   const segments = (
     <Segmented
       label="Sections"
       options={sections.map(({ name, label }) => ({ value: name, label }))}
-      value={section?.name}
-      onChange={open}
+      value={section.name}
+      onChange={openSection}
     />
   );
 
   const header = (
-    <Column gap={12} style={{ paddingBottom: 16 }}>
-      <VehicleHero key={vehicle.photo_urls.join()} vehicle={vehicle} />
-      <ConnectionBanner source={source} />
-      {children}
-      <View aria-hidden={pastSegments}>{segments}</View>
-    </Column>
+    <>
+      <Column
+        gap={12}
+        style={styles.summary}
+        onLayout={({ nativeEvent }) => setSegmentsOffset(nativeEvent.layout.height - barHeight)}
+      >
+        <VehicleHero key={vehicle.photo_urls.join()} vehicle={vehicle} />
+        <ConnectionBanner source={source} />
+        {children}
+      </Column>
+      <View aria-hidden={areSegmentsPinned} style={styles.segments}>
+        {segments}
+      </View>
+      {section.header}
+    </>
   );
 
   return (
     <Screen bleed>
       <List
-        ref={list}
+        ref={listRef}
         source={source}
-        header={
-          <View
-            onLayout={({ nativeEvent }) => setSegmentsTop(nativeEvent.layout.height - SEGMENTS_AND_MARGIN)}
-          >
-            {header}
-          </View>
-        }
-        empty={section?.empty ?? <View />}
+        header={header}
+        footer={section === sections[0] ? footer : undefined}
+        empty={section.empty}
         getItemType={(row) => row.type}
         renderItem={(row) => row.element}
-        onScroll={({ nativeEvent }) => {
-          const underBar = nativeEvent.contentOffset.y + barHeight;
-          setPastHero(underBar > heroHeight - NAME_HEIGHT);
-          setPastSegments(underBar > segmentsTop);
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsBarSolid(contentOffset.y > solidBarOffset);
+          setAreSegmentsPinned(segmentsOffset !== null && contentOffset.y > segmentsOffset);
         }}
       />
-      <VehicleBar vehicle={vehicle} solid={pastHero}>
-        {pastSegments && segments}
+      <VehicleBar vehicle={vehicle} isSolid={isBarSolid}>
+        {areSegmentsPinned && segments}
       </VehicleBar>
-      {section?.pinned}
+      {section.pinned}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingBottom: 12 }, segments: { paddingBottom: 16 } });

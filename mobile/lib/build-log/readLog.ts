@@ -2,52 +2,68 @@ import { EMPTY_LOG, type BuildLog, type EntryUpdate } from "@domain/build-log/lo
 import type { Milestone } from "@domain/build-log/milestone";
 import { PUBLIC_STATES, PUBLIC_STATUSES, type PartRecord, type RecordCost } from "@domain/build-log/record";
 import type { EntryKey } from "@domain/build-log/totals";
+import { PAGE_SIZE } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
-import { keyBy, noop } from "es-toolkit";
+import { keyBy } from "es-toolkit";
 import { orderBy, query, where, type QueryConstraint } from "firebase/firestore";
-import { collectionAt, readAll, readDoc } from "../data/firestore";
+import { collectionAt, readAll, readDoc, readPage, type Page } from "../data/firestore";
 
-/** As the parts list shows them, so that the first page read is the first screenful. */
-const LISTED_ORDER = [orderBy("category_order"), orderBy("brand"), orderBy("name")];
+/** The order of the parts list ("installed" sorts first), so that the first page is the first screenful. */
+const DISPLAY_ORDER = [orderBy("state"), orderBy("category_order"), orderBy("brand"), orderBy("name")];
+const VISITOR_FILTERS = [where("status", "in", PUBLIC_STATUSES), where("state", "in", PUBLIC_STATES)];
+const BULK_PAGE_SIZE = 300;
 
-type OnScreenful = (start: BuildLog) => void;
+/** Receives the first page of a long log before the rest is requested. */
+type FirstPageListener = (partialLog: BuildLog) => void;
 
-async function readEntries(
-  vehicleId: string,
-  constraints: QueryConstraint[],
-  onScreenful: OnScreenful,
-): Promise<BuildLog> {
-  const listed = query(collectionAt(paths.records(vehicleId)), ...constraints, ...LISTED_ORDER);
-  const [records, milestones] = await Promise.all([
-    readAll<PartRecord>(listed, (first) => onScreenful({ ...EMPTY_LOG, records: first, isComplete: false })),
-    readAll<Milestone>(collectionAt(paths.milestones(vehicleId))),
+function readFirstRecords(vehicleId: string, filters: QueryConstraint[]): Promise<Page<PartRecord>> {
+  return readPage(
+    query(collectionAt(paths.records(vehicleId)), ...filters, ...DISPLAY_ORDER),
+    PAGE_SIZE,
+    BULK_PAGE_SIZE,
+  );
+}
+
+async function readToEnd<Item>({ items, readNext }: Page<Item>): Promise<Item[]> {
+  return readNext ? items.concat(await readToEnd(await readNext())) : items;
+}
+
+function readMilestones(vehicleId: string): Promise<Milestone[]> {
+  return readAll(collectionAt(paths.milestones(vehicleId)));
+}
+
+async function readCosts(vehicleId: string, ...filters: QueryConstraint[]): Promise<BuildLog["costs"]> {
+  const page = await readPage<RecordCost>(
+    query(collectionAt(paths.costs(vehicleId)), ...filters),
+    BULK_PAGE_SIZE,
+  );
+  return keyBy(await readToEnd(page), (cost) => cost.id);
+}
+
+export async function readVisitorLog(vehicleId: string, onFirstPage: FirstPageListener): Promise<BuildLog> {
+  const [page, milestones] = await Promise.all([
+    readFirstRecords(vehicleId, VISITOR_FILTERS),
+    readMilestones(vehicleId),
   ]);
-  return { ...EMPTY_LOG, records, milestones };
+  if (page.readNext) onFirstPage({ ...EMPTY_LOG, records: page.items, milestones, isComplete: false });
+  return { ...EMPTY_LOG, records: await readToEnd(page), milestones };
 }
 
-async function withCosts(log: BuildLog, vehicleId: string, ...only: QueryConstraint[]): Promise<BuildLog> {
-  const costs = await readAll<RecordCost>(query(collectionAt(paths.costs(vehicleId)), ...only));
-  return { ...log, costs: keyBy(costs, (cost) => cost.id) };
-}
-
-export function readVisitedLog(vehicleId: string, onScreenful: OnScreenful): Promise<BuildLog> {
-  const visible = [where("status", "in", PUBLIC_STATUSES), where("state", "in", PUBLIC_STATES)];
-  return readEntries(vehicleId, visible, onScreenful);
-}
-
-export async function readOwnLog(vehicleId: string, onScreenful: OnScreenful): Promise<BuildLog> {
-  // "installed" sorts before the other states.
-  const log = await readEntries(vehicleId, [orderBy("state")], (start) => {
-    const ids = start.records.map(({ id }) => id);
-    // If this fails, so does the read of the whole, which reports it.
-    withCosts(start, vehicleId, where("id", "in", ids)).then(onScreenful, noop);
-  });
-  return withCosts(log, vehicleId);
+export async function readOwnerLog(vehicleId: string, onFirstPage: FirstPageListener): Promise<BuildLog> {
+  const [page, milestones] = await Promise.all([readFirstRecords(vehicleId, []), readMilestones(vehicleId)]);
+  if (page.readNext) {
+    const recordIds = page.items.map(({ id }) => id);
+    const costs = await readCosts(vehicleId, where("id", "in", recordIds));
+    onFirstPage({ ...EMPTY_LOG, records: page.items, costs, milestones, isComplete: false });
+  }
+  const [records, costs] = await Promise.all([readToEnd(page), readCosts(vehicleId)]);
+  return { ...EMPTY_LOG, records, costs, milestones };
 }
 
 export async function readEntry(vehicleId: string, { kind, id }: EntryKey): Promise<EntryUpdate> {
-  if (kind === "milestone")
+  if (kind === "milestone") {
     return { id, milestone: await readDoc<Milestone>(paths.milestone(vehicleId, id)) };
+  }
   const [record, cost] = await Promise.all([
     readDoc<PartRecord>(paths.record(vehicleId, id)),
     readDoc<RecordCost>(paths.cost(vehicleId, id)),

@@ -1,12 +1,17 @@
+import {
+  createRecordDocuments,
+  getOneOffFields,
+  getPartFields,
+  type PartFields,
+} from "@domain/build-log/createRecord";
 import type { InstallDetails } from "@domain/build-log/install";
-import { createRecordDocuments, getPartFields, type PartFields } from "@domain/build-log/createRecord";
 import type { PartRecord, RecordCost } from "@domain/build-log/record";
 import type { Part } from "@domain/catalog/part";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { serverTimestamp } from "firebase/firestore";
 import { commit, docAt } from "../data/firestore";
-import { getCachedLog, cacheEntry } from "./log";
+import { cacheEntry, getCachedLog } from "./logCache";
 import { readEntry } from "./readLog";
 
 export async function addRecord(
@@ -23,34 +28,44 @@ export async function addRecord(
   cacheEntry(vehicle.id, { id, ...createRecordDocuments(ids, part, details, Date.now()) });
 }
 
-/** Writes only the fields given, so that it undoes nothing done meanwhile by a moderator or on another device. */
+/** Writes only the given fields, so that a concurrent review result or edit of other fields is preserved. */
 export async function updateRecord(
   record: PartRecord,
-  fields: Partial<PartRecord>,
-  privateFields: Partial<RecordCost> = {},
+  recordFields: Partial<PartRecord>,
+  privateFields: Partial<Omit<RecordCost, "id" | "state">> = {},
 ): Promise<void> {
   const { id, vehicle_id } = record;
-  const { state } = fields;
+  const { state } = recordFields;
+  const isStateChanged = state !== undefined && state !== record.state;
   const costFields = { ...privateFields, ...(state && { state }) };
   await commit((batch) =>
     batch
       .update(docAt(paths.record(vehicle_id, id)), {
-        ...fields,
-        ...(state && { state_changed_at: serverTimestamp() }),
+        ...recordFields,
+        ...(isStateChanged && { state_changed_at: serverTimestamp() }),
       })
       .update(docAt(paths.cost(vehicle_id, id)), costFields),
   );
-  const cost = getCachedLog(vehicle_id)?.costs[id];
+
+  // A sync may have replaced `record` in the cache while the write was in flight.
+  const log = getCachedLog(vehicle_id);
+  const cachedRecord = log?.records.find((cached) => cached.id === id) ?? record;
+  const cachedCost = log?.costs[id];
   cacheEntry(vehicle_id, {
     id,
-    record: { ...record, ...fields, ...(state && { state_changed_at: Date.now() }) },
-    cost: cost ? { ...cost, ...costFields } : null,
+    record: { ...cachedRecord, ...recordFields, ...(isStateChanged && { state_changed_at: Date.now() }) },
+    cost: cachedCost ? { ...cachedCost, ...costFields } : null,
   });
 }
 
-/** Makes a one-off or rejected record one of a catalog part. Its dates, cost, notes and photos stay. */
+/** Links a one-off or rejected record to a catalog part. Its dates, cost, notes and photos are kept. */
 export function matchRecord(record: PartRecord, part: Part): Promise<void> {
   return updateRecord(record, getPartFields(part));
+}
+
+/** Unlinks a record from its rejected part, which makes it visible to visitors as a one-off. */
+export function convertToOneOff(record: PartRecord): Promise<void> {
+  return updateRecord(record, getOneOffFields(record));
 }
 
 export async function deleteRecord({ id, vehicle_id }: PartRecord): Promise<void> {
@@ -60,7 +75,7 @@ export async function deleteRecord({ id, vehicle_id }: PartRecord): Promise<void
   cacheEntry(vehicle_id, { id, record: null, cost: null });
 }
 
-/** Shows a record that a callable has just made or changed, without waiting for its recount. */
+/** Reads a record that a callable has just written into the cache, without waiting for the recount. */
 export async function refreshRecord(vehicleId: string, id: string): Promise<void> {
   cacheEntry(vehicleId, await readEntry(vehicleId, { kind: "record", id }));
 }

@@ -1,18 +1,51 @@
 import { useMe } from "@context/session";
 import type { BuildTotals } from "@domain/build-log/totals";
+import { fromStored } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { useQuery } from "@tanstack/react-query";
-import { keyBy } from "es-toolkit";
+import { keyBy, noop } from "es-toolkit";
+import { onSnapshot, query, Timestamp, where, type Unsubscribe } from "firebase/firestore";
 import { collectionAt, readAll } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
+import { queryClient } from "../data/queryClient";
 
-/** The member's private figures by vehicle id. A vehicle with an empty log has none. */
-export function useGarageTotals(): Loadable<Record<string, BuildTotals>> {
+/** Keyed by vehicle id. A vehicle whose log has never had an entry is absent. */
+export type GarageTotals = Record<string, BuildTotals>;
+
+const GARAGE_TOTALS_KEY = mirroredKey("essential", "garage-totals");
+
+/** `changed_at` is a request time, so two writes can commit in the opposite order. */
+const CURSOR_OVERLAP_MS = 1000;
+
+function keyByVehicle(totals: BuildTotals[]): GarageTotals {
+  return keyBy(totals, ({ id }) => id);
+}
+
+/** The member's private figures. `watchGarageTotals` supplies them, and only `refetch` reads them all. */
+export function useGarageTotals(): Loadable<GarageTotals> {
   const { id } = useMe();
   return useQuery({
-    queryKey: mirroredKey("essential", "garage-totals"),
-    queryFn: async () =>
-      keyBy(await readAll<BuildTotals>(collectionAt(paths.garageTotals(id))), (totals) => totals.id),
+    queryKey: GARAGE_TOTALS_KEY,
+    queryFn: async () => keyByVehicle(await readAll(collectionAt(paths.garageTotals(id)))),
+    enabled: false,
   });
+}
+
+/** Keeps the cached totals current, reading only the documents that changed since the newest cached one. */
+export function watchGarageTotals(uid: string): Unsubscribe {
+  const cachedTotals = Object.values(queryClient.getQueryData<GarageTotals>(GARAGE_TOTALS_KEY) ?? {});
+  const cursor = Math.max(0, ...cachedTotals.map((totals) => totals.changed_at - CURSOR_OVERLAP_MS));
+  return onSnapshot(
+    query(collectionAt(paths.garageTotals(uid)), where("changed_at", ">", Timestamp.fromMillis(cursor))),
+    { includeMetadataChanges: true },
+    ({ docs, metadata }) => {
+      // Offline, the SDK emits an empty snapshot from its own cache.
+      if (metadata.fromCache) return;
+      const changed = keyByVehicle(docs.map((snapshot) => fromStored(snapshot.data())));
+      queryClient.setQueryData<GarageTotals>(GARAGE_TOTALS_KEY, (totals) => ({ ...totals, ...changed }));
+    },
+    // The SDK retries network errors itself. The listener fails only when the session ends.
+    noop,
+  );
 }

@@ -1,0 +1,56 @@
+import type { Milestone } from "@domain/build-log/milestone";
+import { isPubliclyInstalled, type PartRecord, type RecordCost } from "@domain/build-log/record";
+import { photoFolders } from "@domain/media/photos";
+import type { Instant } from "@domain/store/documents";
+import { compact, uniq } from "es-toolkit";
+import type { MediaCleaner } from "../services";
+import { removeDroppedPhotos } from "../shared/droppedPhotos";
+import type { Change } from "../shared/onChange";
+import { readVehicle } from "../vehicles/readVehicle";
+import { recountChange } from "./recount";
+
+/** A write to the document `id` in one of a vehicle's log collections. */
+export interface EntryEvent<Document> extends Change<Document> {
+  vehicleId: string;
+  id: string;
+  committedAt: Instant;
+}
+
+export async function handleRecordChange(
+  media: MediaCleaner,
+  { vehicleId, id, committedAt, before, after }: EntryEvent<PartRecord>,
+): Promise<void> {
+  const vehicle = await readVehicle(vehicleId);
+  if (!vehicle) return;
+  const publicVersions = compact([before, after]).filter(isPubliclyInstalled);
+  const partIds = uniq(compact(publicVersions.map((record) => record.part_id)));
+  const publicEffect = publicVersions.length > 0 ? { partIds } : null;
+  await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, publicEffect);
+
+  const directory = photoFolders.vehicle(vehicle.owner_id, vehicleId);
+  await removeDroppedPhotos(media, directory, before?.photo_urls, after?.photo_urls);
+}
+
+export async function handleCostChange(
+  media: MediaCleaner,
+  { vehicleId, id, committedAt, before, after }: EntryEvent<RecordCost>,
+): Promise<void> {
+  const vehicle = await readVehicle(vehicleId);
+  if (!vehicle) return;
+  await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, null);
+
+  const directory = photoFolders.receipt(vehicle.owner_id, vehicleId);
+  await removeDroppedPhotos(media, directory, [before?.receipt_url], [after?.receipt_url]);
+}
+
+export async function handleMilestoneChange(
+  media: MediaCleaner,
+  { vehicleId, id, committedAt, before, after }: EntryEvent<Milestone>,
+): Promise<void> {
+  const vehicle = await readVehicle(vehicleId);
+  if (!vehicle) return;
+  await recountChange(vehicle, { kind: "milestone", id, committed_at: committedAt }, { partIds: [] });
+
+  const directory = photoFolders.vehicle(vehicle.owner_id, vehicleId);
+  await removeDroppedPhotos(media, directory, [before?.photo_url], [after?.photo_url]);
+}
