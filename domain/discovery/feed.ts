@@ -1,4 +1,4 @@
-import { compact, differenceBy, zip } from "es-toolkit";
+import { compact, differenceBy, isEqual, zip } from "es-toolkit";
 import type { FollowableBuild } from "./build";
 import type { Era } from "./listing";
 
@@ -12,6 +12,10 @@ export interface FeedFilters {
 }
 
 export const DEFAULT_FEED_FILTERS: FeedFilters = { sort: "personalized", make: null, era: null };
+
+export function isDefaultFilters(filters: FeedFilters): boolean {
+  return isEqual(filters, DEFAULT_FEED_FILTERS);
+}
 
 /** Discover promotes a followed build for this long after its latest activity. */
 export const PROMOTION_WINDOW_MS = 14 * 86_400_000;

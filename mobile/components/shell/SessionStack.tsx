@@ -1,5 +1,6 @@
 import { useSession } from "@context/session";
 import { useOwnProfile } from "@lib/accounts/ownProfile";
+import { useLinkAfterSignIn } from "@lib/accounts/useLinkAfterSignIn";
 import { Stack } from "expo-router";
 import { hide } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement } from "react";
@@ -21,6 +22,7 @@ export function SessionStack(): ReactElement | null {
   const known = useStage();
   const [stage, setStage] = useState(known);
   if (known && known !== stage) setStage(known);
+  useLinkAfterSignIn(stage && stage === "member");
 
   useEffect(() => {
     if (stage) hide();

@@ -1,21 +1,16 @@
-import { Button } from "@components/ui/Button";
-import { EmptyState } from "@components/ui/EmptyState";
-import { Screen, TabHeader } from "@components/ui/Screen";
+import { FeedList } from "@components/discovery/FeedList";
+import { FeedTabs } from "@components/discovery/FeedTabs";
+import { Screen } from "@components/ui/Screen";
 import { QuickLogButton } from "@components/vehicles/QuickLogButton";
-import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { FeedTab } from "@domain/discovery/feed";
+import { useState, type ReactElement } from "react";
 
 export default function FeedRoute(): ReactElement {
+  const [tab, setTab] = useState<FeedTab>("discover");
   return (
     <Screen>
-      <TabHeader title="Feed" />
-      <EmptyState
-        art="view-dashboard-outline"
-        title="Follow builds to fill your feed"
-        message="Start with your own."
-      >
-        <Button label="Open your garage" onPress={() => router.navigate("/garage")} />
-      </EmptyState>
+      <FeedTabs value={tab} onChange={setTab} />
+      <FeedList key={tab} tab={tab} />
       <QuickLogButton />
     </Screen>
   );

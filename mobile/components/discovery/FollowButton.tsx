@@ -1,0 +1,46 @@
+import { useMe } from "@context/session";
+import { themedStyles } from "@context/theme";
+import type { BuildSummary } from "@domain/discovery/build";
+import { vehicleName } from "@domain/vehicles/vehicle";
+import { useAction } from "@lib/data/useAction";
+import { setFollowed } from "@lib/discovery/follows";
+import { selectionAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import { Button } from "../ui/Button";
+
+interface Props {
+  build: BuildSummary;
+  /** Undefined while loading, which disables the button. */
+  isFollowed: boolean | undefined;
+  isOnPhoto?: boolean;
+}
+
+/** Renders nothing for the user's own build. */
+export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElement | null {
+  const styles = useStyles();
+  const uid = useMe().id;
+  const follow = useAction((shouldFollow: boolean) => setFollowed(uid, build.id, shouldFollow));
+  if (build.owner_id === uid) return null;
+
+  const label = isFollowed ? "Following" : "Follow";
+  const followedKind = isOnPhoto ? "onPhoto" : "secondary";
+  const toggleFollow = (): void => {
+    void selectionAsync();
+    follow.mutate(!isFollowed);
+  };
+  return (
+    <Button
+      size="pill"
+      kind={isFollowed ? followedKind : "primary"}
+      icon={isFollowed ? "check" : "plus"}
+      label={label}
+      aria-label={`${label} ${vehicleName(build)}`}
+      accessibilityHint={isFollowed ? "Unfollows this build" : undefined}
+      disabled={isFollowed === undefined}
+      style={isFollowed && isOnPhoto && styles.outlined}
+      onPress={toggleFollow}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ outlined: { borderWidth: 1, borderColor: colors.edge } }));

@@ -1,0 +1,62 @@
+import { useVisibleItems } from "@context/hiddenAuthors";
+import { useMe } from "@context/session";
+import { markAllNotificationsReadCall } from "@domain/notifications/calls";
+import type { Notification } from "@domain/notifications/notification";
+import { PAGE_SIZE } from "@domain/store/documents";
+import { paths } from "@domain/store/paths";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { noop } from "es-toolkit";
+import { limit, orderBy, query, where, type Query, type QueryConstraint } from "firebase/firestore";
+import { useEffect, useMemo, useState } from "react";
+import { collectionAt, commit, docAt } from "../data/firestore";
+import { listenToQuery } from "../data/listenToQuery";
+import type { Paged } from "../data/loadable";
+import { mirroredKey } from "../data/mirror";
+import { queryClient } from "../data/queryClient";
+import { call } from "../data/request";
+import { useLivePages } from "../data/useLivePages";
+
+/** The badge shows "9+" above this count, which bounds the documents that its listener reads. */
+const MAX_BADGE_COUNT = 9;
+
+const OFFLINE_COPY_KEY = mirroredKey("browsing", "notifications");
+
+function queryNotifications(uid: string, ...constraints: QueryConstraint[]): Query {
+  return query(collectionAt(paths.notifications), where("user_id", "==", uid), ...constraints);
+}
+
+/** Returns the user's notifications, live and newest first. The first page is also readable offline. */
+export function useNotifications(): Paged<Notification> {
+  const uid = useMe().id;
+  const live = useLivePages<Notification>(useMemo(() => queryNotifications(uid, orderBy("created_at", "desc")), [uid]));
+  const offlineCopy = useQuery<Notification[]>({ queryKey: OFFLINE_COPY_KEY, queryFn: skipToken });
+
+  useEffect(() => {
+    if (live.data) queryClient.setQueryData(OFFLINE_COPY_KEY, live.data.slice(0, PAGE_SIZE));
+  }, [live.data]);
+
+  return { ...live, data: useVisibleItems(live.data ?? offlineCopy.data, "actor_id") };
+}
+
+/** Returns the unread count as badge text, or undefined when it is zero. */
+export function useUnreadBadge(): string | undefined {
+  const uid = useMe().id;
+  const [unreadCount, setUnreadCount] = useState(0);
+
+  useEffect(() => {
+    const unread = queryNotifications(uid, where("read", "==", false), limit(MAX_BADGE_COUNT + 1));
+    // The Notifications screen reports connection errors. The badge keeps its last value.
+    return listenToQuery(unread, (snapshots) => setUnreadCount(snapshots.length), noop);
+  }, [uid]);
+
+  if (unreadCount === 0) return undefined;
+  return unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount);
+}
+
+export function markNotificationRead(id: string): Promise<void> {
+  return commit((batch) => batch.update(docAt(paths.notification(id)), { read: true }));
+}
+
+export async function markAllNotificationsRead(): Promise<void> {
+  await call(markAllNotificationsReadCall, null);
+}
