@@ -13,7 +13,11 @@ type OwnerFields = Pick<BuildSummary, "owner_id" | "owner_handle" | "owner_avata
  * Returns `prefixMatches`, then the owners of `builds` whose handles match `terms`. The latter is how
  * "maya" finds boxer_maya, which a prefix query cannot.
  */
-export function mergePeopleResults(prefixMatches: Person[], builds: OwnerFields[], terms: string[]): Person[] {
+export function mergePeopleResults(
+  prefixMatches: Person[],
+  builds: OwnerFields[],
+  terms: string[],
+): Person[] {
   const owners = builds
     .filter(({ owner_handle }) => matchesHandle(owner_handle, terms))
     .map((build) => ({ id: build.owner_id, handle: build.owner_handle, avatar_url: build.owner_avatar_url }));

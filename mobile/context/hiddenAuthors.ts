@@ -9,5 +9,8 @@ export function useVisibleItems<Item extends Record<Field, string | null>, Field
   authorField: Field,
 ): Item[] | undefined {
   const hiddenIds = use(HiddenAuthorsContext);
-  return useMemo(() => items?.filter((item) => !hiddenIds.has(item[authorField])), [items, authorField, hiddenIds]);
+  return useMemo(
+    () => items?.filter((item) => !hiddenIds.has(item[authorField])),
+    [items, authorField, hiddenIds],
+  );
 }

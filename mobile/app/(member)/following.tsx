@@ -17,14 +17,23 @@ export default function FollowingRoute(): ReactElement {
     </Column>
   );
   const empty = (
-    <EmptyState art="car-multiple" title="No builds here yet" message="Follow a build to see its new parts and milestones in your feed.">
+    <EmptyState
+      art="car-multiple"
+      title="No builds here yet"
+      message="Follow a build to see its new parts and milestones in your feed."
+    >
       <Button icon="magnify" label="Find builds" onPress={() => router.navigate("/search")} />
     </EmptyState>
   );
   return (
     <Screen>
       <PushedHeader title="Builds you follow" />
-      <List source={builds} header={header} empty={empty} renderItem={(build, position) => <BuildRow build={build} {...position} />} />
+      <List
+        source={builds}
+        header={header}
+        empty={empty}
+        renderItem={(build, position) => <BuildRow build={build} {...position} />}
+      />
     </Screen>
   );
 }

@@ -22,11 +22,20 @@ export default function SearchRoute(): ReactElement {
       <Row gap={10} style={{ paddingHorizontal: GUTTER, paddingVertical: 10 }}>
         <IconButton icon="chevron-left" label="Back" onPress={goBack} />
         <Column grow>
-          <SearchBox autoFocus placeholder={SEARCH_PLACEHOLDER} value={inputText} onChangeText={setInputText} />
+          <SearchBox
+            autoFocus
+            placeholder={SEARCH_PLACEHOLDER}
+            value={inputText}
+            onChangeText={setInputText}
+          />
         </Column>
       </Row>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {parseSearchTerms(searchText).length > 0 ? <SearchResults searchText={searchText} /> : <SearchHints onSelect={setInputText} />}
+        {parseSearchTerms(searchText).length > 0 ? (
+          <SearchResults searchText={searchText} />
+        ) : (
+          <SearchHints onSelect={setInputText} />
+        )}
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -24,15 +24,36 @@ export function AvatarField({ handle, draft }: { handle: string; draft: PhotoDra
           <Avatar handle={handle} url={photo?.url ?? null} size={AVATAR_SIZE} />
         )}
         <Row wrap>
-          <Button kind="tinted" size="pill" icon="camera-outline" label={photo ? "Change photo" : "Add photo"} busy={isUploading} onPress={() => void draft.pick()} />
-          {photo?.failure && <Button kind="danger" size="pill" label="Retry" onPress={() => draft.retry(photo.id)} />}
-          {photo && <Button kind="secondary" size="pill" label="Remove" aria-label="Remove photo" onPress={() => draft.remove(photo.id)} />}
+          <Button
+            kind="tinted"
+            size="pill"
+            icon="camera-outline"
+            label={photo ? "Change photo" : "Add photo"}
+            busy={isUploading}
+            onPress={() => void draft.pick()}
+          />
+          {photo?.failure && (
+            <Button kind="danger" size="pill" label="Retry" onPress={() => draft.retry(photo.id)} />
+          )}
+          {photo && (
+            <Button
+              kind="secondary"
+              size="pill"
+              label="Remove"
+              aria-label="Remove photo"
+              onPress={() => draft.remove(photo.id)}
+            />
+          )}
         </Row>
       </Column>
       <Problem message={photo?.failure ?? draft.refusals[0]} />
-      {draft.permissionDenied && <PermissionNotice message="Wrenchfolio needs access to your photos to use the one you pick." />}
+      {draft.permissionDenied && (
+        <PermissionNotice message="Wrenchfolio needs access to your photos to use the one you pick." />
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ preview: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: RADIUS.full } });
+const styles = StyleSheet.create({
+  preview: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: RADIUS.full },
+});

@@ -24,10 +24,21 @@ const MAX_PREVIEW_VEHICLES = 8;
 function VehiclesPreview({ garage }: { garage: Loadable<Vehicle[]> }): ReactElement {
   if (!useMe().garage_public) {
     const action = { label: "Change", onPress: () => router.navigate("/garage") };
-    return <Notice hue="neutral" icon="lock-outline" message="Your garage is private, so others see none." action={action} />;
+    return (
+      <Notice
+        hue="neutral"
+        icon="lock-outline"
+        message="Your garage is private, so others see none."
+        action={action}
+      />
+    );
   }
   if (!garage.data) {
-    return garage.error ? <ErrorState error={garage.error} onRetry={() => garage.refetch()} /> : <RowsSkeleton count={2} />;
+    return garage.error ? (
+      <ErrorState error={garage.error} onRetry={() => garage.refetch()} />
+    ) : (
+      <RowsSkeleton count={2} />
+    );
   }
   if (garage.data.length === 0) {
     const action = { label: "Add one", onPress: () => router.navigate("/vehicles/new") };
@@ -42,7 +53,10 @@ export function OwnProfile({ menu }: { menu: ReactNode }): ReactElement {
   const garage = useGarage();
   const followCount = useFollowCount().data;
   const publicVehicles = me.garage_public ? garage.data : [];
-  const followingStat = { label: "Following", value: followCount === undefined ? "–" : formatCount(followCount) };
+  const followingStat = {
+    label: "Following",
+    value: followCount === undefined ? "–" : formatCount(followCount),
+  };
   const stats = garage.data ? [...buildProfileStats(garage.data), followingStat] : [];
 
   return (
@@ -54,7 +68,12 @@ export function OwnProfile({ menu }: { menu: ReactNode }): ReactElement {
           <Column gap={10}>
             <SectionTitle title="Public vehicles">
               {Boolean(publicVehicles?.length) && (
-                <Button kind="link" size="inline" label="See all" onPress={() => router.navigate(`/users/${me.handle}`)} />
+                <Button
+                  kind="link"
+                  size="inline"
+                  label="See all"
+                  onPress={() => router.navigate(`/users/${me.handle}`)}
+                />
               )}
             </SectionTitle>
             <VehiclesPreview garage={garage} />

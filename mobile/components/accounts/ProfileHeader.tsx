@@ -42,12 +42,22 @@ export function ProfileHeader({ profile, builds, stats }: Props): ReactElement {
         <View style={styles.avatarRing}>
           <Avatar handle={profile.handle} url={profile.avatar_url} size={84} />
         </View>
-        {isOwn && <Button kind="secondary" size="pill" label="Edit profile" onPress={() => router.navigate("/settings/profile")} />}
+        {isOwn && (
+          <Button
+            kind="secondary"
+            size="pill"
+            label="Edit profile"
+            onPress={() => router.navigate("/settings/profile")}
+          />
+        )}
       </Row>
       <Column gap={12}>
         <Column gap={4}>
           <Row wrap>
-            <Text role="heading" variant={profile.handle.length > MAX_TITLE_LENGTH ? "heading" : "title"}>{`@${profile.handle}`}</Text>
+            <Text
+              role="heading"
+              variant={profile.handle.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+            >{`@${profile.handle}`}</Text>
             {profile.is_moderator && <Tag hue="violet" icon="shield-check" label="Moderator" />}
           </Row>
           {profile.bio !== null && <Text tone="text2">{profile.bio}</Text>}

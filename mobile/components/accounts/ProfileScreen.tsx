@@ -30,9 +30,14 @@ export function ProfileScreen({ handle, hasBackButton, children }: Props): React
   const buttonKind = isOpaque ? "secondary" : "onPhoto";
   return (
     <Screen bleed>
-      {children(({ nativeEvent }) => setIsOpaque(nativeEvent.contentOffset.y + height > PROFILE_COVER_HEIGHT))}
+      {children(({ nativeEvent }) =>
+        setIsOpaque(nativeEvent.contentOffset.y + height > PROFILE_COVER_HEIGHT),
+      )}
       {!isOpaque && <LightStatusBar />}
-      <Row gap={12} style={[styles.bar, isOpaque ? styles.opaque : styles.transparent, { paddingTop, height }]}>
+      <Row
+        gap={12}
+        style={[styles.bar, isOpaque ? styles.opaque : styles.transparent, { paddingTop, height }]}
+      >
         {hasBackButton && <IconButton kind={buttonKind} icon="chevron-left" label="Back" onPress={goBack} />}
         <Column grow>{isOpaque && <Text variant="heading" numberOfLines={1}>{`@${handle}`}</Text>}</Column>
         <ShareButton kind={buttonKind} title={`@${handle}`} route={`/users/${handle}`} />

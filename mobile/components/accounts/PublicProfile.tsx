@@ -12,13 +12,23 @@ import { SectionTitle } from "../ui/SectionTitle";
 import { ProfileHeader } from "./ProfileHeader";
 import { ProfileScreen } from "./ProfileScreen";
 
-const EMPTY_GARAGE = { art: "garage-variant", title: "No vehicles yet", message: "This garage is still waiting for its first build." } as const;
-const PRIVATE_GARAGE = { art: "lock-outline", title: "This garage is private", message: "Only its owner can see the builds inside." } as const;
+const EMPTY_GARAGE = {
+  art: "garage-variant",
+  title: "No vehicles yet",
+  message: "This garage is still waiting for its first build.",
+} as const;
+const PRIVATE_GARAGE = {
+  art: "lock-outline",
+  title: "This garage is private",
+  message: "Only its owner can see the builds inside.",
+} as const;
 
 /** A profile as every member sees it, with all of its public vehicles. */
 export function PublicProfile({ profile }: { profile: Profile }): ReactElement {
   const builds = useBuildsByOwner(profile);
-  const stats = builds.data?.length ? buildProfileStats(builds.data, { isPartial: builds.loadMore !== undefined }) : [];
+  const stats = builds.data?.length
+    ? buildProfileStats(builds.data, { isPartial: builds.loadMore !== undefined })
+    : [];
 
   const header = (
     <Column gap={20} style={{ paddingBottom: 10 }}>
@@ -34,7 +44,9 @@ export function PublicProfile({ profile }: { profile: Profile }): ReactElement {
   );
   return (
     <ProfileScreen hasBackButton handle={profile.handle}>
-      {(onScroll) => <BuildGrid hidesOwner source={builds} header={header} empty={empty} onScroll={onScroll} />}
+      {(onScroll) => (
+        <BuildGrid hidesOwner source={builds} header={header} empty={empty} onScroll={onScroll} />
+      )}
     </ProfileScreen>
   );
 }

@@ -46,7 +46,14 @@ export function CommentActionsSheet({ comment, vehicleOwnerId, onClose }: Props)
         <Menu>
           <MenuRow icon="account-outline" label="View profile" onPress={openProfile} />
           <MenuRow icon="content-copy" label="Copy text" onPress={() => copyText.mutate()} />
-          {canDelete && <MenuRow danger icon="trash-can-outline" label="Delete comment" onPress={() => setIsConfirming(true)} />}
+          {canDelete && (
+            <MenuRow
+              danger
+              icon="trash-can-outline"
+              label="Delete comment"
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
         </Menu>
         {isConfirming && (
           <ConfirmSheet

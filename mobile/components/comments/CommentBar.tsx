@@ -22,7 +22,11 @@ export function CommentBar({ vehicleId, canComment }: Props): ReactElement {
           {canComment ? (
             <CommentComposer vehicleId={vehicleId} />
           ) : (
-            <Notice hue="neutral" icon="lock-outline" message="Comments are off while your garage is private." />
+            <Notice
+              hue="neutral"
+              icon="lock-outline"
+              message="Comments are off while your garage is private."
+            />
           )}
         </BottomBar>
       </OnSheet>

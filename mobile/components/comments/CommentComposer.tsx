@@ -1,5 +1,10 @@
 import { TAP_SIZE } from "@constants/layout";
-import { clearCommentDraft, updateCommentDraft, useCommentDraft, type CommentDraft } from "@context/commentDrafts";
+import {
+  clearCommentDraft,
+  updateCommentDraft,
+  useCommentDraft,
+  type CommentDraft,
+} from "@context/commentDrafts";
 import { useMe } from "@context/session";
 import { commentBodySchema, MAX_COMMENT_LENGTH } from "@domain/comments/comment";
 import { formatCount } from "@domain/values/numbers";
@@ -25,7 +30,10 @@ function LengthCounter({ body }: { body: string }): ReactElement {
       <Text role="alert" variant="detailStrong" tone="red">
         {error}
       </Text>
-      <Text variant="detail" tone="text3">{`${formatCount(body.length)} / ${formatCount(MAX_COMMENT_LENGTH)}`}</Text>
+      <Text
+        variant="detail"
+        tone="text3"
+      >{`${formatCount(body.length)} / ${formatCount(MAX_COMMENT_LENGTH)}`}</Text>
     </Row>
   );
 }
@@ -54,8 +62,17 @@ export function CommentComposer({ vehicleId }: { vehicleId: string }): ReactElem
       <Problem message={post.error && describeProblem(post.error)} />
       {replyTo && (
         <Row spread>
-          <Text variant="detailStrong" tone="text2" numberOfLines={1}>{`Replying to @${replyTo.author_handle}`}</Text>
-          <IconButton icon="close" label="Cancel reply" size={24} onPress={() => updateCommentDraft(vehicleId, { replyTo: null })} />
+          <Text
+            variant="detailStrong"
+            tone="text2"
+            numberOfLines={1}
+          >{`Replying to @${replyTo.author_handle}`}</Text>
+          <IconButton
+            icon="close"
+            label="Cancel reply"
+            size={24}
+            onPress={() => updateCommentDraft(vehicleId, { replyTo: null })}
+          />
         </Row>
       )}
       <Row align="flex-end">

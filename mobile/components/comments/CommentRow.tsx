@@ -34,7 +34,12 @@ export function CommentRow({ comment, isByOwner, onReply, onOpenActions }: Props
   const author = `@${comment.author_handle}`;
   return (
     <Row gap={10} align="flex-start" style={styles.row}>
-      <Tap role="link" aria-label={`Profile of ${author}`} drawnSize={AVATAR_SIZE} onPress={() => router.navigate(`/users/${comment.author_handle}`)}>
+      <Tap
+        role="link"
+        aria-label={`Profile of ${author}`}
+        drawnSize={AVATAR_SIZE}
+        onPress={() => router.navigate(`/users/${comment.author_handle}`)}
+      >
         <Avatar handle={comment.author_handle} url={comment.author_avatar_url} size={AVATAR_SIZE} />
       </Tap>
       <Column grow>
@@ -46,16 +51,27 @@ export function CommentRow({ comment, isByOwner, onReply, onOpenActions }: Props
             {isByOwner && <Tag hue="blue" label="Owner" />}
             <Age instant={comment.created_at} />
           </Row>
-          <Tap aria-label={`Options for the comment by ${author}`} drawnSize={CONTROL_SIZE} onPress={onOpenActions}>
+          <Tap
+            aria-label={`Options for the comment by ${author}`}
+            drawnSize={CONTROL_SIZE}
+            onPress={onOpenActions}
+          >
             <Icon name="dots-horizontal" size={CONTROL_SIZE} tone="text3" />
           </Tap>
         </Row>
         <Text>
-          {comment.reply_to_handle !== null && <Text variant="strong" tone="blue">{`@${comment.reply_to_handle} `}</Text>}
+          {comment.reply_to_handle !== null && (
+            <Text variant="strong" tone="blue">{`@${comment.reply_to_handle} `}</Text>
+          )}
           {comment.body}
         </Text>
         {onReply && (
-          <Tap aria-label={`Reply to ${author}`} drawnSize={CONTROL_SIZE} style={styles.reply} onPress={onReply}>
+          <Tap
+            aria-label={`Reply to ${author}`}
+            drawnSize={CONTROL_SIZE}
+            style={styles.reply}
+            onPress={onReply}
+          >
             <Text variant="detailStrong" tone="text3">
               Reply
             </Text>

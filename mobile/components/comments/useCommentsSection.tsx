@@ -41,14 +41,22 @@ export function useCommentsSection(vehicle: Vehicle, isActive: boolean): Vehicle
       <EmptyState
         art="comment-text-outline"
         title="No comments yet"
-        message={isOwner ? "What others say about this build shows up here." : "Ask about a part, or say what you like."}
+        message={
+          isOwner
+            ? "What others say about this build shows up here."
+            : "Ask about a part, or say what you like."
+        }
       />
     ),
     pinned: (
       <>
         <CommentBar vehicleId={vehicle.id} canComment={canComment} />
         {selectedComment && (
-          <CommentActionsSheet comment={selectedComment} vehicleOwnerId={vehicle.owner_id} onClose={() => setSelectedComment(null)} />
+          <CommentActionsSheet
+            comment={selectedComment}
+            vehicleOwnerId={vehicle.owner_id}
+            onClose={() => setSelectedComment(null)}
+          />
         )}
       </>
     ),

@@ -23,14 +23,20 @@ interface ActivityDescription {
 }
 
 export function describeActivity(activity: Activity | null): ActivityDescription {
-  if (!activity) return { icon: "garage-variant", hue: "green", label: "New build", title: "Rolled into the garage" };
+  if (!activity)
+    return { icon: "garage-variant", hue: "green", label: "New build", title: "Rolled into the garage" };
   if (activity.kind === "part") {
     const { product, fitment } = splitFitment(activity.name);
     const label = compact(["New part", activity.brand]).join(" · ");
     return { icon: CATEGORY_LOOKS[activity.category].icon, hue: "blue", label, title: product, fitment };
   }
   const { icon, hue, label } = MILESTONE_LOOKS[activity.type];
-  return { icon, hue, label: activity.type === "other" ? "Milestone" : `${label} milestone`, title: activity.title };
+  return {
+    icon,
+    hue,
+    label: activity.type === "other" ? "Milestone" : `${label} milestone`,
+    title: activity.title,
+  };
 }
 
 /** A build's latest part or milestone. */

@@ -25,7 +25,13 @@ export function AddPartBar({ part }: { part: Part }): ReactElement {
     <>
       <BottomBar>
         <Row gap={10}>
-          <Button kind="secondary" icon="clipboard-list-outline" label="Plan it" style={{ paddingHorizontal: 16 }} onPress={() => startInstall("planned")} />
+          <Button
+            kind="secondary"
+            icon="clipboard-list-outline"
+            label="Plan it"
+            style={{ paddingHorizontal: 16 }}
+            onPress={() => startInstall("planned")}
+          />
           <Button grow icon="plus" label="Add to my build" onPress={() => startInstall("installed")} />
         </Row>
       </BottomBar>

@@ -40,10 +40,17 @@ export function BuildGrid({ hidesOwner, ...list }: Props): ReactElement {
       gap={TILE_GAP}
       skeleton={<GridSkeleton />}
       renderItem={(build, _, index) => (
-        <BuildTile build={build} hidesOwner={hidesOwner} style={index % COLUMN_COUNT === 0 ? styles.left : styles.right} />
+        <BuildTile
+          build={build}
+          hidesOwner={hidesOwner}
+          style={index % COLUMN_COUNT === 0 ? styles.left : styles.right}
+        />
       )}
     />
   );
 }
 
-const styles = StyleSheet.create({ left: { marginRight: TILE_GAP / 2 }, right: { marginLeft: TILE_GAP / 2 } });
+const styles = StyleSheet.create({
+  left: { marginRight: TILE_GAP / 2 },
+  right: { marginLeft: TILE_GAP / 2 },
+});

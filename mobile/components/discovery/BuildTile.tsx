@@ -20,7 +20,10 @@ export interface TileOptions {
 
 function buildCaptions(build: BuildSummary, { hidesOwner }: TileOptions): [title: string, subtitle: string] {
   if (!hidesOwner) return [`${build.make} ${build.model}`, `${build.year} · @${build.owner_handle}`];
-  return [vehicleName(build), build.nickname ? modelName(build) : (build.trim ?? countOf(build.part_count, "part"))];
+  return [
+    vehicleName(build),
+    build.nickname ? modelName(build) : (build.trim ?? countOf(build.part_count, "part")),
+  ];
 }
 
 interface Props extends TileOptions {
@@ -49,9 +52,17 @@ export function BuildTile({ build, style, ...options }: Props): ReactElement {
 }
 
 /** A short horizontal list of tiles. It does not recycle, so `builds` must be bounded. */
-export function BuildCarousel({ builds, ...options }: TileOptions & { builds: BuildSummary[] }): ReactElement {
+export function BuildCarousel({
+  builds,
+  ...options
+}: TileOptions & { builds: BuildSummary[] }): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.carousel} contentContainerStyle={styles.carouselContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.carousel}
+      contentContainerStyle={styles.carouselContent}
+    >
       {builds.map((build) => (
         <BuildTile key={build.id} build={build} style={styles.carouselTile} {...options} />
       ))}

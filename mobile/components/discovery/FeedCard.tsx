@@ -24,7 +24,9 @@ const MAX_HEADING_LENGTH = 18;
 
 function buildAccessibilityLabel(build: FollowableBuild): string {
   const { label, title } = describeActivity(build.activity);
-  return compact([build.nickname, modelName(build), `by @${build.owner_handle}`, `${label}: ${title}`]).join(", ");
+  return compact([build.nickname, modelName(build), `by @${build.owner_handle}`, `${label}: ${title}`]).join(
+    ", ",
+  );
 }
 
 export const FeedCard = memo(function FeedCard({ build }: { build: FollowableBuild }): ReactElement {
@@ -32,7 +34,11 @@ export const FeedCard = memo(function FeedCard({ build }: { build: FollowableBui
   const title = modelName(build);
   return (
     <Card flush>
-      <Tap role="link" aria-label={buildAccessibilityLabel(build)} onPress={() => router.navigate(`/vehicles/${build.id}`)}>
+      <Tap
+        role="link"
+        aria-label={buildAccessibilityLabel(build)}
+        onPress={() => router.navigate(`/vehicles/${build.id}`)}
+      >
         <View style={styles.photo}>
           <VehicleCover vehicle={build} />
           <Scrim kind="card" />
@@ -49,7 +55,11 @@ export const FeedCard = memo(function FeedCard({ build }: { build: FollowableBui
       {/* A sibling of the link, because screen readers cannot reach a button nested in one. */}
       <Row align="flex-end" style={styles.overlay}>
         <Column grow gap={2} aria-hidden style={styles.caption}>
-          <Text variant={title.length > MAX_HEADING_LENGTH ? "cardTitle" : "heading"} tone="white" numberOfLines={2}>
+          <Text
+            variant={title.length > MAX_HEADING_LENGTH ? "cardTitle" : "heading"}
+            tone="white"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           <Row gap={6}>
@@ -68,7 +78,12 @@ export const FeedCard = memo(function FeedCard({ build }: { build: FollowableBui
 
 const useStyles = themedStyles((colors) => ({
   photo: { aspectRatio: FEED_PHOTO_ASPECT_RATIO, alignItems: "flex-start", padding: 10 },
-  nickname: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.full, backgroundColor: colors.photoButton },
+  nickname: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.photoButton,
+  },
   overlay: {
     position: "absolute",
     top: 0,

@@ -59,21 +59,41 @@ export function DiscoverControls({ filters, onChange }: DiscoverControlsProps): 
 
   return (
     <>
-      <SearchRow icon="tune-variant" label="Sort and filter" kind={isDefaultFilters(filters) ? "secondary" : "primary"} onPress={openSheet} />
+      <SearchRow
+        icon="tune-variant"
+        label="Sort and filter"
+        kind={isDefaultFilters(filters) ? "secondary" : "primary"}
+        onPress={openSheet}
+      />
       <ChipRow>
-        {filters.sort !== DEFAULT_FEED_FILTERS.sort && <Chip opens selected label={SORT_LOOKS[filters.sort].label} onPress={openSheet} />}
+        {filters.sort !== DEFAULT_FEED_FILTERS.sort && (
+          <Chip opens selected label={SORT_LOOKS[filters.sort].label} onPress={openSheet} />
+        )}
         {filters.era !== null && <Chip opens selected label={formatEra(filters.era)} onPress={openSheet} />}
         {[null, ...makes].map((make) => (
-          <Chip key={make ?? ""} label={make ?? "All makes"} selected={make === filters.make} onPress={() => onChange({ ...filters, make: make === filters.make ? null : make })} />
+          <Chip
+            key={make ?? ""}
+            label={make ?? "All makes"}
+            selected={make === filters.make}
+            onPress={() => onChange({ ...filters, make: make === filters.make ? null : make })}
+          />
         ))}
       </ChipRow>
-      {isSheetOpen && <FeedFilterSheet filters={filters} onApply={applyFilters} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <FeedFilterSheet filters={filters} onApply={applyFilters} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }
 
 export function FollowingControls(): ReactElement {
-  return <SearchRow icon="format-list-checks" label="Builds you follow" onPress={() => router.navigate("/following")} />;
+  return (
+    <SearchRow
+      icon="format-list-checks"
+      label="Builds you follow"
+      onPress={() => router.navigate("/following")}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

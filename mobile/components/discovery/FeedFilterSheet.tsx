@@ -45,19 +45,34 @@ export function FeedFilterSheet({ filters, onApply, onClose }: Props): ReactElem
   );
   return (
     <Sheet title="Sort and filter" footer={footer} onClose={onClose}>
-      <Segmented label="Sort" options={optionsOf(SORT_LOOKS)} value={draft.sort} onChange={(sort) => updateDraft({ sort })} />
+      <Segmented
+        label="Sort"
+        options={optionsOf(SORT_LOOKS)}
+        value={draft.sort}
+        onChange={(sort) => updateDraft({ sort })}
+      />
       <Field label="Make">
         <SearchBox placeholder="Find a make" value={makeSearchText} onChangeText={setMakeSearchText} />
         <Row wrap gap={10} style={{ paddingTop: 4 }}>
           {listMakeOptions(makeSearchText, draft.make).map((make) => (
-            <Chip key={make} label={make} selected={make === draft.make} onPress={() => updateDraft({ make: make === draft.make ? null : make })} />
+            <Chip
+              key={make}
+              label={make}
+              selected={make === draft.make}
+              onPress={() => updateDraft({ make: make === draft.make ? null : make })}
+            />
           ))}
         </Row>
       </Field>
       <Field label="Era">
         <Row wrap gap={10}>
           {listEras(new Date().getFullYear() + 1).map((era) => (
-            <Chip key={era} label={formatEra(era)} selected={era === draft.era} onPress={() => updateDraft({ era: era === draft.era ? null : era })} />
+            <Chip
+              key={era}
+              label={formatEra(era)}
+              selected={era === draft.era}
+              onPress={() => updateDraft({ era: era === draft.era ? null : era })}
+            />
           ))}
         </Row>
       </Field>

@@ -23,18 +23,31 @@ export function FeedList({ tab }: { tab: FeedTab }): ReactElement {
   const header = (
     <Column gap={CARD_GAP} style={{ paddingVertical: CARD_GAP }}>
       <ConnectionBanner source={feed} />
-      {tab === "discover" ? <DiscoverControls filters={filters} onChange={setFilters} /> : <FollowingControls />}
+      {tab === "discover" ? (
+        <DiscoverControls filters={filters} onChange={setFilters} />
+      ) : (
+        <FollowingControls />
+      )}
       {tab === "discover" && <FirstVehiclePrompt />}
       {feed.data?.[0]?.isSuggestion && <SuggestionsPrompt />}
     </Column>
   );
   const empty = isDefaultFilters(filters) ? (
-    <EmptyState art="car-multiple" title={FOLLOW_PROMPT} message="There are no public builds to show yet. Yours can be the first.">
+    <EmptyState
+      art="car-multiple"
+      title={FOLLOW_PROMPT}
+      message="There are no public builds to show yet. Yours can be the first."
+    >
       <Button label="Open your garage" onPress={() => router.navigate("/garage")} />
     </EmptyState>
   ) : (
     <EmptyState art="car-search-outline" title="No builds match" message="Try another make or era.">
-      <Button kind="secondary" size="small" label="Clear filters" onPress={() => setFilters(DEFAULT_FEED_FILTERS)} />
+      <Button
+        kind="secondary"
+        size="small"
+        label="Clear filters"
+        onPress={() => setFilters(DEFAULT_FEED_FILTERS)}
+      />
     </EmptyState>
   );
 

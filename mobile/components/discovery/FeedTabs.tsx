@@ -23,7 +23,13 @@ export function FeedTabs({ value, onChange }: Pick<Choice<FeedTab>, "value" | "o
         {TABS.map((tab) => {
           const isSelected = tab.value === value;
           return (
-            <Tap key={tab.value} role="tab" aria-selected={isSelected} style={styles.tab} onPress={() => onChange(tab.value)}>
+            <Tap
+              key={tab.value}
+              role="tab"
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => onChange(tab.value)}
+            >
               <Text variant="heading" tone={isSelected ? "text" : "text3"} numberOfLines={1}>
                 {tab.label}
               </Text>
@@ -39,5 +45,13 @@ export function FeedTabs({ value, onChange }: Pick<Choice<FeedTab>, "value" | "o
 const useStyles = themedStyles((colors) => ({
   header: { paddingHorizontal: GUTTER, borderBottomWidth: 1, borderColor: colors.line },
   tab: { minHeight: 54, flexShrink: 1, justifyContent: "center" },
-  underline: { position: "absolute", left: 0, right: 0, bottom: -1, height: 3, borderRadius: 2, backgroundColor: colors.accent },
+  underline: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: -1,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+  },
 }));

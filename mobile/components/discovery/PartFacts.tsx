@@ -37,7 +37,14 @@ export function PartFacts({ part }: { part: Part }): ReactElement {
         </Text>
         {fitment !== "" && <Text tone="text2">{fitment}</Text>}
         {url !== null && (
-          <Button role="link" kind="link" size="inline" icon="open-in-new" label="Product page" onPress={() => openUrl.mutate(url)} />
+          <Button
+            role="link"
+            kind="link"
+            size="inline"
+            icon="open-in-new"
+            label="Product page"
+            onPress={() => openUrl.mutate(url)}
+          />
         )}
       </Column>
     </Column>

@@ -24,15 +24,24 @@ function VerifiedPartPage({ part }: Props): ReactElement {
     <Column gap={20} style={{ paddingBottom: 10 }}>
       <ConnectionBanner source={builds} />
       <PartFacts part={part} />
-      <SectionTitle title="Builds running this part" note={builds.totalCount ? countOf(builds.totalCount, "build") : undefined} />
+      <SectionTitle
+        title="Builds running this part"
+        note={builds.totalCount ? countOf(builds.totalCount, "build") : undefined}
+      />
     </Column>
   );
   const empty = (
-    <EmptyState art="car-wrench" title="No public build runs it yet" message="Have it on yours? Add it, and be the first one here." />
+    <EmptyState
+      art="car-wrench"
+      title="No public build runs it yet"
+      message="Have it on yours? Add it, and be the first one here."
+    />
   );
   return (
     <Screen>
-      <PushedHeader action={<ShareButton title={`${part.brand} ${part.name}`} route={`/parts/${part.id}`} />} />
+      <PushedHeader
+        action={<ShareButton title={`${part.brand} ${part.name}`} route={`/parts/${part.id}`} />}
+      />
       <BuildGrid source={builds} header={header} empty={empty} />
       <AddPartBar part={part} />
     </Screen>
@@ -45,7 +54,11 @@ function UnverifiedPartPage({ part }: Props): ReactElement {
     <ScrollScreen>
       <PartFacts part={part} />
       {part.reject_reason === null ? (
-        <Notice hue="amber" icon="clock-outline" message="A moderator will check this part. Until then, nobody else can see it." />
+        <Notice
+          hue="amber"
+          icon="clock-outline"
+          message="A moderator will check this part. Until then, nobody else can see it."
+        />
       ) : (
         <>
           <Notice hue="red" icon="alert-circle-outline" message={part.reject_reason} />

@@ -51,12 +51,29 @@ export function SearchResults({ searchText }: { searchText: string }): ReactElem
   const empty = hasPeople ? (
     <Text tone="text2">No public builds match.</Text>
   ) : (
-    <EmptyState art="car-search-outline" title="No builds or people match" message="Check the spelling, or try just a make, a model or a handle." />
+    <EmptyState
+      art="car-search-outline"
+      title="No builds or people match"
+      message="Check the spelling, or try just a make, a model or a handle."
+    />
   );
-  return <List source={builds} header={header} empty={empty} renderItem={(build, position) => <BuildRow build={build} {...position} />} />;
+  return (
+    <List
+      source={builds}
+      header={header}
+      empty={empty}
+      renderItem={(build, position) => <BuildRow build={build} {...position} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: 4, paddingBottom: 8 },
-  person: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
+  person: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
 });

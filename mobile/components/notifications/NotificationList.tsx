@@ -42,11 +42,17 @@ export function NotificationList({ source }: { source: Paged<Notification> }): R
     </Column>
   );
   const empty = (
-    <EmptyState art="bell-outline" title="All quiet" message="Followers, comments, part reviews and event news show up here.">
+    <EmptyState
+      art="bell-outline"
+      title="All quiet"
+      message="Followers, comments, part reviews and event news show up here."
+    >
       <Button kind="secondary" size="small" label="Discover builds" onPress={() => router.navigate("/")} />
     </EmptyState>
   );
-  return <List ref={listRef} source={{ ...source, data }} header={header} empty={empty} renderItem={renderItem} />;
+  return (
+    <List ref={listRef} source={{ ...source, data }} header={header} empty={empty} renderItem={renderItem} />
+  );
 }
 
 const styles = StyleSheet.create({ sectionTitle: { paddingTop: 16, paddingBottom: 8 } });

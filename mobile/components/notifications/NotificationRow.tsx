@@ -75,13 +75,24 @@ export function NotificationRow({ notification }: Props): ReactElement {
           {age}
         </Text>
       </Column>
-      {ownVehicle ? <VehicleThumbnail vehicle={ownVehicle} size={48} /> : <Icon name="chevron-right" tone="text3" />}
+      {ownVehicle ? (
+        <VehicleThumbnail vehicle={ownVehicle} size={48} />
+      ) : (
+        <Icon name="chevron-right" tone="text3" />
+      )}
     </Tap>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 18, paddingRight: CARD_PADDING, paddingVertical: 12 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingLeft: 18,
+    paddingRight: CARD_PADDING,
+    paddingVertical: 12,
+  },
   unreadDot: { ...square(7, RADIUS.full), position: "absolute", left: 6, backgroundColor: colors.blue },
   badge: {
     ...square(22, RADIUS.full),

@@ -8,7 +8,9 @@ export function PushPermissionNotice(): ReactElement | null {
   const permission = usePushPermission();
   const request = useAction(requestPushPermission);
   if (permission === "denied") {
-    return <PermissionNotice message="Wrenchfolio needs notification access to alert you while it's closed." />;
+    return (
+      <PermissionNotice message="Wrenchfolio needs notification access to alert you while it's closed." />
+    );
   }
   if (permission !== "undetermined") return null;
   return (

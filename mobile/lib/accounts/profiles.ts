@@ -7,7 +7,10 @@ import type { Loadable } from "../data/loadable";
 import { rememberOwnProfile } from "./ownProfile";
 
 async function readProfileByHandle(handleKey: string): Promise<Profile | null> {
-  const { items } = await readPage<Profile>(query(collectionAt(paths.profiles), where("handle_key", "==", handleKey)), 1);
+  const { items } = await readPage<Profile>(
+    query(collectionAt(paths.profiles), where("handle_key", "==", handleKey)),
+    1,
+  );
   return items.find(({ suspended }) => !suspended) ?? null;
 }
 
@@ -22,7 +25,10 @@ export function useProfileByHandle(handle: string): Loadable<Profile | null> {
   });
 }
 
-export async function updateOwnProfile(me: Profile, fields: Pick<Profile, "bio" | "avatar_url">): Promise<void> {
+export async function updateOwnProfile(
+  me: Profile,
+  fields: Pick<Profile, "bio" | "avatar_url">,
+): Promise<void> {
   await commit((batch) => batch.update(docAt(paths.profile(me.id)), fields));
   rememberOwnProfile({ ...me, ...fields });
 }

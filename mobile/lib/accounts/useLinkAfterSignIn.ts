@@ -23,7 +23,8 @@ export function useLinkAfterSignIn(isMember: boolean | undefined): void {
 
   useEffect(() => {
     if (!isMember) return;
-    if (wasRedirected.current && pendingRoute.current) router.push(pendingRoute.current, { withAnchor: true });
+    if (wasRedirected.current && pendingRoute.current)
+      router.push(pendingRoute.current, { withAnchor: true });
     pendingRoute.current = null;
   }, [isMember]);
 }

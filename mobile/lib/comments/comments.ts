@@ -21,7 +21,11 @@ export function useComments(vehicleId: string, options: { enabled: boolean }): P
   return { ...comments, data: useVisibleItems(comments.data, "author_id") };
 }
 
-export async function postComment(me: Profile, vehicleId: string, { id, body, replyTo }: CommentDraft): Promise<void> {
+export async function postComment(
+  me: Profile,
+  vehicleId: string,
+  { id, body, replyTo }: CommentDraft,
+): Promise<void> {
   const comment: Omit<Comment, "created_at"> = {
     id,
     vehicle_id: vehicleId,
@@ -33,7 +37,9 @@ export async function postComment(me: Profile, vehicleId: string, { id, body, re
     reply_to_handle: replyTo?.author_handle ?? null,
     deleted: false,
   };
-  await commit((batch) => batch.set(docAt(paths.comment(vehicleId, id)), { ...comment, created_at: serverTimestamp() }));
+  await commit((batch) =>
+    batch.set(docAt(paths.comment(vehicleId, id)), { ...comment, created_at: serverTimestamp() }),
+  );
 }
 
 /** Only its author can write a comment, so the vehicle's owner removes it through a callable. */

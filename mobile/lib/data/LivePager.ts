@@ -34,7 +34,11 @@ interface LivePagerState<Item> {
  * are bounded by cursors, so an insertion cannot push an item into a gap between two pages.
  */
 export class LivePager<Item> {
-  readonly store = createStore<LivePagerState<Item>>(() => ({ items: undefined, hasMore: false, error: null }));
+  readonly store = createStore<LivePagerState<Item>>(() => ({
+    items: undefined,
+    hasMore: false,
+    error: null,
+  }));
   private pages: LivePage<Item>[] = [];
 
   constructor(private readonly baseQuery: Query) {}

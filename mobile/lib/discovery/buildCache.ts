@@ -18,16 +18,22 @@ type CachedBuild = BuildSummary & { isFollowed?: boolean };
 type CachedList = InfiniteData<Page<CachedBuild>>;
 
 /** Applies `update` to a vehicle in every cached list that contains it. Returning null removes it. */
-export function updateCachedBuild(vehicleId: string, update: (build: CachedBuild) => CachedBuild | null): void {
+export function updateCachedBuild(
+  vehicleId: string,
+  update: (build: CachedBuild) => CachedBuild | null,
+): void {
   const containsBuild = ({ items }: Page<CachedBuild>): boolean => items.some(({ id }) => id === vehicleId);
   const updatePage = (page: Page<CachedBuild>): Page<CachedBuild> => ({
     ...page,
     items: page.items.flatMap((build) => (build.id === vehicleId ? (update(build) ?? []) : build)),
   });
 
-  const lists = [FEED_KEY, BUILD_LIST_KEY].flatMap((queryKey) => queryClient.getQueriesData<CachedList>({ queryKey }));
+  const lists = [FEED_KEY, BUILD_LIST_KEY].flatMap((queryKey) =>
+    queryClient.getQueriesData<CachedList>({ queryKey }),
+  );
   for (const [queryKey, list] of lists) {
-    if (list?.pages.some(containsBuild)) amendQuery(queryKey, () => ({ ...list, pages: list.pages.map(updatePage) }));
+    if (list?.pages.some(containsBuild))
+      amendQuery(queryKey, () => ({ ...list, pages: list.pages.map(updatePage) }));
   }
 }
 

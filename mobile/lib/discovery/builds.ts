@@ -48,7 +48,9 @@ export function useBuildsByOwner({ id }: Profile): Paged<BuildSummary> {
 /** Returns the most followed public builds of the same model, without `vehicle` itself. */
 export function useSimilarBuilds(vehicle: Vehicle): BuildSummary[] {
   const modelKey = buildModelKey(vehicle);
-  const { data = [] } = useBuildList([...BUILD_LIST_KEY, "model", modelKey], () => readBuildsByModel(modelKey));
+  const { data = [] } = useBuildList([...BUILD_LIST_KEY, "model", modelKey], () =>
+    readBuildsByModel(modelKey),
+  );
   return data.filter(({ id }) => id !== vehicle.id);
 }
 

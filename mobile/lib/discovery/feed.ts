@@ -3,7 +3,7 @@ import { isDefaultFilters, type FeedBuild, type FeedFilters, type FeedTab } from
 import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import type { Paged } from "../data/loadable";
-import { amendQuery, queryClient } from "../data/queryClient";
+import { amendQuery } from "../data/queryClient";
 import { useGarage } from "../vehicles/garage";
 import { BUILD_LIST_KEY, FEED_KEY, invalidateBuildList } from "./buildCache";
 import { useBuildList } from "./builds";
@@ -21,7 +21,8 @@ function useOwnBuildInvalidation(): void {
   const version = cards && JSON.stringify([garage_public, avatar_url, cards]);
   const previousVersion = useRef(version);
   useEffect(() => {
-    if (previousVersion.current !== undefined && previousVersion.current !== version) invalidateBuildList([...FEED_KEY, "discover"]);
+    if (previousVersion.current !== undefined && previousVersion.current !== version)
+      invalidateBuildList([...FEED_KEY, "discover"]);
     previousVersion.current = version;
   }, [version]);
 }

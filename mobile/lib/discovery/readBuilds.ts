@@ -18,7 +18,10 @@ function queryFollows(uid: string, ...constraints: QueryConstraint[]): Query {
   return query(collectionAt(paths.follows), where("follower_id", "==", uid), ...constraints);
 }
 
-export async function readPublicBuilds(constraints: QueryConstraint[], pageSize?: number): Promise<Page<BuildSummary>> {
+export async function readPublicBuilds(
+  constraints: QueryConstraint[],
+  pageSize?: number,
+): Promise<Page<BuildSummary>> {
   return mapPage(await readPage<StoredVehicle>(queryPublicVehicles(constraints), pageSize), (vehicles) =>
     vehicles.filter(({ deleting }) => !deleting).map((vehicle) => summarizeBuild(withFigures(vehicle))),
   );
@@ -37,13 +40,16 @@ export function addFollowState(uid: string, page: Page<BuildSummary>): Promise<P
 
 /** Reads followed builds by latest activity, with two requests per page. Private builds make a page short. */
 export async function readFollowedBuilds(uid: string): Promise<Page<FollowableBuild>> {
-  return mapPage(await readPage<Follow>(queryFollows(uid, orderBy("activity_at", "desc"))), async (follows) => {
-    if (follows.length === 0) return [];
-    const vehicleIds = follows.map(({ vehicle_id }) => vehicle_id);
-    const { items } = await readPublicBuilds([where("id", "in", vehicleIds)]);
-    const buildsById = keyBy(items, ({ id }) => id);
-    return compact(vehicleIds.map((id) => buildsById[id])).map((build) => ({ ...build, isFollowed: true }));
-  });
+  return mapPage(
+    await readPage<Follow>(queryFollows(uid, orderBy("activity_at", "desc"))),
+    async (follows) => {
+      if (follows.length === 0) return [];
+      const vehicleIds = follows.map(({ vehicle_id }) => vehicle_id);
+      const { items } = await readPublicBuilds([where("id", "in", vehicleIds)]);
+      const buildsById = keyBy(items, ({ id }) => id);
+      return compact(vehicleIds.map((id) => buildsById[id])).map((build) => ({ ...build, isFollowed: true }));
+    },
+  );
 }
 
 export function countFollows(uid: string): Promise<number> {
@@ -55,7 +61,10 @@ export function readBuildsByOwner(ownerId: string): Promise<Page<BuildSummary>> 
 }
 
 export function readBuildsByModel(modelKey: string): Promise<Page<BuildSummary>> {
-  return readPublicBuilds([where("model_key", "==", modelKey), orderBy("follower_count", "desc")], SIMILAR_BUILDS_LIMIT);
+  return readPublicBuilds(
+    [where("model_key", "==", modelKey), orderBy("follower_count", "desc")],
+    SIMILAR_BUILDS_LIMIT,
+  );
 }
 
 export function readBuildsByPart(partId: string): Promise<Page<BuildSummary>> {

@@ -55,7 +55,10 @@ function mergePages(followed: FeedPage, recent: FeedPage, promotedSince: Instant
 
 export async function readDiscoverFeed(uid: string, filters: FeedFilters): Promise<FeedPage> {
   if (!isDefaultFilters(filters)) return readFilteredBuilds(uid, filters);
-  const [followed, recent] = await Promise.all([readFollowedBuilds(uid), readPublicBuilds(buildConstraints(filters))]);
+  const [followed, recent] = await Promise.all([
+    readFollowedBuilds(uid),
+    readPublicBuilds(buildConstraints(filters)),
+  ]);
   if (isEmptyList(followed)) return readSuggestions(uid);
   return mergePages(followed, await addFollowState(uid, recent), Date.now() - PROMOTION_WINDOW_MS);
 }

@@ -12,8 +12,12 @@ const PREFIX_END = "~";
 
 /** An `orderBy` would need a composite index per search key, so each page is ranked on the device. */
 export async function searchBuilds(uid: string, terms: string[]): Promise<Page<FollowableBuild>> {
-  const matches = await readPublicBuilds(terms.map((term) => where(new FieldPath("search_keys", term), "==", true)));
-  return mapPage(await addFollowState(uid, matches), (builds) => sortBy(builds, [(build) => -build.follower_count]));
+  const matches = await readPublicBuilds(
+    terms.map((term) => where(new FieldPath("search_keys", term), "==", true)),
+  );
+  return mapPage(await addFollowState(uid, matches), (builds) =>
+    sortBy(builds, [(build) => -build.follower_count]),
+  );
 }
 
 export async function searchProfiles(handlePrefix: string): Promise<Profile[]> {

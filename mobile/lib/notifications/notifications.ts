@@ -28,7 +28,9 @@ function queryNotifications(uid: string, ...constraints: QueryConstraint[]): Que
 /** Returns the user's notifications, live and newest first. The first page is also readable offline. */
 export function useNotifications(): Paged<Notification> {
   const uid = useMe().id;
-  const live = useLivePages<Notification>(useMemo(() => queryNotifications(uid, orderBy("created_at", "desc")), [uid]));
+  const live = useLivePages<Notification>(
+    useMemo(() => queryNotifications(uid, orderBy("created_at", "desc")), [uid]),
+  );
   const offlineCopy = useQuery<Notification[]>({ queryKey: OFFLINE_COPY_KEY, queryFn: skipToken });
 
   useEffect(() => {

@@ -44,5 +44,8 @@ function listenToVisitedVehicle(id: string): Unsubscribe {
 /** Keeps the result of `useVehicle` current while a screen shows it: its counts, and its availability. */
 export function useLiveVehicle({ id, owner_id }: Vehicle): void {
   const uid = useMe().id;
-  useEffect(() => (owner_id === uid ? listenToOwnVehicle(id, uid) : listenToVisitedVehicle(id)), [id, owner_id, uid]);
+  useEffect(
+    () => (owner_id === uid ? listenToOwnVehicle(id, uid) : listenToVisitedVehicle(id)),
+    [id, owner_id, uid],
+  );
 }

@@ -10,7 +10,13 @@ export default function NotificationsRoute(): ReactElement {
   const hasUnread = useUnreadBadge() !== undefined;
   const markAllRead = useAction(markAllNotificationsRead);
   const action = hasUnread && (
-    <Button kind="link" size="inline" label="Mark all read" disabled={markAllRead.isPending} onPress={() => markAllRead.mutate()} />
+    <Button
+      kind="link"
+      size="inline"
+      label="Mark all read"
+      disabled={markAllRead.isPending}
+      onPress={() => markAllRead.mutate()}
+    />
   );
   return (
     <Screen>

@@ -4,7 +4,10 @@ import { usePart } from "@lib/discovery/part";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-const MISSING = { title: "This part isn't available", message: "It's no longer in the catalog, or hasn't been verified." };
+const MISSING = {
+  title: "This part isn't available",
+  message: "It's no longer in the catalog, or hasn't been verified.",
+};
 
 export default function PartRoute(): ReactElement {
   const source = usePart(useLocalSearchParams<{ id: string }>().id);

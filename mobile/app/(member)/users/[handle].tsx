@@ -6,7 +6,10 @@ import { useProfileByHandle } from "@lib/accounts/profiles";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-const MISSING = { title: "This profile isn't available", message: "Check the handle. The account may be gone." };
+const MISSING = {
+  title: "This profile isn't available",
+  message: "Check the handle. The account may be gone.",
+};
 
 export default function UserRoute(): ReactElement {
   const me = useMe();
