@@ -1,4 +1,5 @@
 import type { Demo } from "./Demo";
+import { seedCatalog } from "./catalog/seedCatalog";
 import { seedBuilders } from "./seedBuilders";
 import { seedVehicles } from "./seedVehicles";
 
@@ -7,6 +8,7 @@ import { seedVehicles } from "./seedVehicles";
  * handlers for whatever a trigger would have worked out.
  */
 export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
+  catalog: seedCatalog,
   builders: seedBuilders,
   vehicles: seedVehicles,
 };
