@@ -1,4 +1,5 @@
 import { accountFunctions } from "./accounts";
+import { createBuildLogFunctions } from "./build-log";
 import type { ServerServices } from "./services";
 import type { FunctionSet } from "./shared/serve";
 import { vehicleFunctions } from "./vehicles";
@@ -8,5 +9,6 @@ export function createFunctions(services: ServerServices): FunctionSet {
   return {
     ...accountFunctions(),
     ...vehicleFunctions(services),
+    ...createBuildLogFunctions(services),
   };
 }

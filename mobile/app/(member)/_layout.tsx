@@ -1,3 +1,4 @@
+import { LogSync } from "@components/build-log/LogSync";
 import { MeContext } from "@context/session";
 import { useOwnProfile } from "@lib/accounts/ownProfile";
 import { Stack } from "expo-router";
@@ -10,6 +11,7 @@ export default function MemberLayout(): ReactElement | null {
   if (!me) return null;
   return (
     <MeContext value={me}>
+      <LogSync />
       <Stack screenOptions={{ headerShown: false }} />
     </MeContext>
   );
