@@ -1,14 +1,20 @@
-import { accountFunctions } from "./accounts";
+import { createAccountFunctions } from "./accounts";
 import { createBuildLogFunctions } from "./build-log";
+import { createCommentFunctions } from "./comments";
+import { createDiscoveryFunctions } from "./discovery";
+import { createNotificationFunctions } from "./notifications";
 import type { ServerServices } from "./services";
 import type { FunctionSet } from "./shared/serve";
-import { vehicleFunctions } from "./vehicles";
+import { createVehicleFunctions } from "./vehicles";
 
 /** Every Cloud Function by its deployed name. The entry initializes firebase-admin first. */
 export function createFunctions(services: ServerServices): FunctionSet {
   return {
-    ...accountFunctions(),
-    ...vehicleFunctions(services),
+    ...createAccountFunctions(services),
+    ...createDiscoveryFunctions(services),
+    ...createCommentFunctions(services),
+    ...createNotificationFunctions(),
+    ...createVehicleFunctions(services),
     ...createBuildLogFunctions(services),
   };
 }

@@ -1,6 +1,7 @@
 import type { Demo } from "./Demo";
 import { seedCatalog } from "./catalog/seedCatalog";
 import { seedBuilders } from "./seedBuilders";
+import { seedCommunity } from "./seedCommunity";
 import { seedVehicles } from "./seedVehicles";
 
 /**
@@ -11,4 +12,5 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   catalog: seedCatalog,
   builders: seedBuilders,
   vehicles: seedVehicles,
+  community: seedCommunity,
 };

@@ -2,6 +2,7 @@ import { createFunctions } from "@functions/index";
 import type { ServerServices } from "@functions/services";
 import { initializeApp } from "firebase-admin/app";
 import { diskPhotoStorage } from "../stand-ins/diskPhotoStorage";
+import { outboxPushSender } from "../stand-ins/outboxPushSender";
 import type { Stack } from "../tools/stack/layout";
 import { startSchedule } from "./schedule";
 
@@ -10,7 +11,7 @@ declare const STACK: Stack;
 
 initializeApp();
 
-const services: ServerServices = { media: diskPhotoStorage(STACK.photoFolder) };
+const services: ServerServices = { media: diskPhotoStorage(STACK.photoFolder), push: outboxPushSender };
 
 // Tests call the scheduled handlers themselves, at a moment of their choosing.
 if (STACK.name === "dev") startSchedule();

@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
 import { httpMediaStore } from "../../release/app/services/httpMediaStore";
 import { emulatorClients } from "../stand-ins/emulatorClients";
+import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { LOOPBACK, offsetOf, portsAt, STACK_OFFSETS } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 import { DatePicker } from "./services/DatePicker";
@@ -21,6 +22,7 @@ const firebase = emulatorClients({ host: LOOPBACK, ports, persistence: browserLo
 const App = createApp({
   firebase,
   media: httpMediaStore(`http://${LOOPBACK}:${ports.photos}`, firebase.auth, putFile),
+  push: createOutboxPushReceiver(firebase),
   sessionStorage,
   DatePicker,
   sharing,

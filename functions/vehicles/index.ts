@@ -7,7 +7,7 @@ import { serve, type FunctionSet } from "../shared/serve";
 import { deleteVehicle } from "./deleteVehicle";
 import { vehicleChanged } from "./vehicleChanged";
 
-export function vehicleFunctions({ media }: ServerServices): FunctionSet {
+export function createVehicleFunctions({ media }: ServerServices): FunctionSet {
   return {
     ...serve(deleteVehicleCall, asMember, (caller, { id }) => deleteVehicle(media, caller.id, id), {
       timeoutSeconds: 540,

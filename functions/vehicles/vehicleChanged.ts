@@ -1,5 +1,6 @@
 import { photoFolders } from "@domain/media/photos";
 import type { StoredVehicle } from "@domain/vehicles/vehicle";
+import { syncFollowActivity } from "../discovery/follows";
 import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
 import type { Change } from "../shared/onChange";
@@ -17,6 +18,9 @@ export async function vehicleChanged(
   if (after.deleting) return eraseVehicle(media, after);
 
   if (NAMING_FIELDS.some((field) => before?.[field] !== after[field])) await listVehicle(after.id);
+  if (before?.activity_at !== undefined && before.activity_at !== after.activity_at) {
+    await syncFollowActivity(after.id);
+  }
   await removeDroppedPhotos(
     media,
     photoFolders.vehicle(after.owner_id, after.id),

@@ -76,14 +76,15 @@ function createDraft(folder: string, saved: string[], limit: number): StoreApi<P
     /** Decodes one photo at a time, since ten at once would exhaust a phone's memory. */
     async function takeIn(assets: ImagePickerAsset[]): Promise<void> {
       const picked = assets.map((asset) => ({ id: randomUUID(), asset }));
-      setPhotos([...get().photos, ...picked.map(({ id }) => ({ id }))]);
+      const replacedPhotos = limit === 1 && picked.length > 0 ? get().photos : [];
+      setPhotos([...get().photos.slice(replacedPhotos.length), ...picked.map(({ id }) => ({ id }))]);
       const uploads = [];
       for (const { id, asset } of picked) {
         try {
           update(id, { file: await preparePhoto(asset) });
           uploads.push(upload(id));
         } catch (error) {
-          setPhotos(without(id));
+          setPhotos([...replacedPhotos, ...without(id)]);
           set({ refusals: [...get().refusals, describeProblem(error)] });
         }
       }
@@ -98,7 +99,8 @@ function createDraft(folder: string, saved: string[], limit: number): StoreApi<P
       permissionDenied: false,
 
       async pick() {
-        const room = limit - get().photos.length;
+        // With a limit of 1, the picked photo replaces the current one.
+        const room = limit === 1 ? 1 : limit - get().photos.length;
         const assets = await pickPhotos(room).catch(() => "failed" as const);
         set({
           permissionDenied: assets === "denied",

@@ -4,7 +4,9 @@ import { useQuery } from "@tanstack/react-query";
 import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { isDenied } from "../data/problems";
+import { evictCachedBuild } from "../discovery/buildCache";
 import { forgetOwnVehicle, rememberOwnVehicle, useGarage } from "./garage";
+import { getVisitedVehicleKey } from "./visitedVehicle";
 
 /** Null for a vehicle that is gone or private, which a visitor need not tell apart. */
 async function readVehicle(id: string): Promise<Vehicle | null> {
@@ -15,6 +17,12 @@ async function readVehicle(id: string): Promise<Vehicle | null> {
     if (isDenied(error)) return null;
     throw error;
   }
+}
+
+async function readVisitedVehicle(id: string): Promise<Vehicle | null> {
+  const vehicle = await readVehicle(id);
+  if (!vehicle) evictCachedBuild(id);
+  return vehicle;
 }
 
 /** Reads one of the member's own vehicles again, for the figures that the server keeps on it. */
@@ -29,8 +37,8 @@ export async function refreshOwnVehicle(id: string): Promise<Vehicle | null> {
 export function useVehicle(id: string): Loadable<Vehicle | null> {
   const own = useGarage().data?.find((vehicle) => vehicle.id === id);
   const { data, error, refetch } = useQuery({
-    queryKey: ["vehicle", id, own ? "own" : "visited"],
-    queryFn: () => (own ? refreshOwnVehicle(id) : readVehicle(id)),
+    queryKey: own ? ["vehicle", id, "own"] : getVisitedVehicleKey(id),
+    queryFn: () => (own ? refreshOwnVehicle(id) : readVisitedVehicle(id)),
     enabled: !own,
     // Its garage may have gone private since the last visit.
     gcTime: 0,
