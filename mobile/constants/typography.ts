@@ -17,8 +17,8 @@ function face(
 
 export const TYPE = {
   display: face("heavy", 40, 42, -0.5),
-  title: face("heavy", 32, 36, -0.4),
-  heading: face("heavy", 22, 26),
+  title: face("heavy", 32, 39, -0.4),
+  heading: face("heavy", 22, 27),
   cardTitle: face("heavy", 18, 22),
   button: face("semibold", 17, 22),
   lead: face("regular", 17, 24),
