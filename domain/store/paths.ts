@@ -5,9 +5,12 @@ export const paths = {
   settings: (uid: string): string => `profiles/${uid}/private/settings`,
   revocation: (uid: string): string => `profiles/${uid}/private/revocation`,
   allowance: (uid: string, action: string): string => `profiles/${uid}/allowances/${action}`,
+  upload: (uid: string, id: string): string => `profiles/${uid}/uploads/${id}`,
   garageTotals: (uid: string): string => `profiles/${uid}/totals`,
   totals: (uid: string, vehicleId: string): string => `profiles/${uid}/totals/${vehicleId}`,
   handle: (handle: string): string => `handles/${handle.toLowerCase()}`,
+  emailCode: (emailHash: string): string => `emailCodes/${emailHash}`,
+  anonymousAllowance: (keyHash: string, action: string): string => `allowances/${action}_${keyHash}`,
 
   vehicles: "vehicles",
   vehicle: (id: string): string => `vehicles/${id}`,
