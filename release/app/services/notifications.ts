@@ -63,11 +63,13 @@ export const notifications: DeviceNotifications = {
 
   onOpened(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const reminder = response && getReminder(response.notification.request);
-      if (!reminder) return;
+      const request = response?.notification.request;
+      // A push carries its route in `data.route`.
+      const route = request && (getReminder(request)?.route ?? request.content.data?.route);
+      if (typeof route !== "string" || !route.startsWith("/")) return;
       // Prevents the next listener from receiving the same response.
       Notifications.clearLastNotificationResponse();
-      listener(reminder.route);
+      listener(route);
     }
     handleResponse(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
