@@ -9,6 +9,7 @@ import {
 } from "firebase/auth";
 import { switchMirror } from "../data/mirror";
 import { read, write } from "../data/request";
+import { clearPushToken } from "../notifications/pushToken";
 
 const LAST_UID = "last-uid";
 
@@ -48,6 +49,7 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
   await read(() => signInWithEmailAndPassword(services().firebase.auth, email, password));
 }
 
-export function signOut(): Promise<void> {
-  return services().firebase.auth.signOut();
+export async function signOut(): Promise<void> {
+  await clearPushToken();
+  await services().firebase.auth.signOut();
 }
