@@ -1,11 +1,11 @@
 import { useMe } from "@context/session";
 import type { BuildTotals } from "@domain/build-log/totals";
-import { fromStored } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { useQuery } from "@tanstack/react-query";
 import { keyBy, noop } from "es-toolkit";
-import { onSnapshot, query, Timestamp, where, type Unsubscribe } from "firebase/firestore";
+import { query, Timestamp, where, type Unsubscribe } from "firebase/firestore";
 import { collectionAt, readAll } from "../data/firestore";
+import { listenToQuery, parseSnapshot } from "../data/listenToQuery";
 import type { Loadable } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
@@ -36,16 +36,13 @@ export function useGarageTotals(): Loadable<GarageTotals> {
 export function watchGarageTotals(uid: string): Unsubscribe {
   const cachedTotals = Object.values(queryClient.getQueryData<GarageTotals>(GARAGE_TOTALS_KEY) ?? {});
   const cursor = Math.max(0, ...cachedTotals.map((totals) => totals.changed_at - CURSOR_OVERLAP_MS));
-  return onSnapshot(
+  return listenToQuery(
     query(collectionAt(paths.garageTotals(uid)), where("changed_at", ">", Timestamp.fromMillis(cursor))),
-    { includeMetadataChanges: true },
-    ({ docs, metadata }) => {
-      // Offline, the SDK emits an empty snapshot from its own cache.
-      if (metadata.fromCache) return;
-      const changed = keyByVehicle(docs.map((snapshot) => fromStored(snapshot.data())));
+    (snapshots) => {
+      const changed = keyByVehicle(snapshots.map((snapshot) => parseSnapshot(snapshot)));
       queryClient.setQueryData<GarageTotals>(GARAGE_TOTALS_KEY, (totals) => ({ ...totals, ...changed }));
     },
-    // The SDK retries network errors itself. The listener fails only when the session ends.
+    // The SDK reconnects by itself, and each screen's own reads report connection errors.
     noop,
   );
 }
