@@ -3,6 +3,7 @@ import { authPersistence, createNativeServices } from "@wrenchfolio/release-app/
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { emulatorClients } from "../stand-ins/emulatorClients";
+import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { offsetOf, portsAt } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 
@@ -11,6 +12,9 @@ const { hostname: host, port } = new URL(`http://${Constants.expoConfig?.hostUri
 const ports = portsAt(offsetOf(Number(port)));
 const firebase = emulatorClients({ host, ports, persistence: authPersistence });
 
-const App = createApp(createNativeServices(firebase, `http://${host}:${ports.photos}`));
+const App = createApp({
+  ...createNativeServices(firebase, `http://${host}:${ports.photos}`),
+  push: createOutboxPushReceiver(firebase),
+});
 
 registerRootComponent(withDemoSignIn(App, firebase.auth));
