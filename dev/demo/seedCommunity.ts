@@ -66,14 +66,10 @@ async function seedThread(demo: Demo, vehicle_id: string, thread: DemoComment[])
   }
 }
 
-/** Seeds follows, comments and their notifications. Writes to one vehicle are sequential, to avoid lock contention. */
+/** Seeds follows, comments and their notifications. It is sequential, to avoid lock contention in the emulator. */
 export async function seedCommunity(demo: Demo): Promise<void> {
-  await Promise.all(
-    Object.entries(FOLLOW_AGES).map(([vehicleId, ages]) => seedFollows(demo, vehicleId, ages)),
-  );
-  await Promise.all(
-    Object.entries(COMMENT_THREADS).map(async ([vehicleId, threads]) => {
-      for (const thread of threads) await seedThread(demo, vehicleId, thread);
-    }),
-  );
+  for (const [vehicleId, ages] of Object.entries(FOLLOW_AGES)) await seedFollows(demo, vehicleId, ages);
+  for (const [vehicleId, threads] of Object.entries(COMMENT_THREADS)) {
+    for (const thread of threads) await seedThread(demo, vehicleId, thread);
+  }
 }

@@ -13,26 +13,47 @@ function queryFollows(vehicleId: string): Query {
   return collectionAt(paths.follows).where("vehicle_id", "==", vehicleId);
 }
 
-/**
- * Recounts `follower_count`, because an increment would count a repeated trigger twice, and copies the
- * vehicle's `activity_at` to the follow. Returns the vehicle if it is still followed.
- */
-function reconcileFollow({ follower_id, vehicle_id }: Follow): Promise<Vehicle | null> {
-  const followPath = paths.follow(follower_id, vehicle_id);
+/** Recounts, because an increment would count a repeated trigger twice. Returns null for a deleted vehicle. */
+function recountFollowers(vehicleId: string): Promise<Vehicle | null> {
   return transact(async (transaction) => {
-    const vehicle = await readVehicle(vehicle_id, transaction);
+    const vehicle = await readVehicle(vehicleId, transaction);
     if (!vehicle) return null;
-    const [follow, follower_count] = await Promise.all([
-      readDoc<Follow>(followPath, transaction),
-      countDocs(queryFollows(vehicle_id), transaction),
-    ]);
+    const follower_count = await countDocs(queryFollows(vehicleId), transaction);
     if (follower_count !== vehicle.follower_count) {
-      transaction.update(docAt(paths.vehicle(vehicle_id)), { follower_count });
+      transaction.update(docAt(paths.vehicle(vehicleId)), { follower_count });
     }
-    if (!follow) return null;
-    transaction.update(docAt(followPath), { activity_at: Timestamp.fromMillis(vehicle.activity_at) });
     return vehicle;
   });
+}
+
+/** Copies a vehicle's `activity_at` to `follows`, by default to all of its follows. */
+export function syncFollowActivity(vehicleId: string, follows = queryFollows(vehicleId)): Promise<void> {
+  return syncField(follows, "activity_at", async (transaction) => {
+    const vehicle = await readVehicle(vehicleId, transaction);
+    return vehicle ? Timestamp.fromMillis(vehicle.activity_at) : undefined;
+  });
+}
+
+async function notifyOwner(
+  services: NotificationServices,
+  vehicle: Vehicle,
+  followerId: string,
+): Promise<void> {
+  const actor = await readDoc<Profile>(paths.profile(followerId));
+  if (!actor) return;
+  await sendNotifications(services, [
+    {
+      user_id: vehicle.owner_id,
+      kind: "follow",
+      // The path is the same after unfollowing and following again, so the owner is notified once.
+      cause: paths.follow(followerId, vehicle.id),
+      target_type: "vehicle",
+      target_id: vehicle.id,
+      subject: vehicleName(vehicle),
+      detail: null,
+      actor,
+    },
+  ]);
 }
 
 export async function handleFollowChange(
@@ -43,28 +64,11 @@ export async function handleFollowChange(
   // An unchanged `created_at` identifies the server's own write of `activity_at`.
   if (!follow || before?.created_at === after?.created_at) return;
 
-  const vehicle = await reconcileFollow(follow);
-  const follower = vehicle && (await readDoc<Profile>(paths.profile(follow.follower_id)));
-  if (!vehicle || !follower) return;
-  await sendNotifications(services, [
-    {
-      user_id: vehicle.owner_id,
-      kind: "follow",
-      // The path is the same after unfollowing and following again, so the owner is notified once.
-      cause: paths.follow(follower.id, vehicle.id),
-      target_type: "vehicle",
-      target_id: vehicle.id,
-      subject: vehicleName(vehicle),
-      detail: null,
-      actor: follower,
-    },
-  ]);
-}
-
-/** Copies a vehicle's `activity_at` to all of its follows. */
-export function syncFollowActivity(vehicleId: string): Promise<void> {
-  return syncField(queryFollows(vehicleId), "activity_at", async (transaction) => {
-    const vehicle = await readVehicle(vehicleId, transaction);
-    return vehicle ? Timestamp.fromMillis(vehicle.activity_at) : undefined;
-  });
+  const vehicle = await recountFollowers(follow.vehicle_id);
+  if (!vehicle || !after) return;
+  await syncFollowActivity(
+    vehicle.id,
+    queryFollows(vehicle.id).where("follower_id", "==", after.follower_id),
+  );
+  await notifyOwner(services, vehicle, after.follower_id);
 }
