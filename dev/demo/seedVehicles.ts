@@ -13,8 +13,8 @@ async function seedVehicle(demo: Demo, vehicle: DemoVehicle): Promise<void> {
     ...omit(vehicle, ["style", "addedDaysAgo", "look"]),
     is_public: BUILDERS.some(({ id, garage_public }) => id === vehicle.owner_id && garage_public),
     photo_urls: await demo.photos.gallery(vehicle),
-    odometer_unit: "mi",
-    previously_owned: false,
+    odometer_unit: vehicle.odometer_unit ?? "mi",
+    previously_owned: vehicle.previously_owned ?? false,
   };
   const added = Timestamp.fromMillis(demo.daysAgo(vehicle.addedDaysAgo));
   await docAt(paths.vehicle(vehicle.id)).create({ ...fields, created_at: added, updated_at: added });

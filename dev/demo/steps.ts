@@ -1,4 +1,5 @@
 import type { Demo } from "./Demo";
+import { seedBuildLogs } from "./build-log/seedBuildLogs";
 import { seedCatalog } from "./catalog/seedCatalog";
 import { seedBuilders } from "./seedBuilders";
 import { seedCommunity } from "./seedCommunity";
@@ -12,5 +13,6 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   catalog: seedCatalog,
   builders: seedBuilders,
   vehicles: seedVehicles,
+  "build logs": seedBuildLogs,
   community: seedCommunity,
 };

@@ -10,6 +10,8 @@ export interface DemoVehicle {
   trim: string | null;
   nickname: string | null;
   description: string;
+  odometer_unit?: "km";
+  previously_owned?: true;
   /** The kind of parts that suit it. */
   style: "import" | "muscle" | "european" | "off-road" | "classic";
   addedDaysAgo: number;
@@ -158,6 +160,7 @@ export const VEHICLES = [
     trim: null,
     nickname: "Oma",
     description: "My grandmother bought it new. It has twice the power now, which is still not much.",
+    odometer_unit: "km",
     style: "classic",
     addedDaysAgo: 760,
     look: { body: "rear-engine-coupe", paint: "blue", wheels: "silver", scenes: ["desert-sunset", "garage"] },
@@ -303,6 +306,7 @@ export const VEHICLES = [
     trim: "EX-L V6",
     nickname: null,
     description: "The sensible car, lowered just enough to stop being sensible.",
+    previously_owned: true,
     style: "import",
     addedDaysAgo: 380,
     look: {
