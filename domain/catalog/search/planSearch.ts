@@ -86,7 +86,7 @@ export function isSearchable(text: string): boolean {
   return tokenize(text).words.join("").length >= MIN_PREFIX_LENGTH;
 }
 
-/** The keys of parts whose name includes a vehicle's `model`. */
-export function listModelKeys(model: string, vocabulary: Vocabulary): string[] {
-  return uniq(listNormalizedKeys(tokenize(model).words, vocabulary));
+/** The keys of trusted text, such as a vehicle's model, without the fallbacks of `planSearch`. */
+export function listPhraseKeys(text: string, vocabulary: Vocabulary): string[] {
+  return createPlan(listNormalizedKeys(tokenize(text).words, vocabulary)).keys;
 }

@@ -3,7 +3,7 @@ import type { Category } from "../categories";
 import type { Part, StoredPart } from "../part";
 import type { PartFilter, PartReader } from "../partFilter";
 import { hasEveryKey } from "./keys";
-import { listModelKeys, planSearch } from "./planSearch";
+import { listPhraseKeys, planSearch } from "./planSearch";
 import type { Vocabulary } from "./vocabulary";
 
 export interface PartSearch {
@@ -21,7 +21,7 @@ interface PlannedQuery {
 
 /** The plans of `search.text`, each combined with the search's filters. */
 export function planQueries(search: PartSearch, vocabulary: Vocabulary): PlannedQuery[] {
-  const modelKeys = listModelKeys(search.model ?? "", vocabulary);
+  const modelKeys = listPhraseKeys(search.model ?? "", vocabulary);
   return planSearch(search.text, vocabulary).map(({ keys, correctedText }) => ({
     filter: { keys: uniq([...keys, ...modelKeys]), brand_id: search.brandId, category: search.category },
     correctedText,

@@ -1,0 +1,25 @@
+import { countBy, difference, sortBy, uniq } from "es-toolkit";
+import type { Vehicle } from "../vehicles/vehicle";
+import { tokenize } from "./search/tokenize";
+
+type Build = Pick<Vehicle, "id" | "year" | "part_ids">;
+
+/**
+ * Ranks the parts of `otherBuilds` that `vehicle` lacks by how many of the builds run them. Among equally common
+ * parts, those from the nearest model year come first, since they are the most likely to fit.
+ */
+export function rankSuggestedPartIds(vehicle: Build, otherBuilds: Build[]): string[] {
+  const partIds = sortBy(otherBuilds, [({ year }) => Math.abs(year - vehicle.year)])
+    .filter(({ id }) => id !== vehicle.id)
+    .flatMap(({ part_ids }) => part_ids);
+  const buildCounts = countBy(partIds, (id) => id);
+  return difference(uniq(partIds), vehicle.part_ids).sort(
+    (a, b) => (buildCounts[b] ?? 0) - (buildCounts[a] ?? 0),
+  );
+}
+
+/** False only if the part's name has year ranges and none of them includes `year`. */
+export function fitsModelYear(part: { name: string }, year: number): boolean {
+  const { years } = tokenize(part.name);
+  return years.length === 0 || years.includes(String(year));
+}
