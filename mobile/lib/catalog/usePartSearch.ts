@@ -1,0 +1,73 @@
+import { useMe } from "@context/session";
+import type { Part, StoredPart } from "@domain/catalog/part";
+import { findRelaxedSearch } from "@domain/catalog/search/relaxSearch";
+import { matchesFilter, planQueries, type PartSearch } from "@domain/catalog/search/runSearch";
+import { paths } from "@domain/store/paths";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { query, where } from "firebase/firestore";
+import { useMemo } from "react";
+import { collectionAt, readAll } from "../data/firestore";
+import type { Paged } from "../data/loadable";
+import { CATALOG_KEY } from "./cache";
+import { readParts, searchCatalog, type SearchPage } from "./searchCatalog";
+import { fetchVocabulary, useVocabulary } from "./vocabulary";
+
+/** How long typing must pause before a search is sent. */
+export const SEARCH_DEBOUNCE_MS = 120;
+
+export interface PartSearchResults extends Paged<Part> {
+  correctedText: string | null;
+  /** True while `data` still holds the results of the previous search. */
+  isOutdated: boolean;
+}
+
+/** Each search has its own cache entry, so a late response never replaces a newer one. */
+export function usePartSearch(search: PartSearch, { enabled = true } = {}): PartSearchResults {
+  const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
+    queryKey: [CATALOG_KEY, "search", search],
+    queryFn: ({ pageParam }): Promise<SearchPage> => pageParam?.() ?? searchCatalog(search),
+    initialPageParam: null as SearchPage["readNext"] | null,
+    getNextPageParam: (page) => page.readNext,
+    placeholderData: keepPreviousData,
+    // A part can be approved at any time, so a repeated search shows its cached results and refreshes them.
+    staleTime: 0,
+    enabled,
+  });
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    error,
+    refetch,
+    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+    correctedText: data?.pages[0]?.correctedText ?? null,
+    isOutdated: isPlaceholderData,
+  };
+}
+
+/** The member's pending parts that match `search`. They are read once per mount and filtered on the device. */
+export function useOwnPendingParts(search: PartSearch): Part[] {
+  const uid = useMe().id;
+  const vocabulary = useVocabulary();
+  const { data } = useQuery({
+    queryKey: [CATALOG_KEY, "own-pending"],
+    queryFn: () =>
+      readAll<StoredPart>(
+        query(collectionAt(paths.parts), where("submitted_by", "==", uid), where("status", "==", "pending")),
+      ),
+    // A record of a part that has been reviewed since would be refused by the rules.
+    staleTime: 0,
+  });
+  return useMemo(() => {
+    if (!data?.length) return [];
+    const queries = planQueries(search, vocabulary);
+    return data.filter((part) => queries.some(({ filter }) => matchesFilter(part, filter)));
+  }, [data, search, vocabulary]);
+}
+
+/** The nearest search that has results. Null while it is being found, and if there is none. */
+export function useRelaxedSearch(search: PartSearch): PartSearch | null {
+  const { data } = useQuery({
+    queryKey: [CATALOG_KEY, "relaxed-search", search],
+    queryFn: async () => findRelaxedSearch(search, await fetchVocabulary(), readParts),
+  });
+  return data ?? null;
+}
