@@ -1,7 +1,9 @@
 import { createAccountFunctions } from "./accounts";
 import { createBuildLogFunctions } from "./build-log";
+import { createCatalogFunctions } from "./catalog";
 import { createCommentFunctions } from "./comments";
 import { createDiscoveryFunctions } from "./discovery";
+import { createModerationFunctions } from "./moderation";
 import { createNotificationFunctions } from "./notifications";
 import type { ServerServices } from "./services";
 import type { FunctionSet } from "./shared/serve";
@@ -11,6 +13,8 @@ import { createVehicleFunctions } from "./vehicles";
 export function createFunctions(services: ServerServices): FunctionSet {
   return {
     ...createAccountFunctions(services),
+    ...createCatalogFunctions(),
+    ...createModerationFunctions(services),
     ...createDiscoveryFunctions(services),
     ...createCommentFunctions(services),
     ...createNotificationFunctions(),

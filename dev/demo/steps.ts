@@ -1,6 +1,7 @@
 import type { Demo } from "./Demo";
 import { seedBuildLogs } from "./build-log/seedBuildLogs";
 import { seedCatalog } from "./catalog/seedCatalog";
+import { seedSubmissions } from "./catalog/seedSubmissions";
 import { seedBuilders } from "./seedBuilders";
 import { seedCommunity } from "./seedCommunity";
 import { seedVehicles } from "./seedVehicles";
@@ -14,5 +15,6 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   builders: seedBuilders,
   vehicles: seedVehicles,
   "build logs": seedBuildLogs,
+  "custom parts": seedSubmissions,
   community: seedCommunity,
 };

@@ -11,7 +11,7 @@ import { RowsSkeleton } from "./Skeleton";
 /** Fewer items than this may not fill the screen, and then nobody could scroll to ask for more. */
 const SCREENFUL = 8;
 
-type PassedOn = "getItemType" | "numColumns" | "onScroll";
+type PassedOn = "getItemType" | "numColumns" | "onScroll" | "onScrollBeginDrag";
 
 interface Props<Item> extends Pick<FlashListProps<Item>, PassedOn> {
   source: Paged<Item>;
