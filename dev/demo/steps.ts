@@ -14,7 +14,7 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   catalog: seedCatalog,
   builders: seedBuilders,
   vehicles: seedVehicles,
-  "build logs": seedBuildLogs,
   "custom parts": seedSubmissions,
+  "build logs": seedBuildLogs,
   community: seedCommunity,
 };
