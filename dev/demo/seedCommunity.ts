@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { Profile } from "@domain/accounts/profile";
 import type { Comment } from "@domain/comments/comment";
-import type { Instant } from "@domain/store/documents";
+import type { Notification } from "@domain/notifications/notification";
 import { paths } from "@domain/store/paths";
 import { handleCommentChange } from "@functions/comments/handleCommentChange";
-import { handleFollowChange } from "@functions/discovery/follows";
-import { writeEach } from "@functions/shared/eachPage";
-import { collectionAt, docAt, readDoc } from "@functions/shared/firestore";
-import { Timestamp } from "firebase-admin/firestore";
+import { recountFollowers, sendFollowNotification, syncFollowActivity } from "@functions/discovery/follows";
+import { collectionAt, docAt, readDoc, readDocs } from "@functions/shared/firestore";
+import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import type { Demo } from "./Demo";
 import { COMMENT_THREADS, type DemoComment } from "./comments";
 import { FOLLOW_AGES } from "./follows";
@@ -15,30 +14,25 @@ import { FOLLOW_AGES } from "./follows";
 /** Notifications older than this are seeded as read. */
 const MAX_UNREAD_AGE_DAYS = 1;
 
-function backdateNotifications(demo: Demo, cause: string, createdAt: Instant): Promise<void> {
-  const fields = {
-    created_at: Timestamp.fromMillis(createdAt),
-    read: createdAt < demo.daysAgo(MAX_UNREAD_AGE_DAYS),
-  };
-  return writeEach(collectionAt(paths.notifications).where("cause", "==", cause), (batch, { ref }) =>
-    batch.update(ref, fields),
-  );
-}
-
-async function seedFollows(
-  demo: Demo,
-  vehicle_id: string,
-  agesByFollower: Record<string, number>,
-): Promise<void> {
-  for (const [follower_id, ageInDays] of Object.entries(agesByFollower)) {
-    const path = paths.follow(follower_id, vehicle_id);
-    const created_at = demo.daysAgo(ageInDays);
-    const timestamp = Timestamp.fromMillis(created_at);
-    const follow = { follower_id, vehicle_id, created_at, activity_at: created_at };
-    await docAt(path).create({ ...follow, created_at: timestamp, activity_at: timestamp });
-    await handleFollowChange({}, { before: null, after: follow });
-    await backdateNotifications(demo, path, created_at);
+async function seedFollows(demo: Demo): Promise<void> {
+  const batch = getFirestore().batch();
+  for (const [vehicle_id, agesByFollower] of Object.entries(FOLLOW_AGES)) {
+    for (const [follower_id, ageInDays] of Object.entries(agesByFollower)) {
+      const created_at = Timestamp.fromMillis(demo.daysAgo(ageInDays));
+      batch.create(docAt(paths.follow(follower_id, vehicle_id)), { follower_id, vehicle_id, created_at });
+    }
   }
+  await batch.commit();
+
+  // The emulator locks a whole collection for a transactional count, so writes and counts run separately.
+  await Promise.all(Object.keys(FOLLOW_AGES).map((vehicleId) => syncFollowActivity(vehicleId)));
+  await Promise.all(
+    Object.entries(FOLLOW_AGES).map(async ([vehicleId, agesByFollower]) => {
+      const vehicle = await recountFollowers(vehicleId);
+      if (!vehicle) throw new Error(`Vehicle ${vehicleId} must be seeded before its follows.`);
+      await Promise.all(Object.keys(agesByFollower).map((uid) => sendFollowNotification({}, vehicle, uid)));
+    }),
+  );
 }
 
 async function seedThread(demo: Demo, vehicle_id: string, thread: DemoComment[]): Promise<void> {
@@ -61,15 +55,35 @@ async function seedThread(demo: Demo, vehicle_id: string, thread: DemoComment[])
     const path = paths.comment(vehicle_id, comment.id);
     await docAt(path).create({ ...comment, created_at: Timestamp.fromMillis(comment.created_at) });
     await handleCommentChange({}, { before: null, after: comment });
-    await backdateNotifications(demo, path, comment.created_at);
     parent = comment;
   }
 }
 
-/** Seeds follows, comments and their notifications. It is sequential, to avoid lock contention in the emulator. */
+async function seedComments(demo: Demo): Promise<void> {
+  await Promise.all(
+    Object.entries(COMMENT_THREADS).map(async ([vehicleId, threads]) => {
+      for (const thread of threads) await seedThread(demo, vehicleId, thread);
+    }),
+  );
+}
+
+/** Gives each notification the `created_at` of the follow or comment at its `cause` path. */
+async function backdateNotifications(demo: Demo): Promise<void> {
+  const notifications = await readDocs<Notification>(
+    collectionAt(paths.notifications).where("kind", "in", ["follow", "comment", "reply"]),
+  );
+  const causes = await getFirestore().getAll(...notifications.map(({ cause }) => docAt(cause)));
+  const batch = getFirestore().batch();
+  notifications.forEach(({ id }, index) => {
+    const created_at = causes[index]?.get("created_at") as Timestamp;
+    const read = created_at.toMillis() < demo.daysAgo(MAX_UNREAD_AGE_DAYS);
+    batch.update(docAt(paths.notification(id)), { created_at, read });
+  });
+  await batch.commit();
+}
+
+/** Must run after the build logs, which set each vehicle's `activity_at`. */
 export async function seedCommunity(demo: Demo): Promise<void> {
-  for (const [vehicleId, ages] of Object.entries(FOLLOW_AGES)) await seedFollows(demo, vehicleId, ages);
-  for (const [vehicleId, threads] of Object.entries(COMMENT_THREADS)) {
-    for (const thread of threads) await seedThread(demo, vehicleId, thread);
-  }
+  await Promise.all([seedFollows(demo), seedComments(demo)]);
+  await backdateNotifications(demo);
 }

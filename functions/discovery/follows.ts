@@ -14,7 +14,7 @@ function queryFollows(vehicleId: string): Query {
 }
 
 /** Recounts, because an increment would count a repeated trigger twice. Returns null for a deleted vehicle. */
-function recountFollowers(vehicleId: string): Promise<Vehicle | null> {
+export function recountFollowers(vehicleId: string): Promise<Vehicle | null> {
   return transact(async (transaction) => {
     const vehicle = await readVehicle(vehicleId, transaction);
     if (!vehicle) return null;
@@ -34,7 +34,7 @@ export function syncFollowActivity(vehicleId: string, follows = queryFollows(veh
   });
 }
 
-async function notifyOwner(
+export async function sendFollowNotification(
   services: NotificationServices,
   vehicle: Vehicle,
   followerId: string,
@@ -70,5 +70,5 @@ export async function handleFollowChange(
     vehicle.id,
     queryFollows(vehicle.id).where("follower_id", "==", after.follower_id),
   );
-  await notifyOwner(services, vehicle, after.follower_id);
+  await sendFollowNotification(services, vehicle, after.follower_id);
 }

@@ -1,7 +1,6 @@
 import { CARD_PADDING } from "@constants/layout";
 import type { FollowableBuild } from "@domain/discovery/build";
 import { modelName } from "@domain/vehicles/vehicle";
-import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -25,13 +24,16 @@ export function BuildRow({ build, first, last }: Props): ReactElement {
       <Row style={styles.row}>
         <Tap role="link" style={styles.link} onPress={() => router.navigate(`/vehicles/${build.id}`)}>
           <VehicleThumbnail vehicle={build} size={56} />
-          <Column grow gap={2}>
+          <Column grow>
             <Text variant="strong" numberOfLines={2}>
               {modelName(build)}
             </Text>
-            <Text variant="detail" tone="text2" numberOfLines={1}>
-              {compact([build.nickname, `@${build.owner_handle}`]).join(" · ")}
-            </Text>
+            {build.nickname !== null && (
+              <Text variant="detailStrong" tone="text2" numberOfLines={1}>
+                {build.nickname}
+              </Text>
+            )}
+            <Text variant="detail" tone="text2" numberOfLines={1}>{`@${build.owner_handle}`}</Text>
           </Column>
         </Tap>
         <FollowButton build={build} isFollowed={build.isFollowed} />

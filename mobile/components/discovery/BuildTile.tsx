@@ -20,10 +20,7 @@ export interface TileOptions {
 
 function buildCaptions(build: BuildSummary, { hidesOwner }: TileOptions): [title: string, subtitle: string] {
   if (!hidesOwner) return [`${build.make} ${build.model}`, `${build.year} · @${build.owner_handle}`];
-  return [
-    vehicleName(build),
-    build.nickname ? modelName(build) : (build.trim ?? countOf(build.part_count, "part")),
-  ];
+  return [vehicleName(build), build.nickname ? modelName(build) : countOf(build.part_count, "part")];
 }
 
 interface Props extends TileOptions {

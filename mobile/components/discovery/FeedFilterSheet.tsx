@@ -18,7 +18,7 @@ export const SORT_LOOKS: Record<FeedFilters["sort"], { label: string }> = {
   popular: { label: "Popular" },
 };
 
-const MAX_MAKE_OPTIONS = 9;
+const MAX_MAKE_OPTIONS = 8;
 
 /** A vehicle's make is free text, so `searchText` itself is the option when no known make matches it. */
 function listMakeOptions(searchText: string, selectedMake: string | null): string[] {

@@ -1,4 +1,3 @@
-import { useMe } from "@context/session";
 import { countOf } from "@domain/values/numbers";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { useIsFollowed } from "@lib/discovery/follows";
@@ -11,31 +10,24 @@ import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
 import { FollowButton } from "./FollowButton";
 
-function VehicleFollowButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { data, error } = useIsFollowed(vehicle.id);
-  // Following is idempotent, so the button can offer it even if the current state failed to load.
-  return <FollowButton build={vehicle} isFollowed={data ?? (error ? false : undefined)} />;
-}
-
-/** A vehicle's owner, its follower count and, for visitors, the Follow button. */
+/** The owner, follower count and Follow button of another user's vehicle. */
 export function OwnerRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const me = useMe();
-  const isOwner = me.id === vehicle.owner_id;
-  // The server's copies lag behind a new vehicle or a new avatar.
-  const handle = isOwner ? me.handle : vehicle.owner_handle;
-  const avatarUrl = isOwner ? me.avatar_url : vehicle.owner_avatar_url;
+  const { owner_handle, owner_avatar_url, follower_count } = vehicle;
+  const followState = useIsFollowed(vehicle.id);
+  // Following is idempotent, so the button can offer it even if the current state failed to load.
+  const isFollowed = followState.data ?? (followState.error ? false : undefined);
   return (
     <Row>
-      <Tap role="link" style={styles.link} onPress={() => router.navigate(`/users/${handle}`)}>
-        <Avatar handle={handle} url={avatarUrl} size={44} />
+      <Tap role="link" style={styles.link} onPress={() => router.navigate(`/users/${owner_handle}`)}>
+        <Avatar handle={owner_handle} url={owner_avatar_url} size={44} />
         <Column grow>
-          <Text variant="strong" numberOfLines={1}>{`@${handle}`}</Text>
+          <Text variant="strong" numberOfLines={1}>{`@${owner_handle}`}</Text>
           <Text variant="detail" tone="text2" numberOfLines={1}>
-            {countOf(vehicle.follower_count, "follower")}
+            {countOf(follower_count, "follower")}
           </Text>
         </Column>
       </Tap>
-      {!isOwner && <VehicleFollowButton vehicle={vehicle} />}
+      <FollowButton build={vehicle} isFollowed={isFollowed} />
     </Row>
   );
 }

@@ -17,6 +17,19 @@ queryClient.setQueryDefaults(BUILD_LIST_KEY, { gcTime: 0 });
 type CachedBuild = BuildSummary & { isFollowed?: boolean };
 type CachedList = InfiniteData<Page<CachedBuild>>;
 
+function getCachedLists(): [QueryKey, CachedList | undefined][] {
+  return [BUILD_LIST_KEY, FEED_KEY].flatMap((queryKey) =>
+    queryClient.getQueriesData<CachedList>({ queryKey }),
+  );
+}
+
+/** Returns a vehicle's follow state from any cached list that has it. */
+export function findCachedFollowState(vehicleId: string): boolean | undefined {
+  return getCachedLists()
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+    .find(({ id, isFollowed }) => id === vehicleId && isFollowed !== undefined)?.isFollowed;
+}
+
 /** Applies `update` to a vehicle in every cached list that contains it. Returning null removes it. */
 export function updateCachedBuild(
   vehicleId: string,
@@ -28,10 +41,7 @@ export function updateCachedBuild(
     items: page.items.flatMap((build) => (build.id === vehicleId ? (update(build) ?? []) : build)),
   });
 
-  const lists = [FEED_KEY, BUILD_LIST_KEY].flatMap((queryKey) =>
-    queryClient.getQueriesData<CachedList>({ queryKey }),
-  );
-  for (const [queryKey, list] of lists) {
+  for (const [queryKey, list] of getCachedLists()) {
     if (list?.pages.some(containsBuild))
       amendQuery(queryKey, () => ({ ...list, pages: list.pages.map(updatePage) }));
   }

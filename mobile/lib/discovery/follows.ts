@@ -8,7 +8,13 @@ import type { Loadable } from "../data/loadable";
 import { amendQuery } from "../data/queryClient";
 import { requireOnline } from "../data/request";
 import { updateVisitedVehicle } from "../vehicles/visitedVehicle";
-import { FEED_KEY, FOLLOWED_LIST_KEY, invalidateBuildList, updateCachedBuild } from "./buildCache";
+import {
+  FEED_KEY,
+  findCachedFollowState,
+  FOLLOWED_LIST_KEY,
+  invalidateBuildList,
+  updateCachedBuild,
+} from "./buildCache";
 import { countFollows } from "./readBuilds";
 
 const FOLLOW_COUNT_KEY = ["follow-count"];
@@ -23,6 +29,9 @@ export function useIsFollowed(vehicleId: string): Loadable<boolean> {
   return useQuery({
     queryKey: getFollowKey(vehicleId),
     queryFn: async () => (await readDoc(paths.follow(uid, vehicleId))) !== null,
+    // The list that led here supplies the state at once, and the server then confirms it.
+    initialData: () => findCachedFollowState(vehicleId),
+    staleTime: 0,
   });
 }
 
