@@ -1,0 +1,88 @@
+import type { Profile } from "@domain/accounts/profile";
+import { formatLocation, getEventPlace, type CarEvent } from "@domain/events/event";
+import { hasPlaceChanged, hasTimeChanged } from "@domain/events/eventRules";
+import { formatPlace } from "@domain/events/place";
+import { formatSchedule } from "@domain/events/schedule";
+import { paths } from "@domain/store/paths";
+import { chunk } from "es-toolkit";
+import type { Query } from "firebase-admin/firestore";
+import {
+  sendNotifications,
+  type NotificationDraft,
+  type NotificationServices,
+} from "../notifications/sendNotifications";
+import { eachPage } from "../shared/eachPage";
+import { collectionAt, readDoc } from "../shared/firestore";
+
+const MAX_IN_FILTER_VALUES = 30;
+
+type Message = Pick<NotificationDraft, "kind" | "cause" | "detail" | "actor">;
+
+/** Sends `message` to the user named by `uidField` in each document that `query` matches. */
+function notifyRecipients(
+  services: NotificationServices,
+  event: CarEvent,
+  message: Message,
+  { query, uidField }: { query: Query; uidField: string },
+): Promise<void> {
+  const content = { ...message, target_type: "event", target_id: event.id, subject: event.title } as const;
+  return eachPage(query.select(uidField), (page) => {
+    const drafts = page.map((recipient) => ({ ...content, user_id: recipient.get(uidField) }));
+    return sendNotifications(services, drafts);
+  });
+}
+
+function notifyAttendees(services: NotificationServices, event: CarEvent, message: Message): Promise<void> {
+  const attendances = collectionAt(paths.attendances).where("event_id", "==", event.id);
+  return notifyRecipients(services, event, message, { query: attendances, uidField: "user_id" });
+}
+
+export function announceRevision(
+  services: NotificationServices,
+  before: CarEvent,
+  after: CarEvent,
+): Promise<void> {
+  const changes = [
+    hasTimeChanged(before, after) && `New time: ${formatSchedule(after)}`,
+    hasPlaceChanged(before, after) && `New meeting point: ${formatLocation(after)}`,
+  ];
+  return notifyAttendees(services, after, {
+    kind: "event_changed",
+    cause: `${paths.event(after.id)}#${after.revision}`,
+    detail: changes.filter(Boolean).join(". "),
+    actor: null,
+  });
+}
+
+/** Names no actor, because a moderator or an account deletion can also cancel an event. */
+export function announceCancellation(services: NotificationServices, event: CarEvent): Promise<void> {
+  return notifyAttendees(services, event, {
+    kind: "event_cancelled",
+    cause: paths.event(event.id),
+    detail: `It was set for ${formatSchedule(event)}`,
+    actor: null,
+  });
+}
+
+/** Notifies the followers of the host's public vehicles, if the event is still public and scheduled. */
+export async function announcePublicEvent(services: NotificationServices, eventId: string): Promise<void> {
+  const event = await readDoc<CarEvent>(paths.event(eventId));
+  if (!event?.is_public || event.status !== "scheduled") return;
+  const host = await readDoc<Profile>(paths.profile(event.host_id));
+  if (!host?.garage_public) return;
+
+  const message: Message = {
+    kind: "event_new",
+    cause: paths.event(eventId),
+    detail: `${formatSchedule(event)} · ${formatPlace(getEventPlace(event))}`,
+    actor: host,
+  };
+  const vehicles = collectionAt(paths.vehicles).where("owner_id", "==", host.id).select();
+  await eachPage(vehicles, async (page) => {
+    const vehicleIds = page.map(({ id }) => id);
+    for (const batch of chunk(vehicleIds, MAX_IN_FILTER_VALUES)) {
+      const follows = collectionAt(paths.follows).where("vehicle_id", "in", batch);
+      await notifyRecipients(services, event, message, { query: follows, uidField: "follower_id" });
+    }
+  });
+}

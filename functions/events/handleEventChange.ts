@@ -1,0 +1,28 @@
+import type { CarEvent } from "@domain/events/event";
+import { paths } from "@domain/store/paths";
+import type { NotificationServices } from "../notifications/sendNotifications";
+import { collectionAt, docAt } from "../shared/firestore";
+import type { Change } from "../shared/onChange";
+import { syncField } from "../shared/syncField";
+import { announceCancellation, announcePublicEvent, announceRevision } from "./eventNotifications";
+
+function syncAttendanceEndTimes(eventId: string): Promise<void> {
+  const attendances = collectionAt(paths.attendances).where("event_id", "==", eventId);
+  return syncField(attendances, "event_ends_at", async (transaction) => {
+    const event = await transaction.get(docAt(paths.event(eventId)));
+    return event.get("ends_at");
+  });
+}
+
+export async function handleEventChange(
+  services: NotificationServices,
+  { before, after }: Change<CarEvent>,
+): Promise<void> {
+  if (!after) return;
+  if (after.is_public && !before?.is_public) await announcePublicEvent(services, after.id);
+  if (!before) return;
+  if (after.status === "cancelled" && before.status !== "cancelled")
+    await announceCancellation(services, after);
+  if (after.revision !== before.revision) await announceRevision(services, before, after);
+  if (after.ends_at !== before.ends_at) await syncAttendanceEndTimes(after.id);
+}

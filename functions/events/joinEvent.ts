@@ -1,0 +1,61 @@
+import type { Profile } from "@domain/accounts/profile";
+import type { Attendance } from "@domain/events/attendance";
+import type { JoinRequest } from "@domain/events/calls";
+import { getEventPhase, isFull, type CarEvent } from "@domain/events/event";
+import { PHASE_MESSAGES, REMOVED_MESSAGE } from "@domain/events/eventRules";
+import { PLATE_REQUIRED, type StoredPlate } from "@domain/events/plate";
+import { paths } from "@domain/store/paths";
+import { Timestamp, type Transaction } from "firebase-admin/firestore";
+import { HttpsError } from "firebase-functions/https";
+import { docAt, readDoc, transact } from "../shared/firestore";
+import { requireEvent } from "./eventStore";
+
+type Member = Pick<Profile, "id" | "handle" | "avatar_url">;
+
+/** Holds every rule about who may take a spot at `event`. */
+async function assertMayJoin(transaction: Transaction, event: CarEvent, uid: string): Promise<void> {
+  if (event.host_id === uid) throw new HttpsError("failed-precondition", "You're hosting this event.");
+  if (await readDoc(paths.removal(event.id, uid), transaction)) {
+    throw new HttpsError("permission-denied", REMOVED_MESSAGE);
+  }
+  if (isFull(event)) throw new HttpsError("failed-precondition", "This event is full.");
+}
+
+export function buildAttendanceDocument(event: CarEvent, member: Member): Record<keyof Attendance, unknown> {
+  return {
+    id: docAt(paths.attendance(event.id, member.id)).id,
+    event_id: event.id,
+    user_id: member.id,
+    user_handle: member.handle,
+    user_avatar_url: member.avatar_url,
+    joined_at: Timestamp.now(),
+    event_ends_at: Timestamp.fromMillis(event.ends_at),
+  };
+}
+
+/** Idempotent: for a member who already attends, it only replaces the plate. */
+export function joinEvent(
+  member: Member,
+  { event_id, plate, plate_region = null }: JoinRequest,
+): Promise<CarEvent> {
+  return transact(async (transaction) => {
+    const attendancePath = paths.attendance(event_id, member.id);
+    const isAttending = (await readDoc(attendancePath, transaction)) !== null;
+    const event = await requireEvent(event_id, transaction);
+    const phase = getEventPhase(event, Date.now());
+    if (phase !== "upcoming") throw new HttpsError("failed-precondition", PHASE_MESSAGES[phase]);
+    if (!isAttending) await assertMayJoin(transaction, event, member.id);
+
+    if (event.require_plate) {
+      if (!plate) throw new HttpsError("invalid-argument", PLATE_REQUIRED);
+      const storedPlate: StoredPlate = { user_id: member.id, plate, plate_region };
+      transaction.set(docAt(paths.plate(event_id, member.id)), storedPlate);
+    }
+    if (isAttending) return event;
+
+    const attendee_count = event.attendee_count + 1;
+    transaction.create(docAt(attendancePath), buildAttendanceDocument(event, member));
+    transaction.update(docAt(paths.event(event_id)), { attendee_count });
+    return { ...event, attendee_count };
+  });
+}

@@ -1,0 +1,58 @@
+import type { Profile } from "@domain/accounts/profile";
+import type { AttendeeReference } from "@domain/events/calls";
+import type { CarEvent } from "@domain/events/event";
+import { paths } from "@domain/store/paths";
+import { sendNotifications, type NotificationServices } from "../notifications/sendNotifications";
+import { docAt, readDoc, transact } from "../shared/firestore";
+import { assertHost, requireEvent } from "./eventStore";
+
+/**
+ * Deletes an attendance with its plate and decrements the count, without an authorization check.
+ * It does nothing if `user_id` does not attend.
+ */
+export function removeAttendance(
+  { event_id, user_id }: AttendeeReference,
+  { preventRejoin = false } = {},
+): Promise<CarEvent> {
+  return transact(async (transaction) => {
+    const attendancePath = paths.attendance(event_id, user_id);
+    const attendance = await readDoc(attendancePath, transaction);
+    const event = await requireEvent(event_id, transaction);
+    if (!attendance) return event;
+
+    const attendee_count = event.attendee_count - 1;
+    transaction.delete(docAt(attendancePath));
+    transaction.delete(docAt(paths.plate(event_id, user_id)));
+    transaction.update(docAt(paths.event(event_id)), { attendee_count });
+    if (preventRejoin) transaction.set(docAt(paths.removal(event_id, user_id)), { user_id });
+    return { ...event, attendee_count };
+  });
+}
+
+/** Removes an attendee on the host's request. The attendee is notified and cannot rejoin. */
+export async function removeAttendee(
+  services: NotificationServices,
+  host: Profile,
+  { event_id, user_id }: AttendeeReference,
+): Promise<CarEvent> {
+  assertHost(await requireEvent(event_id), host.id);
+  const event = await removeAttendance({ event_id, user_id }, { preventRejoin: true });
+
+  // Checking the removal document lets a retry send a missed notification, and never notifies a non-attendee.
+  const removalPath = paths.removal(event_id, user_id);
+  if (await readDoc(removalPath)) {
+    await sendNotifications(services, [
+      {
+        user_id,
+        kind: "event_removed",
+        cause: removalPath,
+        target_type: "event",
+        target_id: event_id,
+        subject: event.title,
+        detail: null,
+        actor: host,
+      },
+    ]);
+  }
+  return event;
+}
