@@ -1,0 +1,104 @@
+import type { MapViewProps } from "@context/maps";
+import { useColors } from "@context/theme";
+import {
+  METERS_PER_MILE,
+  MILES_PER_DEGREE,
+  toRadians,
+  type Circle,
+  type Coordinates,
+} from "@domain/events/geo";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import MapView, {
+  Circle as MapCircle,
+  Marker,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type Region,
+} from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
+import { buildMapStyle } from "./mapStyle";
+
+/** Google Maps on Android rejects an animation of 0 ms. */
+const CAMERA_ANIMATION_MS = { normal: 350, reduced: 1 };
+const CIRCLE_FILL_ALPHA = "1F";
+
+function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
+
+function toRegion(circle: Circle): Region {
+  const latitudeDelta = (2 * circle.radius_miles) / MILES_PER_DEGREE;
+  return {
+    ...toLatLng(circle),
+    latitudeDelta,
+    longitudeDelta: latitudeDelta / Math.cos(toRadians(circle.lat)),
+  };
+}
+
+export function GoogleMapView({
+  label,
+  camera,
+  markers,
+  circle,
+  isStatic,
+  onPress,
+}: MapViewProps): ReactElement {
+  const colors = useColors();
+  const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const animationMs = CAMERA_ANIMATION_MS[useReducedMotion() ? "reduced" : "normal"];
+
+  const { lat, lng, radius_miles } = camera;
+  useEffect(() => {
+    if (isReady) mapRef.current?.animateToRegion(toRegion({ lat, lng, radius_miles }), animationMs);
+  }, [isReady, lat, lng, radius_miles, animationMs]);
+
+  return (
+    <View accessible={isStatic} aria-label={label} style={[styles.fill, isStatic && styles.static]}>
+      <MapView
+        ref={mapRef}
+        provider={PROVIDER_GOOGLE}
+        customMapStyle={mapStyle}
+        initialRegion={toRegion(camera)}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+        onPress={({ nativeEvent }) => onPress?.(toCoordinates(nativeEvent.coordinate))}
+        // A tap on a business name reports `onPoiClick` instead of `onPress`.
+        onPoiClick={({ nativeEvent }) => onPress?.(toCoordinates(nativeEvent.coordinate))}
+        style={styles.fill}
+      >
+        {circle && (
+          <MapCircle
+            center={toLatLng(circle)}
+            radius={circle.radius_miles * METERS_PER_MILE}
+            strokeColor={colors.blue}
+            fillColor={colors.accent + CIRCLE_FILL_ALPHA}
+          />
+        )}
+        {markers.map((marker) => (
+          <Marker
+            // Android renders a marker's view to a bitmap, so a marker that changes size is remounted.
+            key={`${marker.id}:${marker.isSelected}`}
+            coordinate={toLatLng(marker)}
+            accessibilityLabel={marker.label}
+            zIndex={marker.isSelected ? 1 : 0}
+            onPress={marker.onPress}
+          >
+            {marker.element}
+          </Marker>
+        ))}
+      </MapView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, static: { pointerEvents: "none" } });
