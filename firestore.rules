@@ -336,6 +336,10 @@ service cloud.firestore {
       match /plates/{uid} {
         allow read: if isUser(uid) || hosts(eventId);
       }
+
+      match /removals/{uid} {
+        allow get: if isUser(uid);
+      }
     }
 
     match /attendances/{attendanceId} {

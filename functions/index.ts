@@ -3,6 +3,7 @@ import { createBuildLogFunctions } from "./build-log";
 import { createCatalogFunctions } from "./catalog";
 import { createCommentFunctions } from "./comments";
 import { createDiscoveryFunctions } from "./discovery";
+import { createEventFunctions } from "./events";
 import { createModerationFunctions } from "./moderation";
 import { createNotificationFunctions } from "./notifications";
 import type { ServerServices } from "./services";
@@ -20,5 +21,6 @@ export function createFunctions(services: ServerServices): FunctionSet {
     ...createNotificationFunctions(),
     ...createVehicleFunctions(services),
     ...createBuildLogFunctions(services),
+    ...createEventFunctions(services),
   };
 }

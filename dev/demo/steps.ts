@@ -4,6 +4,7 @@ import { seedCatalog } from "./catalog/seedCatalog";
 import { seedSubmissions } from "./catalog/seedSubmissions";
 import { seedBuilders } from "./seedBuilders";
 import { seedCommunity } from "./seedCommunity";
+import { seedEvents } from "./seedEvents";
 import { seedVehicles } from "./seedVehicles";
 
 /**
@@ -17,4 +18,5 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   "custom parts": seedSubmissions,
   "build logs": seedBuildLogs,
   community: seedCommunity,
+  events: seedEvents,
 };

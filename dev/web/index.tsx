@@ -9,6 +9,7 @@ import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { LOOPBACK, offsetOf, portsAt, STACK_OFFSETS } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 import { DatePicker } from "./services/DatePicker";
+import { maps } from "./services/maps";
 import { notifications } from "./services/notifications";
 import { openSettings } from "./services/openSettings";
 import { putFile } from "./services/putFile";
@@ -25,6 +26,7 @@ const App = createApp({
   push: createOutboxPushReceiver(firebase),
   sessionStorage,
   DatePicker,
+  maps,
   sharing,
   notifications,
   openSettings,

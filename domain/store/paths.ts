@@ -40,6 +40,7 @@ export const paths = {
   event: (id: string): string => `events/${id}`,
   plates: (eventId: string): string => `events/${eventId}/plates`,
   plate: (eventId: string, uid: string): string => `events/${eventId}/plates/${uid}`,
+  removal: (eventId: string, uid: string): string => `events/${eventId}/removals/${uid}`,
   attendances: "attendances",
   attendance: (eventId: string, uid: string): string => `attendances/${eventId}_${uid}`,
 } as const;

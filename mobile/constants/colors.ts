@@ -13,6 +13,7 @@ const fixed = {
   plateFace: "#F4F2EA",
   plateText: "#14244D",
   plateRegion: "#A81C2B",
+  platePlaceholder: "#7F8A9C",
 };
 
 const dark = {

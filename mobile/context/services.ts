@@ -5,6 +5,7 @@ import type { Auth } from "firebase/auth";
 import type { Firestore } from "firebase/firestore";
 import type { Functions } from "firebase/functions";
 import type { ComponentType, ReactNode } from "react";
+import type { Maps } from "./maps";
 
 export interface FirebaseClients {
   auth: Auth;
@@ -76,6 +77,7 @@ export interface Services {
   push?: Pick<PushSender, "register">;
   sessionStorage: SessionStorage;
   DatePicker: ComponentType<DatePickerProps>;
+  maps: Maps;
   sharing: Sharing;
   notifications: DeviceNotifications;
   /** Opens this app's page in the system's settings. */

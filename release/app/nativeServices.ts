@@ -3,6 +3,7 @@ import { getReactNativePersistence } from "firebase/auth";
 import { Linking } from "react-native";
 import { DatePicker } from "./services/DatePicker";
 import { httpMediaStore } from "./services/httpMediaStore";
+import { maps } from "./services/maps";
 import { notifications } from "./services/notifications";
 import { putFile } from "./services/putFile";
 import { sessionStorage } from "./services/sessionStorage";
@@ -17,6 +18,7 @@ export function createNativeServices(firebase: FirebaseClients, photosUrl: strin
     media: httpMediaStore(photosUrl, firebase.auth, putFile),
     sessionStorage,
     DatePicker,
+    maps,
     sharing,
     notifications,
     openSettings: () => Linking.openSettings(),

@@ -18,10 +18,20 @@ interface Props {
   /** It opens a list to choose from. */
   opens?: boolean;
   role?: "checkbox" | "radio";
+  /** Shares a row evenly with its siblings. */
+  grow?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon, selected, opens, role = "checkbox", onPress }: Props): ReactElement {
+export function Chip({
+  label,
+  icon,
+  selected,
+  opens,
+  role = "checkbox",
+  grow,
+  onPress,
+}: Props): ReactElement {
   const styles = useStyles();
   const activeTone = opens ? "blue" : "white";
   const tone = selected ? activeTone : "text2";
@@ -32,7 +42,7 @@ export function Chip({ label, icon, selected, opens, role = "checkbox", onPress 
       aria-label={label}
       drawnSize={HEIGHT}
       onPress={onPress}
-      style={[styles.chip, selected && (opens ? styles.tinted : styles.filled)]}
+      style={[styles.chip, grow && styles.grow, selected && (opens ? styles.tinted : styles.filled)]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text variant="detailStrong" tone={tone} numberOfLines={1}>
@@ -91,6 +101,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  grow: { flex: 1, justifyContent: "center", paddingHorizontal: 4 },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   tinted: { backgroundColor: colors.blueTint, borderColor: colors.blueTint },
   // The padding leaves room for the chips' hit slop, which a scroll view would clip.
