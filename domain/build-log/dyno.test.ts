@@ -1,0 +1,21 @@
+import { expect, test } from "vitest";
+import { buildLog, buildMilestone, buildRecord } from "../../test/support/buildLogFixtures";
+import { getChangesSincePreviousRun, getPreviousRun } from "./dyno";
+
+const baseline = buildMilestone({ type: "dyno", happened_on: "2024-01-01", power_hp: 244 });
+const abortedRun = buildMilestone({ type: "dyno", happened_on: "2024-03-01", power_hp: null });
+const tunedRun = buildMilestone({ type: "dyno", happened_on: "2024-06-01", power_hp: 281 });
+const milestones = [tunedRun, abortedRun, baseline];
+
+test("the first run has no previous run", () => {
+  expect(getPreviousRun(milestones, baseline)).toBeUndefined();
+});
+
+test("a dyno milestone without a power figure is skipped", () => {
+  expect(getPreviousRun(milestones, tunedRun)).toBe(baseline);
+});
+
+test("only parts changed between two runs are attributed to the later one", () => {
+  const records = ["2023-12-01", "2024-02-01", "2024-07-01"].map((installed_on) => buildRecord({ installed_on }));
+  expect(getChangesSincePreviousRun(buildLog({ records, milestones }), tunedRun)).toEqual({ installed: [records[1]], removed: [] });
+});
