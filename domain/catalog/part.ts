@@ -54,7 +54,7 @@ function collapseWhitespace(text: string): string {
 function buildNameSchema(maxLength: number, requiredMessage: string): z.ZodString {
   return requiredText(maxLength, requiredMessage)
     .overwrite(collapseWhitespace)
-    .refine((text) => text === "" || squash(text) !== "", "Use at least one letter or digit");
+    .refine((text) => text === "" || /[\p{L}\p{N}]/u.test(text), "Use at least one letter or digit");
 }
 
 function addDefaultScheme(url: string): string {

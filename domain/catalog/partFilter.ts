@@ -1,5 +1,5 @@
 import type { Category } from "./categories";
-import type { Part } from "./part";
+import type { Part, StoredPart } from "./part";
 
 /** A query for verified parts, independent of the Firestore SDK. Absent and null fields match every part. */
 export interface PartFilter {
@@ -22,4 +22,13 @@ export function listEqualities({ keys = [], ...fields }: PartFilter): Equality[]
     ...Object.entries(fields).flatMap(([field, value]): Equality[] => (value ? [[field, value]] : [])),
     ...keys.map((key): Equality => [`keys.${key}`, true]),
   ];
+}
+
+/** Evaluates `filter` in memory, whatever the part's status. */
+export function matchesFilter(part: StoredPart, { keys = [], ...fields }: PartFilter): boolean {
+  const fieldNames = Object.keys(fields) as (keyof typeof fields)[];
+  return (
+    fieldNames.every((name) => !fields[name] || part[name] === fields[name]) &&
+    keys.every((key) => part.keys[key] === true)
+  );
 }

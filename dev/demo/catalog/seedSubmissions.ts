@@ -1,6 +1,7 @@
+import type { Profile } from "@domain/accounts/profile";
+import type { Submission } from "@domain/catalog/calls";
 import { paths } from "@domain/store/paths";
 import { dayOf } from "@domain/values/days";
-import { findDuplicateParts } from "@functions/catalog/findDuplicateParts";
 import { submitPart } from "@functions/catalog/submitPart";
 import { reviewPart } from "@functions/moderation/reviewPart";
 import { docAt } from "@functions/shared/firestore";
@@ -12,6 +13,16 @@ import { SUBMISSIONS, type DemoSubmission } from "./submissions";
 
 const MODERATOR_ID: BuilderId = "sam";
 
+async function submitDespiteDuplicates(
+  submitter: Pick<Profile, "id" | "handle">,
+  submission: Submission,
+): Promise<string> {
+  const result = await submitPart(submitter, submission);
+  if ("part_id" in result) return result.part_id;
+  const dismissed_part_ids = result.duplicates.map(({ part }) => part.id);
+  return submitDespiteDuplicates(submitter, { ...submission, dismissed_part_ids });
+}
+
 async function seedSubmission(demo: Demo, submission: DemoSubmission, recordId: string): Promise<void> {
   const { vehicleId, part, costCents, daysAgo, decision } = submission;
   const vehicle = await readVehicle(vehicleId);
@@ -20,8 +31,7 @@ async function seedSubmission(demo: Demo, submission: DemoSubmission, recordId: 
   const submitter = { id: vehicle.owner_id, handle: vehicle.owner_handle };
   const submittedAt = demo.daysAgo(daysAgo);
   const details = { part_number: null, url: null, ...part };
-  const { duplicates } = await findDuplicateParts(submitter, { ...details, excluded_part_id: null });
-  const result = await submitPart(submitter, {
+  const partId = await submitDespiteDuplicates(submitter, {
     vehicle_id: vehicleId,
     record_id: recordId,
     details,
@@ -31,22 +41,17 @@ async function seedSubmission(demo: Demo, submission: DemoSubmission, recordId: 
       cost_cents: costCents,
       notes: null,
     },
-    dismissed_part_ids: duplicates.map((duplicate) => duplicate.part.id),
+    dismissed_part_ids: [],
   });
-  if ("duplicates" in result) throw new Error(`The submission "${part.name}" was refused as a duplicate.`);
 
   const timestamp = Timestamp.fromMillis(submittedAt);
-  await docAt(paths.part(result.part_id)).update({ submitted_at: timestamp });
+  await docAt(paths.part(partId)).update({ submitted_at: timestamp });
   await docAt(paths.record(vehicleId, recordId)).update({
     created_at: timestamp,
     state_changed_at: timestamp,
   });
   if (decision)
-    await reviewPart(
-      {},
-      { id: MODERATOR_ID },
-      { part_id: result.part_id, submitted_at: submittedAt, decision },
-    );
+    await reviewPart({}, { id: MODERATOR_ID }, { part_id: partId, submitted_at: submittedAt, decision });
 }
 
 /** Must run before the build log step, which recounts the vehicles. */

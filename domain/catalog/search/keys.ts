@@ -29,7 +29,3 @@ export function listPrefixKeys(word: string, minLength: number): string[] {
     .map((length) => characters.slice(0, length).join(""))
     .filter((key) => !key.endsWith("-"));
 }
-
-export function hasEveryKey(keys: SearchKeys, requiredKeys: string[]): boolean {
-  return requiredKeys.every((key) => keys[key] === true);
-}

@@ -1,4 +1,5 @@
-import { isEqual, partition, uniq, uniqBy } from "es-toolkit";
+import { partition, uniq, uniqBy } from "es-toolkit";
+import { fold } from "../../values/text";
 import { buildExactKey, buildPrefixKey, MAX_SHORT_WORD_LENGTH, MIN_PREFIX_LENGTH } from "./keys";
 import { listPartNumberCandidates, type PartNumberCandidate } from "./partNumbers";
 import { dropStopWords, normalizeQueryWords } from "./queryWords";
@@ -41,8 +42,8 @@ function listLiteralKeys(words: string[]): string[] {
     .map((word) => buildPrefixKey(singularize(word)));
 }
 
-function createPlan(keys: string[], correctedText: string | null = null): SearchPlan {
-  return { keys: uniq(keys).slice(0, MAX_KEY_COUNT), correctedText };
+function createPlan(keys: string[]): SearchPlan {
+  return { keys: uniq(keys).slice(0, MAX_KEY_COUNT), correctedText: null };
 }
 
 /**
@@ -67,7 +68,7 @@ export function planSearch(text: string, vocabulary: Vocabulary): SearchPlan[] {
     createPlan(listNormalizedKeys(words, vocabulary)),
     createPlan(listLiteralKeys(words)),
     ...unlikelyNumbers.map(planPartNumber),
-    ...planCorrection(dropStopWords(words), vocabulary),
+    ...planCorrection(text, vocabulary),
   ];
   return uniqBy(
     plans.filter(({ keys }) => keys.length > 0),
@@ -75,11 +76,16 @@ export function planSearch(text: string, vocabulary: Vocabulary): SearchPlan[] {
   );
 }
 
-function planCorrection(words: string[], vocabulary: Vocabulary): SearchPlan[] {
-  const corrected = words.flatMap((word) => correctWord(word, vocabulary));
-  return isEqual(corrected, words)
+/** Corrects the words in place, so that sizes and punctuation are displayed as they were typed. */
+function planCorrection(text: string, vocabulary: Vocabulary): SearchPlan[] {
+  const typedText = fold(text).trim();
+  const words = dropStopWords(tokenize(text).words);
+  const correctedText = typedText.replace(/[a-z0-9]+/g, (word) =>
+    words.includes(word) ? correctWord(word, vocabulary).join(" ") : word,
+  );
+  return correctedText === typedText
     ? []
-    : [createPlan(listNormalizedKeys(corrected, vocabulary), corrected.join(" "))];
+    : [{ keys: listPhraseKeys(correctedText, vocabulary), correctedText }];
 }
 
 export function isSearchable(text: string): boolean {

@@ -1,8 +1,7 @@
 import { uniq } from "es-toolkit";
 import type { Category } from "../categories";
-import type { Part, StoredPart } from "../part";
+import type { Part } from "../part";
 import type { PartFilter, PartReader } from "../partFilter";
-import { hasEveryKey } from "./keys";
 import { listPhraseKeys, planSearch } from "./planSearch";
 import type { Vocabulary } from "./vocabulary";
 
@@ -55,13 +54,4 @@ export async function searchParts(
     items: await readParts(filter, limit),
   }));
   return result?.page.items ?? [];
-}
-
-/** Evaluates the search fields of `filter` in memory, whatever the part's status. */
-export function matchesFilter(part: StoredPart, { keys = [], brand_id, category }: PartFilter): boolean {
-  return (
-    (!brand_id || part.brand_id === brand_id) &&
-    (!category || part.category === category) &&
-    hasEveryKey(part.keys, keys)
-  );
 }

@@ -1,7 +1,8 @@
 import { useMe } from "@context/session";
 import type { Part, StoredPart } from "@domain/catalog/part";
+import { matchesFilter } from "@domain/catalog/partFilter";
 import { findRelaxedSearch } from "@domain/catalog/search/relaxSearch";
-import { matchesFilter, planQueries, type PartSearch } from "@domain/catalog/search/runSearch";
+import { planQueries, type PartSearch } from "@domain/catalog/search/runSearch";
 import { paths } from "@domain/store/paths";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { query, where } from "firebase/firestore";

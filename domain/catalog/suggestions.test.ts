@@ -1,0 +1,28 @@
+import { describe, expect, test } from "vitest";
+import { fitsModelYear, rankSuggestedPartIds } from "./suggestions";
+
+const createBuild = (year: number, ...part_ids: string[]) => ({ id: `build-${year}`, year, part_ids });
+
+describe("rankSuggestedPartIds", () => {
+  test("ranks the most common part first", () => {
+    const builds = [createBuild(2021, "rare", "common"), createBuild(2020, "common")];
+    expect(rankSuggestedPartIds(createBuild(2022), builds)).toEqual(["common", "rare"]);
+  });
+
+  test("breaks a tie by the nearest model year", () => {
+    const builds = [createBuild(2004, "far"), createBuild(2021, "near")];
+    expect(rankSuggestedPartIds(createBuild(2022), builds)).toEqual(["near", "far"]);
+  });
+
+  test("omits parts that the vehicle already has", () => {
+    expect(rankSuggestedPartIds(createBuild(2022, "owned"), [createBuild(2021, "owned")])).toEqual([]);
+  });
+});
+
+test.each([
+  ["Intake 2015-2021 WRX", false],
+  ["Intake 2022+ WRX", true],
+  ["Intake", true],
+])("fitsModelYear of %j for 2022 is %s", (name, expected) => {
+  expect(fitsModelYear({ name }, 2022)).toBe(expected);
+});
