@@ -1,7 +1,7 @@
 import { mkdir, rm } from "node:fs/promises";
 import cors from "cors";
 import express from "express";
-import { photoApi } from "../../../release/functions/photos/photoApi";
+import { createPhotoApi } from "../../../release/functions/photos/photoApi";
 import { diskPhotoStorage } from "../../stand-ins/diskPhotoStorage";
 import { LOOPBACK, type StackName } from "../../stand-ins/ports";
 import { startEmulators } from "./emulators";
@@ -34,6 +34,6 @@ export async function startBackend(
   await watchFunctions(stack, functionsEntry);
   await startEmulators(stack, host);
   connectAdmin(stack);
-  const photos = express().use(cors({ maxAge: 3600 }), photoApi(diskPhotoStorage(stack.photoFolder)));
+  const photos = express().use(cors({ maxAge: 3600 }), createPhotoApi(diskPhotoStorage(stack.photoFolder)));
   await listen(photos, stack.ports.photos, host);
 }

@@ -1,7 +1,7 @@
 import { Refusal } from "@utils/Refusal";
 import { delay } from "es-toolkit";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { httpMediaStore, STALL_MS, type PutFile } from "./httpMediaStore";
+import { httpMediaStore, IDLE_TIMEOUT_MS, type PutFile } from "./httpMediaStore";
 
 const BASE_URL = "https://photos.example.com";
 const PHOTO_PATH = "uid/avatar/one";
@@ -16,7 +16,7 @@ function uploadPhoto(putFile: PutFile, onProgress?: (fraction: number) => void) 
 
 const putFileSlowly: PutFile = async (_file, _url, { onProgress }) => {
   for (const fraction of [0.3, 0.6, 1]) {
-    await delay(STALL_MS - 1);
+    await delay(IDLE_TIMEOUT_MS - 1);
     onProgress(fraction);
   }
   return { status: 204, body: "" };
@@ -41,7 +41,7 @@ test("a stalled upload is aborted", async () => {
   const putFile = vi.fn<PutFile>(() => new Promise(() => undefined));
   await Promise.all([
     expect(uploadPhoto(putFile)).rejects.toThrow("The connection stalled"),
-    vi.advanceTimersByTimeAsync(STALL_MS),
+    vi.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS),
   ]);
   expect(putFile.mock.lastCall?.[2].signal.aborted).toBe(true);
 });

@@ -3,7 +3,7 @@ import type { MediaCleaner } from "@functions/services";
 
 export type Renditions = Record<PhotoSize, Buffer>;
 
-/** Where the bytes are kept. It checks nothing: `photoApi` decides who may save, read and remove. */
+/** Where the bytes are kept. It checks nothing: `createPhotoApi` decides who may save, read and remove. */
 export interface PhotoStorage extends MediaCleaner {
   /** Replaces whatever is at the path. */
   save(path: string, renditions: Renditions): Promise<void>;

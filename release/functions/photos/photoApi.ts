@@ -7,60 +7,65 @@ import { HttpsError } from "firebase-functions/https";
 import type { PhotoStorage } from "./PhotoStorage";
 import { isPublic, requireOwner } from "./access";
 import { makeRenditions } from "./renditions";
+import { recordUpload } from "./unusedPhotos";
 
 export const UPLOAD_ALLOWANCE = "uploadPhoto";
 export const UPLOAD_LIMIT: RateLimit = { calls: 300, per: "hour" };
 
-/** A garage can go private, so no shared cache may keep a photo, and a device keeps it for one token only. */
-const CACHING = { "Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff" };
+/** A garage can become private, so shared caches must not store a photo. */
+const PHOTO_HEADERS = { "Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff" };
 
-const tooLarge = (): HttpsError => new HttpsError("invalid-argument", `That photo ${PHOTO_TOO_LARGE}.`);
-const notFound = (): HttpsError => new HttpsError("not-found", "There is no such photo.");
+const createTooLargeError = (): HttpsError =>
+  new HttpsError("invalid-argument", `That photo ${PHOTO_TOO_LARGE}.`);
+const createNotFoundError = (): HttpsError => new HttpsError("not-found", "There is no such photo.");
 
-function photoOf(request: Request): PhotoLocation {
+function getPhotoLocation(request: Request): PhotoLocation {
   const photo = locatePhoto(request.path);
-  if (!photo) throw notFound();
+  if (!photo) throw createNotFoundError();
   return photo;
 }
 
-const answerRefusal: ErrorRequestHandler = (error: Error & { type?: string }, _request, response, next) => {
-  const refusal = error.type === "entity.too.large" ? tooLarge() : error;
-  if (!(refusal instanceof HttpsError)) return next(error);
+const handleError: ErrorRequestHandler = (error: Error & { type?: string }, _request, response, next) => {
+  const httpsError = error.type === "entity.too.large" ? createTooLargeError() : error;
+  if (!(httpsError instanceof HttpsError)) return next(error);
   response
-    .status(refusal.httpErrorCode.status)
+    .status(httpsError.httpErrorCode.status)
     .set("Cache-Control", "no-store")
-    .json({ message: refusal.message });
+    .json({ message: httpsError.message });
 };
 
-/** GET, PUT and DELETE on a photo's path. A refusal is JSON with a `message` for the user. */
-export function photoApi(storage: PhotoStorage): Express {
+/** Serves GET, PUT and DELETE on a photo's path. An error response is JSON with a user-facing `message`. */
+export function createPhotoApi(storage: PhotoStorage): Express {
   const api = express().disable("x-powered-by");
 
   api
     .route("/*path")
     .get(async (request, response) => {
-      const photo = photoOf(request);
+      const photo = getPhotoLocation(request);
       if (!(await isPublic(photo))) await requireOwner(request, photo);
       const bytes = await storage.read(photo.path, request.query.size === "card" ? "card" : "full");
-      if (!bytes) throw notFound();
-      response.set(CACHING).vary("Authorization").type("webp").send(bytes);
+      if (!bytes) throw createNotFoundError();
+      response.set(PHOTO_HEADERS).vary("Authorization").type("webp").send(bytes);
     })
     .put(express.raw({ type: () => true, limit: MAX_PHOTO_BYTES }), async (request, response) => {
-      const photo = photoOf(request);
+      const photo = getPhotoLocation(request);
       await requireOwner(request, photo);
       // Cloud Functions reads the body itself, with a higher limit, before the parser above can.
       const upload = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-      if (upload.length > MAX_PHOTO_BYTES) throw tooLarge();
+      if (upload.length > MAX_PHOTO_BYTES) throw createTooLargeError();
       await spendAllowance(paths.allowance(photo.ownerId, UPLOAD_ALLOWANCE), UPLOAD_LIMIT);
-      await storage.save(photo.path, await makeRenditions(upload));
+      const renditions = await makeRenditions(upload);
+      // Recorded first, so that an interrupted request cannot store a photo that the sweep never checks.
+      await recordUpload(photo);
+      await storage.save(photo.path, renditions);
       response.sendStatus(204);
     })
     .delete(async (request, response) => {
-      const photo = photoOf(request);
+      const photo = getPhotoLocation(request);
       await requireOwner(request, photo);
       await storage.remove(photo.path);
       response.sendStatus(204);
     });
 
-  return api.use(answerRefusal);
+  return api.use(handleError);
 }
