@@ -11,10 +11,11 @@ export interface Stack {
   photosUrl: string;
   /** Configuration, logs and temporary files. */
   folder: string;
-  /** Everything that users made: the two folders below. */
+  /** Everything that users made: the three paths below. */
   dataFolder: string;
   snapshotFolder: string;
   photoFolder: string;
+  mailFile: string;
   /** Not beneath `folder`, since the emulator watches no path with a hidden folder in it. */
   functionsFolder: string;
 }
@@ -32,6 +33,7 @@ export function stackNamed(name: StackName): Stack {
     dataFolder,
     snapshotFolder: join(dataFolder, "emulators"),
     photoFolder: join(dataFolder, "photos"),
+    mailFile: join(dataFolder, "mail.jsonl"),
     functionsFolder: join(ROOT, "dev/functions/dist", name),
   };
 }
