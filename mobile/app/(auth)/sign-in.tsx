@@ -11,6 +11,11 @@ import type { ReactElement } from "react";
 export default function SignInRoute(): ReactElement {
   const form = useForm(signInSchema, { email: "", password: "" });
   const submit = form.submit(signIn);
+
+  function openWithEmail(pathname: "/reset-password" | "/email-code"): void {
+    router.navigate({ pathname, params: { email: form.getValues("email") } });
+  }
+
   return (
     <FormScreen
       problem={form.problem}
@@ -19,6 +24,19 @@ export default function SignInRoute(): ReactElement {
       <FormIntro title="Welcome back" message="Your garage is where you left it." />
       <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus("password")} />
       <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
+      <Button
+        kind="link"
+        size="inline"
+        label="Forgot password?"
+        style={{ alignSelf: "flex-end" }}
+        onPress={() => openWithEmail("/reset-password")}
+      />
+      <Button
+        kind="secondary"
+        size="small"
+        label="Email me a code instead"
+        onPress={() => openWithEmail("/email-code")}
+      />
       <Button
         kind="link"
         size="small"

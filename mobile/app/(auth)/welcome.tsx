@@ -8,6 +8,12 @@ export default function WelcomeRoute(): ReactElement {
     <WelcomePitch>
       <Button label="Start your garage" onPress={() => router.navigate("/sign-up")} />
       <Button kind="secondary" label="Sign in" onPress={() => router.navigate("/sign-in")} />
+      <Button
+        kind="link"
+        size="small"
+        label="Email me a sign-in code"
+        onPress={() => router.navigate("/email-code")}
+      />
     </WelcomePitch>
   );
 }

@@ -15,6 +15,7 @@ export function EmailField<Typed extends FieldValues, Value>(props: Props<Typed,
       label="Email"
       icon="email-outline"
       placeholder="you@example.com"
+      tone={props.readOnly ? "text3" : "text"}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

@@ -1,44 +1,88 @@
+import { useAccountState, type Account } from "@context/account";
 import { services } from "@context/services";
 import { useSession } from "@context/session";
 import type { Credentials } from "@domain/accounts/credentials";
+import { focusManager } from "@tanstack/react-query";
+import { toastProblem } from "@utils/toast";
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onIdTokenChanged,
   signInWithEmailAndPassword,
   type User,
 } from "firebase/auth";
+import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { switchMirror } from "../data/mirror";
+import { queryClient } from "../data/queryClient";
 import { read, write } from "../data/request";
+import { validateSession } from "../data/validateSession";
 import { clearPushToken } from "../notifications/pushToken";
 
-const LAST_UID = "last-uid";
+const LAST_UID_KEY = "last-uid";
 
-let wanted: string | null | undefined;
+/** Leads the uid in `useSession` while that user's offline cache is loading. */
+let targetUid: string | null | undefined;
 
-async function become(uid: string | null): Promise<void> {
-  if (uid === wanted) return;
-  wanted = uid;
-  // The last user's screens go first, so that none of them refills the cache.
+async function switchUser(uid: string | null): Promise<void> {
+  if (uid === targetUid) return;
+  targetUid = uid;
+  // Unmounts the previous user's screens first, so that none of them refills the cache.
   if (useSession.getState().uid) useSession.setState({ uid: null, token: null });
   await switchMirror(uid);
-  if (uid === wanted) useSession.setState({ uid });
+  if (uid === targetUid) useSession.setState({ uid });
 }
 
-async function follow(user: User | null): Promise<void> {
-  const { sessionStorage } = services();
-  await become(user?.uid ?? null);
-  await (user ? sessionStorage.setItem(LAST_UID, user.uid) : sessionStorage.removeItem(LAST_UID));
-  // Offline, an expired token cannot be renewed. Auth reports again once it is.
-  const token = await user?.getIdToken().catch(() => null);
-  if (token && user?.uid === wanted) useSession.setState({ token });
+function getAccount({ email, emailVerified, providerData }: User): Account {
+  const hasPassword = providerData.some(({ providerId }) => providerId === EmailAuthProvider.PROVIDER_ID);
+  return { email: email ?? "", isEmailVerified: emailVerified, hasPassword };
 }
 
-/** Starts as whoever used this device last, without waiting for Auth, which can stall for 30 s on a bad network. */
+/** Keeps the screens mounted under a sign-in prompt, so that unsaved input survives. */
+function suspendSession(): void {
+  useAccountState.setState({ prompt: "sessionExpired" });
+  // Without a token the rules would reject, and so terminate, every snapshot listener.
+  void disableNetwork(services().firebase.db);
+}
+
+function resumeSession(): void {
+  if (useAccountState.getState().prompt !== "sessionExpired") return;
+  useAccountState.setState({ prompt: null });
+  void enableNetwork(services().firebase.db).then(() => queryClient.invalidateQueries());
+}
+
+async function handleSignedIn(user: User): Promise<void> {
+  useAccountState.setState({ account: getAccount(user) });
+  await switchUser(user.uid);
+  resumeSession();
+  await services().sessionStorage.setItem(LAST_UID_KEY, user.uid);
+  // An expired token cannot be refreshed offline. Auth notifies again after the refresh.
+  const token = await user.getIdToken().catch(() => null);
+  if (token && user.uid === targetUid) useSession.setState({ token });
+}
+
+async function clearSession(): Promise<void> {
+  await switchUser(null);
+  resumeSession();
+  await services().sessionStorage.removeItem(LAST_UID_KEY);
+}
+
+async function handleSignedOut(): Promise<void> {
+  const endedWhileRunning = useAccountState.getState().account !== null;
+  if (endedWhileRunning) return suspendSession();
+  const endedSinceLastRun = Boolean(targetUid);
+  await clearSession();
+  if (endedSinceLastRun) toastProblem("Your session has ended. Sign in again.");
+}
+
+/** Starts as the device's last user without waiting for Auth, which can stall for 30 s on a bad network. */
 export async function startSession(): Promise<void> {
   const { sessionStorage, firebase } = services();
-  const lastUid = await sessionStorage.getItem(LAST_UID).catch(() => null);
-  if (lastUid) await become(lastUid);
-  onIdTokenChanged(firebase.auth, (user) => void follow(user));
+  const lastUid = await sessionStorage.getItem(LAST_UID_KEY).catch(() => null);
+  if (lastUid) await switchUser(lastUid);
+  onIdTokenChanged(firebase.auth, (user) => void (user ? handleSignedIn(user) : handleSignedOut()));
+  focusManager.subscribe((isFocused) => {
+    if (isFocused) void validateSession();
+  });
 }
 
 export async function signUp({ email, password }: Credentials): Promise<void> {
@@ -51,5 +95,7 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
 
 export async function signOut(): Promise<void> {
   await clearPushToken();
-  await services().firebase.auth.signOut();
+  // Cleared first, so that `handleSignedOut` does not treat this as an expired session.
+  useAccountState.setState({ account: null });
+  await Promise.all([clearSession(), services().firebase.auth.signOut()]);
 }

@@ -1,0 +1,67 @@
+import { useAccountState } from "@context/account";
+import { services } from "@context/services";
+import {
+  changeEmailCall,
+  changePasswordCall,
+  requestEmailCodeCall,
+  signInWithEmailCodeCall,
+  verifyEmailCall,
+  type CodeSignInInput,
+  type EmailCodeInput,
+  type TokenResult,
+} from "@domain/accounts/credentialCalls";
+import { noop } from "es-toolkit";
+import { FirebaseError } from "firebase/app";
+import { signInWithCustomToken, type UserCredential } from "firebase/auth";
+import { call, read } from "../data/request";
+import { registerPushToken } from "../notifications/pushToken";
+
+const CODE_REJECTION_CODES = [
+  "functions/invalid-argument",
+  "functions/failed-precondition",
+  "functions/resource-exhausted",
+];
+
+function signInWithToken({ token }: TokenResult): Promise<UserCredential> {
+  return read(() => signInWithCustomToken(services().firebase.auth, token));
+}
+
+/** Revoking the sessions also clears the push token, so this device registers it again. */
+async function restoreRevokedSession(result: TokenResult): Promise<void> {
+  const { user } = await signInWithToken(result);
+  if ((await services().notifications.permission()) === "granted") registerPushToken(user.uid).catch(noop);
+}
+
+/** True if the server rejected the code itself, so submitting the same code again cannot succeed. */
+export function isCodeRejection(error: unknown): boolean {
+  return error instanceof FirebaseError && CODE_REJECTION_CODES.includes(error.code);
+}
+
+export async function requestEmailCode(email: string): Promise<void> {
+  await call(requestEmailCodeCall, { email }, read);
+}
+
+export async function signInWithEmailCode(input: CodeSignInInput): Promise<void> {
+  const result = await call(signInWithEmailCodeCall, input, read);
+  await signInWithToken(result);
+  if (result.password_removed) useAccountState.setState({ prompt: "passwordRemoved" });
+}
+
+/** A password reset is a code sign-in followed by a prompt for the new password. */
+export async function startPasswordReset(input: EmailCodeInput): Promise<void> {
+  await signInWithEmailCode({ ...input, allow_sign_up: false });
+  useAccountState.setState(({ prompt }) => ({ prompt: prompt ?? "passwordReset" }));
+}
+
+/** Verifies the signed-in user's address. It also counts as a recent sign-in. */
+export async function verifyEmail(code: string): Promise<void> {
+  await signInWithToken(await call(verifyEmailCall, { code }, read));
+}
+
+export async function changeEmail(input: EmailCodeInput): Promise<void> {
+  await restoreRevokedSession(await call(changeEmailCall, input));
+}
+
+export async function changePassword(password: string): Promise<void> {
+  await restoreRevokedSession(await call(changePasswordCall, { password }));
+}
