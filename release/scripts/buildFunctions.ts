@@ -26,7 +26,8 @@ const { metafile } = buildSync({
 });
 
 const packageNames = Object.values(metafile.outputs)
-  .flatMap((output) => output.imports.map(({ path }) => path))
+  .flatMap((output) => output.imports.filter(({ external }) => external))
+  .map(({ path }) => path)
   .filter((importPath) => !isBuiltin(importPath))
   .map(getPackageName)
   .sort();

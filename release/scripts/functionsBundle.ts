@@ -6,6 +6,9 @@ export const FUNCTIONS_BUNDLE = {
   bundle: true,
   packages: "external",
   platform: "node",
+  // A *.data.json file is copied beside the bundle, and `import()` of it compiles to a lazy `require`.
+  loader: { ".data.json": "copy" },
+  supported: { "dynamic-import": false },
   target: "node20",
   sourcemap: true,
   tsconfig: join(__dirname, "../../tsconfig.base.json"),
