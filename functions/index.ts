@@ -1,4 +1,5 @@
 import { createAccountFunctions } from "./accounts";
+import { createCredentialFunctions } from "./accounts/credentials";
 import { createBuildLogFunctions } from "./build-log";
 import { createCatalogFunctions } from "./catalog";
 import { createCommentFunctions } from "./comments";
@@ -16,6 +17,7 @@ export function createFunctions(services: ServerServices): FunctionSet {
     ...createAccountFunctions(services),
     ...createCatalogFunctions(),
     ...createModerationFunctions(services),
+    ...createCredentialFunctions(services.mail),
     ...createDiscoveryFunctions(services),
     ...createCommentFunctions(services),
     ...createNotificationFunctions(),

@@ -1,4 +1,5 @@
 import type { PushSender } from "@domain/notifications/push";
+import type { MailSender } from "./shared/MailSender";
 
 /** The server's side of the media store. Removing what is already gone succeeds. */
 export interface MediaCleaner {
@@ -10,6 +11,7 @@ export interface MediaCleaner {
 
 /** What an entry hands to `createFunctions`. */
 export interface ServerServices {
+  mail: MailSender;
   media: MediaCleaner;
   push?: Pick<PushSender, "send">;
 }

@@ -2,6 +2,7 @@ import { createFunctions } from "@functions/index";
 import type { ServerServices } from "@functions/services";
 import { initializeApp } from "firebase-admin/app";
 import { diskPhotoStorage } from "../stand-ins/diskPhotoStorage";
+import { createMailbox } from "../stand-ins/mailbox";
 import { outboxPushSender } from "../stand-ins/outboxPushSender";
 import type { Stack } from "../tools/stack/layout";
 import { startSchedule } from "./schedule";
@@ -11,9 +12,13 @@ declare const STACK: Stack;
 
 initializeApp();
 
-const services: ServerServices = { media: diskPhotoStorage(STACK.photoFolder), push: outboxPushSender };
+const services: ServerServices = {
+  mail: createMailbox(STACK.mailFile),
+  media: diskPhotoStorage(STACK.photoFolder),
+  push: outboxPushSender,
+};
 
 // Tests call the scheduled handlers themselves, at a moment of their choosing.
-if (STACK.name === "dev") startSchedule();
+if (STACK.name === "dev") startSchedule(services);
 
 export = createFunctions(services);

@@ -1,13 +1,13 @@
 import { expireEvents } from "@functions/events/expireEvents";
+import type { ServerServices } from "@functions/services";
+import { sweepUnusedPhotos } from "../../release/functions/photos/unusedPhotos";
 
 const INTERVAL_MS = 60_000;
 
-/** The handler of each scheduled function. */
-const JOBS: (() => Promise<unknown>)[] = [expireEvents];
-
 /** The emulator never fires a scheduled function, so a timer calls the same handlers. */
-export function startSchedule(): void {
+export function startSchedule({ media }: ServerServices): void {
+  const jobs = [expireEvents, () => sweepUnusedPhotos(media)];
   setInterval(() => {
-    for (const job of JOBS) job().catch(console.error);
+    for (const job of jobs) job().catch(console.error);
   }, INTERVAL_MS).unref();
 }

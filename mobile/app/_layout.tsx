@@ -1,3 +1,4 @@
+import { AccountPrompt } from "@components/accounts/AccountPrompt";
 import { AppFrame } from "@components/shell/AppFrame";
 import { CrashScreen } from "@components/shell/CrashScreen";
 import { SessionStack } from "@components/shell/SessionStack";
@@ -9,6 +10,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <SessionStack />
+      <AccountPrompt />
     </AppFrame>
   );
 }

@@ -4,6 +4,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { Refusal } from "@utils/Refusal";
 import { httpsCallable } from "firebase/functions";
 import { OFFLINE } from "./problems";
+import { rethrowWithSessionCheck } from "./validateSession";
 
 export const TIME_LIMIT_MS = 15_000;
 export const TOO_SLOW = "This is taking too long. Check your connection and try again.";
@@ -17,7 +18,7 @@ export function requireOnline(): void {
 function attempt<Result>(send: () => Promise<Result>, whenLate: string): Promise<Result> {
   return new Promise((resolve, reject) => {
     requireOnline();
-    const sent = send();
+    const sent = send().catch(rethrowWithSessionCheck);
     const timer = setTimeout(() => reject(new Refusal(whenLate)), TIME_LIMIT_MS);
     void sent.then(resolve, reject).finally(() => clearTimeout(timer));
   });

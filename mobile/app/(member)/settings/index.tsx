@@ -1,3 +1,4 @@
+import { CredentialSettings } from "@components/accounts/CredentialSettings";
 import { ThemeSetting } from "@components/accounts/ThemeSetting";
 import { Menu, MenuRow } from "@components/ui/MenuRow";
 import { ScrollScreen } from "@components/ui/ScrollScreen";
@@ -14,6 +15,7 @@ export default function SettingsRoute(): ReactElement {
       <SectionTitle minor title="Appearance" />
       <ThemeSetting />
       <SectionTitle minor title="Account" />
+      <CredentialSettings />
       <Menu>
         <MenuRow icon="logout" label="Sign out" disabled={leave.isPending} onPress={() => leave.mutate()} />
       </Menu>
