@@ -9,7 +9,7 @@ export const PLACE_QUERY_LENGTH = { min: 2, max: 120 } as const;
 const timezoneSchema = z
   .string()
   .regex(/^(America\/[\w/]{1,40}|Pacific\/Honolulu)$/, { error: "Choose a place in the US", abort: true })
-  .refine((name) => IANAZone.isValidZone(name), "Choose a place in the US");
+  .refine((name) => IANAZone.create(name).isValid, "Choose a place in the US");
 
 export const placeSchema = z.object(
   {

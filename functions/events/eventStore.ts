@@ -1,14 +1,25 @@
 import type { CarEvent } from "@domain/events/event";
 import { paths } from "@domain/store/paths";
-import { Timestamp, type DocumentData, type Transaction } from "firebase-admin/firestore";
+import {
+  Timestamp,
+  type DocumentData,
+  type DocumentSnapshot,
+  type Transaction,
+} from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
-import { readDoc } from "../shared/firestore";
+import { contentOf, docAt } from "../shared/firestore";
+
+/** Throws `not-found` if the document does not exist. */
+export function parseEventSnapshot(snapshot: DocumentSnapshot): CarEvent {
+  const event = contentOf<CarEvent>(snapshot);
+  if (!event) throw new HttpsError("not-found", "This event doesn't exist.");
+  return event;
+}
 
 /** Reads the event, or throws `not-found`. */
 export async function requireEvent(eventId: string, transaction?: Transaction): Promise<CarEvent> {
-  const event = await readDoc<CarEvent>(paths.event(eventId), transaction);
-  if (!event) throw new HttpsError("not-found", "This event doesn't exist.");
-  return event;
+  const reference = docAt(paths.event(eventId));
+  return parseEventSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
 export function assertHost(event: CarEvent, uid: string): void {

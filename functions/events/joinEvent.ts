@@ -7,8 +7,8 @@ import { PLATE_REQUIRED, type StoredPlate } from "@domain/events/plate";
 import { paths } from "@domain/store/paths";
 import { Timestamp, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
-import { docAt, readDoc, transact } from "../shared/firestore";
-import { requireEvent } from "./eventStore";
+import { docAt, readDoc } from "../shared/firestore";
+import { runAttendanceTransaction } from "./attendanceTransaction";
 
 type Member = Pick<Profile, "id" | "handle" | "avatar_url">;
 
@@ -38,10 +38,8 @@ export function joinEvent(
   member: Member,
   { event_id, plate, plate_region = null }: JoinRequest,
 ): Promise<CarEvent> {
-  return transact(async (transaction) => {
-    const attendancePath = paths.attendance(event_id, member.id);
-    const isAttending = (await readDoc(attendancePath, transaction)) !== null;
-    const event = await requireEvent(event_id, transaction);
+  const attendee = { event_id, user_id: member.id };
+  return runAttendanceTransaction(attendee, async (transaction, { event, isAttending }) => {
     const phase = getEventPhase(event, Date.now());
     if (phase !== "upcoming") throw new HttpsError("failed-precondition", PHASE_MESSAGES[phase]);
     if (!isAttending) await assertMayJoin(transaction, event, member.id);
@@ -51,11 +49,8 @@ export function joinEvent(
       const storedPlate: StoredPlate = { user_id: member.id, plate, plate_region };
       transaction.set(docAt(paths.plate(event_id, member.id)), storedPlate);
     }
-    if (isAttending) return event;
-
-    const attendee_count = event.attendee_count + 1;
-    transaction.create(docAt(attendancePath), buildAttendanceDocument(event, member));
-    transaction.update(docAt(paths.event(event_id)), { attendee_count });
-    return { ...event, attendee_count };
+    if (isAttending) return 0;
+    transaction.create(docAt(paths.attendance(event_id, member.id)), buildAttendanceDocument(event, member));
+    return 1;
   });
 }

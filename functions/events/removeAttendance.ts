@@ -3,7 +3,8 @@ import type { AttendeeReference } from "@domain/events/calls";
 import type { CarEvent } from "@domain/events/event";
 import { paths } from "@domain/store/paths";
 import { sendNotifications, type NotificationServices } from "../notifications/sendNotifications";
-import { docAt, readDoc, transact } from "../shared/firestore";
+import { docAt, readDoc } from "../shared/firestore";
+import { runAttendanceTransaction } from "./attendanceTransaction";
 import { assertHost, requireEvent } from "./eventStore";
 
 /**
@@ -14,18 +15,12 @@ export function removeAttendance(
   { event_id, user_id }: AttendeeReference,
   { preventRejoin = false } = {},
 ): Promise<CarEvent> {
-  return transact(async (transaction) => {
-    const attendancePath = paths.attendance(event_id, user_id);
-    const attendance = await readDoc(attendancePath, transaction);
-    const event = await requireEvent(event_id, transaction);
-    if (!attendance) return event;
-
-    const attendee_count = event.attendee_count - 1;
-    transaction.delete(docAt(attendancePath));
+  return runAttendanceTransaction({ event_id, user_id }, async (transaction, { isAttending }) => {
+    if (!isAttending) return 0;
+    transaction.delete(docAt(paths.attendance(event_id, user_id)));
     transaction.delete(docAt(paths.plate(event_id, user_id)));
-    transaction.update(docAt(paths.event(event_id)), { attendee_count });
     if (preventRejoin) transaction.set(docAt(paths.removal(event_id, user_id)), { user_id });
-    return { ...event, attendee_count };
+    return -1;
   });
 }
 

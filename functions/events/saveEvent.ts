@@ -41,9 +41,9 @@ export function buildEvent(host: Host, input: EventInput): CarEvent {
   };
 }
 
-/** Returns `existing` with `input` applied, or throws if `host` may not make that change. */
-function applyEdit(existing: CarEvent, host: Host, input: EventInput): CarEvent {
-  assertHost(existing, host.id);
+/** Returns `existing` with `input` applied, or throws if `uid` may not make that change. */
+function applyEdit(existing: CarEvent, uid: string, input: EventInput): CarEvent {
+  assertHost(existing, uid);
   const phase = getEventPhase(existing, Date.now());
   if (isClosed(phase)) throw new HttpsError("failed-precondition", PHASE_MESSAGES[phase]);
   assertValid(input, existing);
@@ -58,15 +58,15 @@ export function createEvent(host: Host, input: EventInput): Promise<CarEvent> {
   return transact(async (transaction) => {
     const existing = await readDoc<CarEvent>(paths.event(input.id), transaction);
     if (!existing) assertValid(input, null);
-    const event = existing ? applyEdit(existing, host, input) : buildEvent(host, input);
+    const event = existing ? applyEdit(existing, host.id, input) : buildEvent(host, input);
     transaction.set(docAt(paths.event(event.id)), toEventDocument(event));
     return event;
   });
 }
 
-export function updateEvent(host: Host, input: EventInput): Promise<CarEvent> {
+export function updateEvent(host: Pick<Profile, "id">, input: EventInput): Promise<CarEvent> {
   return transact(async (transaction) => {
-    const event = applyEdit(await requireEvent(input.id, transaction), host, input);
+    const event = applyEdit(await requireEvent(input.id, transaction), host.id, input);
     transaction.set(docAt(paths.event(event.id)), toEventDocument(event));
     return event;
   });
