@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./inactiveScreens.css";
 import "./phoneColumn.css";
 import { createApp } from "@wrenchfolio/mobile/createApp";
 import { registerRootComponent } from "expo";
