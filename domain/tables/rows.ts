@@ -4,7 +4,7 @@ import Papa from "papaparse";
 const MAX_LINES_PER_ROW = 200;
 
 /** Zero-width and bidirectional marks, which text copied from web pages often contains. */
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 /** The two ways to stop a spreadsheet from dropping leading zeros: ="010406" and '010406. */
 const TEXT_ESCAPE = /^="(.*)"$|^'(\d[\d.-]*)$/;
 

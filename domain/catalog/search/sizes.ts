@@ -9,9 +9,9 @@ const TIRE_SIZE = new RegExp(
 const UNSEPARATED_TIRE_SIZE = new RegExp(String.raw`${WIDTH}${ASPECT_RATIO} ?z?rf?${RIM}\b`, "g");
 const PARTIAL_TIRE_SIZE = new RegExp(String.raw`${WIDTH}[/ ]${ASPECT_RATIO}(?:z?r?|/)(\d?)\b`, "g");
 const NORMALIZED_TIRE_SIZE = new RegExp(`^${WIDTH}${ASPECT_RATIO}${RIM}$`);
-/** Wheel sizes, bolt patterns and flotation tire sizes. */
+/** Wheel sizes, bolt patterns, threads and flotation tire sizes. */
 const DIMENSIONS =
-  /\b(?:lt)?(\d{1,2}(?:\.\d+)?)(?:"|”|in)? ?(?:[x×*]|by) ?(\d{1,3}(?:\.\d+)?)(?!\d)j?(?:(?:x| ?r)(\d\d))?/g;
+  /\b(?:lt|m)?(\d{1,2}(?:\.\d+)?)(?:"|”|in)? ?(?:[x×*]|by) ?(\d{1,3}(?:\.\d+)?)(?!\d)j?(?:(?:x| ?r)(\d\d))?/g;
 
 /** Normalizes the sizes in lowercase text: "p225/40zr18" and "225 40 18" to "2254018", "18 x 9.50" to "18x9.5". */
 export function normalizeSizes(text: string): string {

@@ -22,13 +22,17 @@ export function PartStatusTag({ status }: Pick<PartRecord, "status">): ReactElem
   return <Tag {...STATUS_LOOKS[status]} />;
 }
 
-/** A part's name with its trailing fitment in a quieter voice. */
+/** A name of this length fits one line on the narrowest phone, which leaves the second line for its fitment. */
+const MAX_SHORT_NAME_LENGTH = 22;
+
+/** A part's name with its fitment de-emphasized. `lines={0}` disables truncation. */
 export function PartName({ name, lines = 2 }: { name: string; lines?: number }): ReactElement {
   const { product, fitment } = splitFitment(name);
+  const separator = lines === 0 || product.length <= MAX_SHORT_NAME_LENGTH ? "\n" : " ";
   return (
     <Text variant="strong" numberOfLines={lines}>
       {product}
-      {fitment !== "" && <Text tone="text2"> {fitment}</Text>}
+      {fitment !== "" && <Text tone="text2">{separator + fitment}</Text>}
     </Text>
   );
 }
@@ -47,7 +51,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** How a part reads in every list. */
+/** The row layout shared by every list of parts. */
 export function PartRow({ part, hue = "neutral", tile, corner, trailing, children }: Props): ReactElement {
   const category = CATEGORY_LOOKS[part.category];
   return (

@@ -38,7 +38,7 @@ function ResultRow({
   return (
     <Tap aria-label={label} onPress={onPress}>
       <PartRow part={part} trailing={<IconTile name="plus" size={36} round />}>
-        <Row wrap style={styles.tags}>
+        <Row wrap gap={6} style={styles.tags}>
           <PartStatusTag status={part.status} />
           {logTag && <Tag {...logTag} />}
           {part.status === "pending" && !logTag && (
@@ -79,4 +79,4 @@ export function PartList({ vehicle, onSelect, ...listProps }: Props): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ tags: { paddingTop: 2, rowGap: 4 } });
+const styles = StyleSheet.create({ tags: { paddingTop: 2 } });

@@ -39,7 +39,7 @@ export function ReviewCard({
       <Row gap={12} align="flex-start">
         <IconTile name={CATEGORY_LOOKS[part.category].icon} hue="neutral" />
         <Column grow gap={2}>
-          <Row spread wrap style={styles.byline}>
+          <Row spread wrap gap={2}>
             <Text variant="detailStrong" tone="text2">
               {part.brand}
             </Text>
@@ -94,4 +94,4 @@ export function ReviewCardsSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ byline: { rowGap: 0 }, button: { flexGrow: 1, paddingHorizontal: 6 } });
+const styles = StyleSheet.create({  button: { flexGrow: 1, paddingHorizontal: 6 } });
