@@ -37,7 +37,8 @@ export async function handleCostChange(
 ): Promise<void> {
   const vehicle = await readVehicle(vehicleId);
   if (!vehicle) return;
-  await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, null);
+  // A cost is created and deleted together with its record, whose trigger recounts.
+  if (before && after) await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, null);
 
   const directory = photoFolders.receipt(vehicle.owner_id, vehicleId);
   await removeDroppedPhotos(media, directory, [before?.receipt_url], [after?.receipt_url]);

@@ -11,7 +11,7 @@ const HEIGHT = 156;
 const PLOT = { top: 22, bottom: HEIGHT - 24, left: 40 };
 /** Keeps the first and last markers inside the grid. */
 const X_INSET = 16;
-const MIN_LABEL_SPACING = 72;
+const LABEL_SPACING = { axis: 68, value: 32 };
 
 export interface ChartPoint {
   x: number;
@@ -31,11 +31,15 @@ interface Props {
   formatValue(y: number): string;
 }
 
-/** Keeps the last item, and each earlier one that is at least `MIN_LABEL_SPACING` from the next kept one. */
-function dropOverlapping<Item extends { x: number }>(items: Item[], scaleX: (x: number) => number): Item[] {
+/** Keeps the last item, and each earlier one that is at least `spacing` from the next kept one. */
+function dropOverlapping<Item extends { x: number }>(
+  items: Item[],
+  scaleX: (x: number) => number,
+  spacing: number,
+): Item[] {
   return items.reduceRight<Item[]>((kept, item) => {
     const [next] = kept;
-    return !next || scaleX(next.x) - scaleX(item.x) >= MIN_LABEL_SPACING ? [item, ...kept] : kept;
+    return !next || scaleX(next.x) - scaleX(item.x) >= spacing ? [item, ...kept] : kept;
   }, []);
 }
 
@@ -80,7 +84,7 @@ function Plot({
           </Text>
         </Fragment>
       ))}
-      {dropOverlapping(xLabels, scaleX).map(({ x, text }) => (
+      {dropOverlapping(xLabels, scaleX, LABEL_SPACING.axis).map(({ x, text }) => (
         <Text
           {...axisFont}
           key={x}
@@ -110,7 +114,7 @@ function Plot({
           strokeWidth={2}
         />
       ))}
-      {dropOverlapping(isTotal ? [] : points, scaleX).map(({ x, y }) => (
+      {dropOverlapping(isTotal ? [] : points, scaleX, LABEL_SPACING.value).map(({ x, y }) => (
         <Text
           {...axisFont}
           key={x}

@@ -1,18 +1,23 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
+/** Below this width, four values do not fit in the heading style. */
+const MIN_LARGE_VALUE_WIDTH = 360;
+
 export interface Stat {
   label: string;
   value: string;
-  /** Money, which only its owner sees. */
+  /** Marks an owner-only amount with green text and a lock. */
   money?: boolean;
 }
 
 export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
+  const variant = useSafeAreaFrame().width < MIN_LARGE_VALUE_WIDTH ? "cardTitle" : "heading";
   return (
     <Row align="stretch">
       {stats.map(({ label, value, money }) => (
@@ -24,7 +29,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
           align="center"
           style={styles.tile}
         >
-          <Text variant="heading" tone={money ? "green" : "text"} numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant={variant} tone={money ? "green" : "text"} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
           <Row gap={2}>
@@ -43,7 +48,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 52,
+    minWidth: "17%",
     minHeight: 66,
     justifyContent: "center",
     paddingHorizontal: 4,

@@ -13,14 +13,14 @@ import { Scrim } from "../ui/Scrim";
 import { Text } from "../ui/Text";
 import { VehicleCover } from "./VehicleCover";
 
-/** A phone photo's own shape, so that no car loses its bumpers. */
+/** The aspect ratio of a phone photo, so that it is not cropped. */
 const PHOTO_ASPECT = 4 / 3;
-/** The name hangs this far below the photo, clear of the wheels. */
-const NAME_BAND = 44;
-const LONG_NAME = 14;
+/** Extra height below the photo, so that the title does not cover the vehicle. */
+const TITLE_BAND_HEIGHT = 44;
+const MAX_LARGE_NAME_LENGTH = 14;
 
 export function useHeroHeight(): number {
-  return useSafeAreaFrame().width / PHOTO_ASPECT + NAME_BAND;
+  return useSafeAreaFrame().width / PHOTO_ASPECT + TITLE_BAND_HEIGHT;
 }
 
 function Slide({ url, label, onOpen }: { url: string; label: string; onOpen(): void }): ReactElement {
@@ -50,10 +50,10 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { width } = useSafeAreaFrame();
   const height = useHeroHeight();
   const urls = vehicle.photo_urls;
-  const [shown, setShown] = useState(0);
-  const [viewing, setViewing] = useState<number | null>(null);
+  const [activeIndex, setActiveIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const [name, specs] = [vehicleName(vehicle), specLine(vehicle)];
-  const frame = { width, height: height - NAME_BAND };
+  const frame = { width, height: height - TITLE_BAND_HEIGHT };
 
   return (
     <View style={[styles.hero, { height }]}>
@@ -67,13 +67,13 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
             renderWindowSize={3}
             scrollEnabled={urls.length > 1}
             style={frame}
-            onSnapToItem={setShown}
+            onSnapToItem={setActiveIndex}
             onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10]).failOffsetY([-10, 10])}
             renderItem={({ item, index }) => (
               <Slide
                 url={item}
                 label={`Photo ${index + 1} of ${urls.length}`}
-                onOpen={() => setViewing(index)}
+                onOpen={() => setViewerIndex(index)}
               />
             )}
           />
@@ -81,20 +81,21 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Scrim kind="top" />
         <Scrim kind="hero" />
       </View>
-      <Column gap={2} style={styles.words}>
+      <Column style={styles.titles}>
         <Row spread>
           <Text
             role="heading"
-            variant={name.length > LONG_NAME ? "title" : "display"}
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
             tone="white"
             numberOfLines={2}
+            style={styles.name}
           >
             {name}
           </Text>
           {urls.length > 1 && (
             <Row gap={4}>
               {urls.map((url, index) => (
-                <View key={url} style={[styles.dot, index === shown && styles.shownDot]} />
+                <View key={url} style={[styles.dot, index === activeIndex && styles.activeDot]} />
               ))}
             </Row>
           )}
@@ -105,11 +106,11 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
           </Text>
         )}
       </Column>
-      {viewing !== null && (
+      {viewerIndex !== null && (
         <PhotoViewer
           photos={urls.map((url) => ({ url, caption: name }))}
-          initialIndex={viewing}
-          onClose={() => setViewing(null)}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
         />
       )}
     </View>
@@ -118,7 +119,9 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   hero: { marginHorizontal: -GUTTER, backgroundColor: colors.photoShade },
-  words: { position: "absolute", left: GUTTER, right: GUTTER, bottom: 12, pointerEvents: "none" },
+  titles: { position: "absolute", left: GUTTER, right: GUTTER, bottom: 12, pointerEvents: "none" },
+  // The display style's line height is too tight for descenders.
+  name: { paddingBottom: 3 },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.white, opacity: 0.5 },
-  shownDot: { width: 18, opacity: 1 },
+  activeDot: { width: 18, opacity: 1 },
 }));

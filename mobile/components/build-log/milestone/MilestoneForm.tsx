@@ -6,6 +6,7 @@ import { formatCount } from "@domain/values/numbers";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { addMilestone, deleteMilestone, updateMilestone } from "@lib/build-log/milestones";
 import { usePhotoDraft } from "@lib/media/usePhotoDraft";
+import { goBack } from "@utils/navigation";
 import { toastDone } from "@utils/toast";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
@@ -33,6 +34,10 @@ const TITLE_PLACEHOLDERS: Record<MilestoneType, string> = {
   other: "First start after the rebuild",
 };
 
+function returnToTimeline(vehicleId: string): void {
+  router.dismissTo(`/vehicles/${vehicleId}?section=timeline`);
+}
+
 function DeleteMilestoneButton({ milestone, exit }: { milestone: Milestone; exit: Exit }): ReactElement {
   const question = {
     title: "Delete this milestone?",
@@ -40,7 +45,7 @@ function DeleteMilestoneButton({ milestone, exit }: { milestone: Milestone; exit
     confirmLabel: "Delete for good",
     async onConfirm(): Promise<void> {
       await deleteMilestone(milestone);
-      exit.leave(() => router.dismissTo(`/vehicles/${milestone.vehicle_id}?section=timeline`));
+      exit.leave(() => returnToTimeline(milestone.vehicle_id));
       toastDone("Milestone deleted");
     },
   };
@@ -70,7 +75,7 @@ export function MilestoneForm({
     const [photo_url = null] = await photo.finish();
     const fields = { ...result, photo_url };
     await (milestone ? updateMilestone(milestone, fields) : addMilestone(vehicle.id, id, fields));
-    exit.leave();
+    exit.leave(milestone ? goBack : () => returnToTimeline(vehicle.id));
     toastDone("Milestone saved");
   });
 

@@ -8,6 +8,7 @@ import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { FloatingButton } from "../../ui/FloatingButton";
 import type { SectionRow, VehicleSection } from "../../vehicles/section";
+import { AddMilestoneButton } from "./AddMilestoneButton";
 import { PartsHeader } from "./PartsHeader";
 import { createCategoryRows, createUnfittedRows } from "./recordRows";
 
@@ -46,6 +47,11 @@ export function usePartsSection(vehicle: Vehicle): VehicleSection {
         message="Follow this build to see the first one go on."
       />
     ),
-    pinned: isOwner && <FloatingButton icon="wrench" label="Add part" onPress={openPicker} />,
+    pinned: isOwner && (
+      <>
+        <AddMilestoneButton vehicleId={vehicle.id} />
+        <FloatingButton icon="wrench" label="Add part" onPress={openPicker} />
+      </>
+    ),
   };
 }

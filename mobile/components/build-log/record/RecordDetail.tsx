@@ -2,7 +2,7 @@ import { RECORD_STATE_STYLES } from "@constants/recordStates";
 import { getNextSteps } from "@domain/build-log/lifecycle";
 import { formatPartTitle } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
-import { specLine, vehicleName } from "@domain/vehicles/vehicle";
+import { modelName, vehicleName } from "@domain/vehicles/vehicle";
 import { useBuildLog, useIsOwner } from "@lib/build-log/log";
 import { deleteRecord } from "@lib/build-log/records";
 import { toastDone } from "@utils/toast";
@@ -51,7 +51,7 @@ export function RecordDetail({ vehicle, log, record }: LogProps & { record: Part
   return (
     <ScrollScreen
       title={vehicleName(vehicle)}
-      subtitle={specLine(vehicle) || undefined}
+      subtitle={vehicle.nickname === null ? undefined : modelName(vehicle)}
       action={isOwner && <IconButton icon="pencil" label="Edit part" onPress={openForm} />}
       footer={isOwner && getNextSteps(record).length > 0 && <StepButtons record={record} />}
     >
