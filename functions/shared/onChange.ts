@@ -9,6 +9,11 @@ export interface Change<Document> {
   after: Document | null;
 }
 
+/** A CloudEvent time may omit fractional seconds. It is then rounded up, so that it never precedes the commit. */
+function parseEventTime(time: string): Instant {
+  return Date.parse(time) + (time.includes(".") ? 0 : 999);
+}
+
 /**
  * Makes a trigger that is retried until `handle` succeeds. Changes can arrive twice and out of order,
  * so `handle` must work from what the database holds now and be safe to repeat.
@@ -20,6 +25,6 @@ export function onChange<Document, Pattern extends string>(
   return onDocumentWritten({ document: pattern, retry: true }, ({ data, params, time }) => {
     const change = { before: contentOf<Document>(data?.before), after: contentOf<Document>(data?.after) };
     // A deleted document has no update time.
-    return handle(change, params, data?.after.updateTime?.toMillis() ?? Date.parse(time));
+    return handle(change, params, data?.after.updateTime?.toMillis() ?? parseEventTime(time));
   });
 }

@@ -2,6 +2,7 @@ import { services } from "@context/services";
 import { formatClock, formatDay } from "@domain/values/days";
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { Field, type Bound, type FieldLook } from "./Field";
 import { PickedValue } from "./PickedValue";
 
@@ -9,6 +10,9 @@ const MODES = {
   date: { icon: "calendar-blank-outline", format: formatDay, prompt: "Choose a date" },
   time: { icon: "clock-outline", format: formatClock, prompt: "Choose a time" },
 } as const;
+
+/** On a narrower screen, a half-width field cannot fit both the icon and a date. */
+const MIN_ICON_SCREEN_WIDTH = 360;
 
 interface Props<Typed extends FieldValues, Value> extends Bound<Typed, Value>, FieldLook {
   mode?: keyof typeof MODES;
@@ -26,12 +30,13 @@ export function DateField<Typed extends FieldValues, Value>({
   const { DatePicker } = services();
   const { field, fieldState } = useController({ control, name });
   const { icon, format, prompt } = MODES[mode];
+  const hasIcon = useSafeAreaFrame().width >= MIN_ICON_SCREEN_WIDTH;
   const value: string | null = field.value || null;
   return (
     <Field {...look} error={fieldState.error?.message}>
       <DatePicker label={look.label} mode={mode} value={value} onChange={field.onChange}>
         <PickedValue
-          icon={icon}
+          icon={hasIcon ? icon : undefined}
           text={value && format(value)}
           placeholder={placeholder ?? prompt}
           invalid={fieldState.invalid}
