@@ -1,10 +1,10 @@
 import { orderBy, sortBy, sumBy } from "es-toolkit";
 import type { Category } from "../catalog/categories";
-import { dayOf, yearOf, type Day } from "../values/days";
+import { yearOf, type Day } from "../values/days";
 import { getCostCents, type BuildLog } from "./log";
 import { filterByState } from "./partList";
 import { getPeriods } from "./periods";
-import { PAID_STATES, type PartRecord } from "./record";
+import { getStateDay, PAID_STATES, type PartRecord } from "./record";
 
 export interface Subtotal<Key> {
   key: Key;
@@ -29,7 +29,7 @@ export interface CostSummary {
 
 /** A part is paid for once: on its first installation or, until then, on the day it was ordered. */
 function getPaymentDay(record: PartRecord): Day | null {
-  if (record.state === "ordered") return dayOf(new Date(record.state_changed_at));
+  if (record.state === "ordered") return getStateDay(record);
   return getPeriods(record)[0]?.installed_on ?? null;
 }
 

@@ -1,7 +1,7 @@
 import type { Category } from "../catalog/categories";
 import type { PartStatus } from "../catalog/part";
 import type { Instant } from "../store/documents";
-import type { Day } from "../values/days";
+import { dayOf, type Day } from "../values/days";
 
 export const RECORD_LIMITS = { notes: 2000, quantity: 999, photos: 6, earlier_periods: 50 } as const;
 
@@ -14,6 +14,8 @@ export const PUBLIC_STATES: RecordState[] = ["installed", "removed"];
 
 /** A planned part's cost is only an estimate. */
 export const PAID_STATES: RecordState[] = ["ordered", "installed", "removed"];
+
+export const UNKNOWN_TIME: Instant = 0;
 
 /** One part's whole life on one vehicle: a document in `installedParts`. */
 export interface PartRecord {
@@ -42,7 +44,7 @@ export interface PartRecord {
   notes: string | null;
   photo_urls: string[];
   created_at: Instant;
-  /** When the record entered its state. */
+  /** When the record entered its state. UNKNOWN_TIME for an order that was imported without a date. */
   state_changed_at: Instant;
 }
 
@@ -60,4 +62,9 @@ export interface RecordCost {
 /** Whether `record` counts in the vehicle's public part count, part ids and feed activity. */
 export function isPubliclyInstalled({ state, status }: PartRecord): boolean {
   return state === "installed" && PUBLIC_STATUSES.includes(status);
+}
+
+/** Returns the day on which `record` entered its state, or null if it is unknown. */
+export function getStateDay({ state_changed_at }: PartRecord): Day | null {
+  return state_changed_at === UNKNOWN_TIME ? null : dayOf(new Date(state_changed_at));
 }

@@ -55,7 +55,7 @@ export function recountVehicle(vehicleId: string): Promise<void> {
 }
 
 /** Makes triggers skip this vehicle until `recountVehicle` runs or the lease expires. */
-function acquireBulkLease(vehicleId: string): Promise<void> {
+export function acquireBulkLease(vehicleId: string): Promise<void> {
   return updateFigures(vehicleId, async (_vehicle, totals, transaction) => ({
     vehicle: null,
     totals: {

@@ -1,7 +1,7 @@
 import { CATEGORY_LOOKS } from "@constants/categories";
 import { RADIUS } from "@constants/layout";
-import type { PartRecord } from "@domain/build-log/record";
-import { dayOf, formatDay } from "@domain/values/days";
+import { getStateDay, type PartRecord } from "@domain/build-log/record";
+import { formatDay } from "@domain/values/days";
 import { formatDollars, formatMoney } from "@domain/values/money";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
@@ -18,8 +18,10 @@ function formatCaption(record: PartRecord): string {
   switch (record.state) {
     case "planned":
       return CATEGORY_LOOKS[record.category].label;
-    case "ordered":
-      return `Ordered ${formatDay(dayOf(new Date(record.state_changed_at)))}`;
+    case "ordered": {
+      const day = getStateDay(record);
+      return day ? `Ordered ${formatDay(day)}` : "Ordered";
+    }
     case "installed":
       return record.installed_on ? formatDay(record.installed_on) : "Date unknown";
     case "removed":

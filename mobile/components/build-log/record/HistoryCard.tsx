@@ -1,8 +1,8 @@
 import { RECORD_STATE_STYLES } from "@constants/recordStates";
 import { revertStep } from "@domain/build-log/lifecycle";
 import { getFitEvents } from "@domain/build-log/periods";
-import type { PartRecord } from "@domain/build-log/record";
-import { dayOf, formatDay, type Day } from "@domain/values/days";
+import { getStateDay, type PartRecord } from "@domain/build-log/record";
+import { formatDay, type Day } from "@domain/values/days";
 import { updateRecord } from "@lib/build-log/records";
 import type { ReactElement } from "react";
 import { Card } from "../../ui/Card";
@@ -21,7 +21,7 @@ function getHistoryEvents(record: PartRecord): { action: keyof typeof EVENT_STYL
   const fitEvents = getFitEvents(record);
   return fitEvents.length > 0
     ? fitEvents
-    : [{ action: record.state, day: dayOf(new Date(record.state_changed_at)) }];
+    : [{ action: record.state, day: getStateDay(record) }];
 }
 
 function UndoButton({ record }: { record: PartRecord }): ReactElement {
