@@ -1,11 +1,11 @@
 import { mapValues, maxBy } from "es-toolkit";
 import { squash } from "../values/text";
 import { hasDecodingError } from "./encoding";
-import { parseCells, parseRows, splitLines } from "./rows";
+import { parseCells, parseRows, splitLines, type Row } from "./rows";
 
-const DELIMITERS = [",", ";", "\t", "|"];
+export const DELIMITERS = [",", ";", "\t", "|"];
 /** How many lines may precede the header row. */
-const MAX_PREAMBLE_LINES = 50;
+export const MAX_PREAMBLE_LINES = 50;
 
 export interface TableSchema<Column extends string> {
   /** Each column's accepted header names, preferred first. Case, spaces and punctuation are ignored. */
@@ -56,22 +56,26 @@ function parseHeader<Column extends string>(
   );
 }
 
+/** Returns the user-facing reason why a row's `cells` cannot be trusted, or null. */
+export function findRowError(cells: Row["cells"], columnCount: number): string | null {
+  if (!cells) return "A quotation mark is not closed";
+  if (cells.some(hasDecodingError)) return 'The text is not UTF-8. Save the file as "CSV UTF-8"';
+  if (cells.slice(columnCount).some(Boolean)) {
+    return `${cells.length} cells, but the header has ${columnCount}. Put quotes around text that contains the separator`;
+  }
+  return null;
+}
+
 function* readRows<Column extends string>(
   lines: Iterable<string>,
   { delimiter, headerCells, columnIndexes }: Header<Column>,
   firstLine: number,
 ): Generator<TableRow<Column>> {
   for (const { line, cells } of parseRows(lines, delimiter, firstLine)) {
-    if (!cells) {
-      yield { line, error: "A quotation mark is not closed" };
-    } else if (cells.some(hasDecodingError)) {
-      yield { line, error: 'The text is not UTF-8. Save the file as "CSV UTF-8"' };
-    } else if (cells.slice(headerCells.length).some(Boolean)) {
-      yield {
-        line,
-        error: `${cells.length} cells, but the header has ${headerCells.length}. Put quotes around text that contains the separator`,
-      };
-    } else if (cells.some((cell, index) => cell !== "" && cell !== headerCells[index])) {
+    const error = findRowError(cells, headerCells.length);
+    if (error) {
+      yield { line, error };
+    } else if (cells?.some((cell, index) => cell !== "" && cell !== headerCells[index])) {
       yield { line, values: mapValues(columnIndexes, (index) => cells[index] ?? "") };
     }
   }
