@@ -1,0 +1,49 @@
+import { inferCategory } from "../../../catalog/inferCategory";
+import { isPlainHeading, isSectionName, isTotalLabel } from "../headings";
+import type { SkipReason } from "../source";
+import type { PlainLine } from "./markup";
+import { parseItem } from "./parseItem";
+import { countPrices, getTextBeforePrice } from "./prices";
+
+export interface ListLine extends PlainLine {
+  number: number;
+  followsBlankLine: boolean;
+}
+
+const PROSE =
+  /\?$|\b(?:i|i['’](?:m|ve|ll|d)|here['’]?s|here (?:is|are)|thanks|cheers|let me know|sent from my|last edited|more to come|stay tuned)(?=$|[\s,.!])(?<![\w-]-i|\b(?:stage|phase|type|mk|mark|series|gen) i)(?! beam)|^(?:hi|hey|hello)(?:[,!]| all| guys| everyone| folks)/i;
+const MODEL_YEAR = /^(?:my |project )?(?:(?:19|20)\d\d|['’]\d\d) \p{L}|^my\d\d\b/iu;
+const LIST_TITLE = /\b(?:build(?: list| thread| sheet| log)?|(?:mods?|parts?) ?list|mods|so far)$/i;
+
+/** Whether `text` names the vehicle or the list, as the first item of a post or signature often does. */
+export function isListTitle(text: string): boolean {
+  return LIST_TITLE.test(text) || (MODEL_YEAR.test(text) && !inferCategory(text) && countPrices(text) === 0);
+}
+
+function isHeading(line: ListLine, name: string, nextLine: ListLine | undefined): boolean {
+  if (line.isTitle) return true;
+  const hasChildren = nextLine?.hasBullet === true && (!line.hasBullet || nextLine.indent > line.indent);
+  if (hasChildren && isSectionName(name)) return true;
+  if (countPrices(line.text) > 0) return false;
+  if (line.text.endsWith(":")) return !line.hasBullet || isSectionName(name);
+  if (line.hasBullet) return false;
+  if (line.isEmphasized) return isSectionName(name) || nextLine?.isEmphasized === false;
+  if (hasChildren && line.followsBlankLine && !inferCategory(name) && name.split(" ").length <= 2)
+    return true;
+
+  const isSetApart = line.followsBlankLine && line.number > 1 && nextLine?.followsBlankLine === false;
+  const isOnlyUpperCase = name === name.toUpperCase() && nextLine?.text !== nextLine?.text.toUpperCase();
+  return isSetApart || isOnlyUpperCase ? isSectionName(name) : isPlainHeading(name, nextLine?.text);
+}
+
+/** Returns why `line` is not a part, or null if it holds one or more. */
+export function classifyLine(line: ListLine, nextLine: ListLine | undefined): SkipReason | null {
+  const { name } = parseItem(line.text);
+  const hasPrice = countPrices(line.text) > 0;
+  if (isTotalLabel(getTextBeforePrice(line.text))) return "subtotal";
+  if (!line.hasBullet && !line.isTitle) {
+    if (hasPrice && name === "" && line.followsBlankLine) return "subtotal";
+    if (!hasPrice && (name === "" || PROSE.test(line.text))) return "text";
+  }
+  return isHeading(line, name, nextLine) ? "heading" : null;
+}

@@ -1,0 +1,135 @@
+import { findRowError } from "../../../tables/readTable";
+import { formatCount } from "../../../values/numbers";
+import { FIELD_LABELS, type Field, type FieldTexts } from "../../fields";
+import { isSectionName } from "../headings";
+import type { ReadProblem, Source, SourceRow } from "../source";
+import { inferState } from "../statuses";
+import { classifyLine, isListTitle, type ListLine } from "./classifyLine";
+import { parseMarkupLine, splitMarkupLine } from "./markup";
+import { parseItem } from "./parseItem";
+import { detectBarePriceStyles, findPossiblePrice, splitAtBarePrice } from "./prices";
+import { hasStrongSeparator, splitItems } from "./splitItems";
+
+const LIST_FIELDS: Field[] = [
+  "name",
+  "part_number",
+  "category",
+  "status",
+  "quantity",
+  "cost",
+  "unit_cost",
+  "date",
+  "removed_on",
+  "notes",
+];
+
+/** Bounds the time that the regular expressions spend on one line. */
+const MAX_LINE_LENGTH = 5000;
+/** In a text of up to this many lines, commas separate parts. */
+const MAX_SIGNATURE_LINES = 3;
+
+type ListRow = Omit<SourceRow, "cells"> & { texts: Partial<FieldTexts> & { name: string } };
+
+function parseLines(rawLines: string[]): ListLine[] {
+  const lines = rawLines.flatMap((rawLine, index) =>
+    splitMarkupLine(rawLine).map((piece) => ({
+      ...parseMarkupLine(piece.length > MAX_LINE_LENGTH ? "" : piece),
+      ...(piece.length > MAX_LINE_LENGTH && { text: piece }),
+      number: index + 1,
+      followsBlankLine: !rawLines[index - 1]?.trim(),
+    })),
+  );
+  return lines.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+}
+
+/** Splits "Engine: Cobb Accessport" into its label and the rest. "Exhaust: $800" is a part without a label. */
+function splitLabel(text: string): { label: string; body: string } {
+  const [, label = "", body = ""] = /^(.{2,40}?)(?::| [-–—]) ?(.+)$/.exec(text) ?? [];
+  return isSectionName(label) && /\p{L}/u.test(parseItem(body).name)
+    ? { label, body }
+    : { label: "", body: text };
+}
+
+function parsePartTexts(text: string, label: string, mark: string): ListRow["texts"] {
+  const { date, ...item } = parseItem(text);
+  return {
+    ...item,
+    [inferState(item.status) === "removed" ? "removed_on" : "date"]: date,
+    category: label,
+    status: item.status || mark || (inferState(label) ? label : ""),
+  };
+}
+
+function parseRows(line: ListLine, nextLine: ListLine | undefined, isSignature: boolean): ListRow[] {
+  const { number, text, hasBullet, mark } = line;
+  const error =
+    text.length > MAX_LINE_LENGTH
+      ? `The line is over ${formatCount(MAX_LINE_LENGTH)} characters. Put each part on its own line`
+      : findRowError([text], 1);
+  if (error) return [{ number, error, skipReason: null, texts: { name: "" } }];
+
+  const skipReason = classifyLine(line, nextLine);
+  if (skipReason) {
+    const item = parseItem(text);
+    return [{ number, error, skipReason, texts: { ...item, name: item.name || text } }];
+  }
+
+  const { label: lineLabel, body } = splitLabel(text);
+  const isEnumeration = lineLabel !== "" || (!hasBullet && (isSignature || hasStrongSeparator(body)));
+  let label = lineLabel;
+  return splitItems(body, isEnumeration).map((itemText) => {
+    // A label applies to the items after it, up to the next label on the line.
+    const item = splitLabel(itemText);
+    label = item.label || label;
+    return { number, error, skipReason, texts: parsePartTexts(item.body, label, mark) };
+  });
+}
+
+function isPartRow({ error, skipReason }: ListRow): boolean {
+  return !error && !skipReason;
+}
+
+function isUnpriced(row: ListRow): boolean {
+  return isPartRow(row) && !row.texts.cost && !row.texts.unit_cost;
+}
+
+function applyBarePrices(rows: ListRow[]): ListRow[] {
+  const styles = detectBarePriceStyles(rows.filter(isPartRow).map(({ texts }) => texts.name));
+  return rows.map((row) => {
+    const split = isUnpriced(row) && splitAtBarePrice(row.texts.name, styles);
+    return split ? { ...row, texts: { ...row.texts, name: split.name, cost: split.price } } : row;
+  });
+}
+
+function listPriceWarnings(rows: ListRow[]): ReadProblem[] {
+  return rows.filter(isUnpriced).flatMap(({ number, texts }) => {
+    const price = findPossiblePrice(texts.name);
+    const reason = `${price} was kept in the name. If it's a price, write $${price}`;
+    return price ? [{ row: number, column: FIELD_LABELS.cost, reason }] : [];
+  });
+}
+
+/** Converts a forum post, a signature or a note into a table with fixed columns. */
+export function parseList(rawLines: string[]): Source {
+  const lines = parseLines(rawLines);
+  const isSignature = lines.length <= MAX_SIGNATURE_LINES;
+  const parsedRows = lines.flatMap((line, index) => parseRows(line, lines[index + 1], isSignature));
+
+  const firstRow = parsedRows.find(({ skipReason }) => skipReason !== "text");
+  const firstLine = lines.find(({ number }) => number === firstRow?.number);
+  if (firstRow && isUnpriced(firstRow) && !firstLine?.hasBullet && isListTitle(firstRow.texts.name)) {
+    firstRow.skipReason = "text";
+  }
+
+  const rows = applyBarePrices(parsedRows);
+  return {
+    format: "list",
+    headers: LIST_FIELDS.map((field) => FIELD_LABELS[field]),
+    fields: LIST_FIELDS,
+    rows: rows.map(({ texts, ...row }) => ({
+      ...row,
+      cells: LIST_FIELDS.map((field) => texts[field] ?? ""),
+    })),
+    warnings: listPriceWarnings(rows),
+  };
+}

@@ -1,0 +1,71 @@
+import { compact, memoize } from "es-toolkit";
+import type { Category } from "../../catalog/categories";
+import { inferCategory } from "../../catalog/inferCategory";
+import { getFallbackCategory, isSectionName, listCategories } from "./headings";
+import { getRowLabel, type MappedRow } from "./mappedRows";
+import { inferState } from "./statuses";
+
+/** A row with what it inherits from the headings above it. */
+export interface PartRow extends MappedRow {
+  category: Category | null;
+  status: string;
+}
+
+interface Section {
+  heading: string;
+  status: string;
+  rows: MappedRow[];
+}
+
+/** A section has no end marker, so a longer one is checked against the names in it. */
+const MAX_TRUSTED_SECTION_SIZE = 25;
+const MIN_AGREEMENT = 0.25;
+const MAX_STATUS_HEADING_WORDS = 6;
+
+function isStatusHeading(heading: string): boolean {
+  return (
+    inferState(heading) !== null &&
+    (isSectionName(heading) || heading.split(" ").length <= MAX_STATUS_HEADING_WORDS)
+  );
+}
+
+/** A status heading directly above another heading ("Wishlist", then "Engine") applies to the sections after it. */
+function splitSections(rows: MappedRow[]): Section[] {
+  let section: Section = { heading: "", status: "", rows: [] };
+  const sections = [section];
+  let parentStatus = "";
+  for (const row of rows) {
+    if (row.skipReason === null) section.rows.push(row);
+    if (row.skipReason !== "heading" && row.skipReason !== "subtotal") continue;
+    if (section.rows.length === 0) parentStatus = section.status;
+    const heading = row.skipReason === "heading" ? getRowLabel(row).replace(/:$/, "") : "";
+    section = { heading, status: isStatusHeading(heading) ? heading : parentStatus, rows: [] };
+    sections.push(section);
+  }
+  return sections;
+}
+
+function listHeadingCategories(heading: string, nameCategories: Category[]): Category[] {
+  const categories = listCategories(heading);
+  const agreeingCount = nameCategories.filter((category) => categories.includes(category)).length;
+  const isTrusted =
+    nameCategories.length <= MAX_TRUSTED_SECTION_SIZE ||
+    agreeingCount >= nameCategories.length * MIN_AGREEMENT;
+  return isTrusted ? categories : [];
+}
+
+/** Returns the rows that are parts. A category comes from the row's own cell, else its heading, else its name. */
+export function listPartRows(rows: MappedRow[]): PartRow[] {
+  const listCellCategories = memoize(listCategories);
+  return splitSections(rows).flatMap((section) => {
+    const nameCategories = section.rows.map(({ texts }) => inferCategory(texts.name));
+    const headingCategories = listHeadingCategories(section.heading, compact(nameCategories));
+    return section.rows.map((row, index) => {
+      const cellCategories = listCellCategories(row.texts.category);
+      const stated = cellCategories.length > 0 ? cellCategories : headingCategories;
+      const inferred = nameCategories[index] ?? getFallbackCategory(row.texts.category || section.heading);
+      const category = stated.find((candidate) => candidate === inferred) ?? stated[0] ?? inferred;
+      return { ...row, category, status: row.texts.status || section.status };
+    });
+  });
+}
