@@ -1,0 +1,2 @@
+/** Half an inch. */
+export const PAGE_MARGIN_POINTS = 36;
