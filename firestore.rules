@@ -276,6 +276,11 @@ service cloud.firestore {
       }
     }
 
+    // The account export lists a member's own comments across all vehicles.
+    match /{path=**}/comments/{commentId} {
+      allow list: if isUser(resource.data.author_id);
+    }
+
     // Catalog
 
     match /brands/{brandId} {

@@ -9,6 +9,7 @@ import { createModerationFunctions } from "./moderation";
 import { createNotificationFunctions } from "./notifications";
 import type { ServerServices } from "./services";
 import type { FunctionSet } from "./shared/serve";
+import { createTransferFunctions } from "./transfer";
 import { createVehicleFunctions } from "./vehicles";
 
 /** Every Cloud Function by its deployed name. The entry initializes firebase-admin first. */
@@ -23,6 +24,7 @@ export function createFunctions(services: ServerServices): FunctionSet {
     ...createNotificationFunctions(),
     ...createVehicleFunctions(services),
     ...createBuildLogFunctions(services),
+    ...createTransferFunctions(),
     ...createEventFunctions(services),
   };
 }

@@ -10,9 +10,11 @@ import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { LOOPBACK, offsetOf, portsAt, STACK_OFFSETS } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 import { DatePicker } from "./services/DatePicker";
+import { files } from "./services/files";
 import { maps } from "./services/maps";
 import { notifications } from "./services/notifications";
 import { openSettings } from "./services/openSettings";
+import { printer } from "./services/printer";
 import { putFile } from "./services/putFile";
 import { sessionStorage } from "./services/sessionStorage";
 import { sharing } from "./services/sharing";
@@ -29,6 +31,8 @@ const App = createApp({
   DatePicker,
   maps,
   sharing,
+  files,
+  printer,
   notifications,
   openSettings,
 });

@@ -5,6 +5,7 @@ import type { Auth } from "firebase/auth";
 import type { Firestore } from "firebase/firestore";
 import type { Functions } from "firebase/functions";
 import type { ComponentType, ReactNode } from "react";
+import type { Files, Printer } from "./files";
 import type { Maps } from "./maps";
 
 export interface FirebaseClients {
@@ -79,6 +80,8 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   maps: Maps;
   sharing: Sharing;
+  files: Files;
+  printer: Printer;
   notifications: DeviceNotifications;
   /** Opens this app's page in the system's settings. */
   openSettings(): Promise<void>;

@@ -2,9 +2,11 @@ import type { FirebaseClients, Services } from "@context/services";
 import { getReactNativePersistence } from "firebase/auth";
 import { Linking } from "react-native";
 import { DatePicker } from "./services/DatePicker";
+import { files } from "./services/files";
 import { httpMediaStore } from "./services/httpMediaStore";
 import { maps } from "./services/maps";
 import { notifications } from "./services/notifications";
+import { printer } from "./services/printer";
 import { putFile } from "./services/putFile";
 import { sessionStorage } from "./services/sessionStorage";
 import { sharing } from "./services/sharing";
@@ -20,6 +22,8 @@ export function createNativeServices(firebase: FirebaseClients, photosUrl: strin
     DatePicker,
     maps,
     sharing,
+    files,
+    printer,
     notifications,
     openSettings: () => Linking.openSettings(),
   };

@@ -1,5 +1,6 @@
 import type { Sharing } from "@context/services";
 import Toast from "react-native-toast-message";
+import { downloadBlob } from "./files";
 
 /** Text goes to the clipboard and a file to the downloads folder. */
 export const sharing: Sharing = {
@@ -9,8 +10,6 @@ export const sharing: Sharing = {
   },
 
   async shareFile({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    Object.assign(document.createElement("a"), { href, download: name }).click();
-    URL.revokeObjectURL(href);
+    downloadBlob(new Blob([text], { type: mimeType }), name);
   },
 };

@@ -1,7 +1,7 @@
+import { LOGO_PATH } from "@constants/logo";
 import { useColors } from "@context/theme";
 import type { ReactElement } from "react";
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
-import { LOGO_PATH } from "../ui/Logo";
 
 /** An open garage with the light on over the outline of a car. */
 export function EmptyGarageArt(): ReactElement {

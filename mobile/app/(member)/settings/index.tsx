@@ -6,6 +6,7 @@ import { SectionTitle } from "@components/ui/SectionTitle";
 import { useMe } from "@context/session";
 import { signOut } from "@lib/accounts/session";
 import { useAction } from "@lib/data/useAction";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 export default function SettingsRoute(): ReactElement {
@@ -17,6 +18,11 @@ export default function SettingsRoute(): ReactElement {
       <SectionTitle minor title="Account" />
       <CredentialSettings />
       <Menu>
+        <MenuRow
+          icon="folder-zip-outline"
+          label="Export your data"
+          onPress={() => router.navigate("/settings/export")}
+        />
         <MenuRow icon="logout" label="Sign out" disabled={leave.isPending} onPress={() => leave.mutate()} />
       </Menu>
     </ScrollScreen>
