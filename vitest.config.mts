@@ -8,7 +8,7 @@ const alias = Object.entries(tsconfig.compilerOptions.paths).map(([pattern, [tar
   replacement: resolve(import.meta.dirname, target.replace("/*", "")),
 }));
 
-const onEmulators = (name: string) => ({
+const createEmulatorProject = (name: string) => ({
   extends: true as const,
   test: {
     name,
@@ -35,8 +35,9 @@ export default defineConfig({
           testTimeout: 30_000,
         },
       },
-      onEmulators("rules"),
-      onEmulators("functions"),
+      createEmulatorProject("rules"),
+      createEmulatorProject("functions"),
+      createEmulatorProject("release"),
     ],
   },
 });

@@ -2,10 +2,10 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { parseEnv } from "node:util";
 import { mapValues, sumBy } from "es-toolkit";
-import { expoOptions } from "./stack/app";
-import { ROOT } from "./stack/layout";
-import { Problem, runTool } from "./stack/lifetime";
-import { run } from "./stack/processes";
+import { expoOptions } from "../stack/app";
+import { ROOT } from "../stack/layout";
+import { Problem } from "../stack/lifetime";
+import { run } from "../stack/processes";
 
 const ENTRY_DIRECTORY = "release/app";
 const OUTPUT_DIRECTORY = join(ROOT, ENTRY_DIRECTORY, "dist");
@@ -43,7 +43,8 @@ function checkBundle(platform: "ios" | "android"): void {
   console.log(`${platform} Hermes bundle: ${size}, ${sources.length} modules, none from dev/`);
 }
 
-runTool(async () => {
+/** Exports the iOS and Android bundles, checks their sources and prints their sizes. */
+export async function checkAppBundles(): Promise<void> {
   const { cwd, env } = expoOptions(ENTRY_DIRECTORY);
   // The bundles are inspected and never run, so every setting gets a placeholder value.
   const settings = mapValues(parseEnv(readFileSync(join(cwd, ".env.example"), "utf8")), () => "com.example");
@@ -55,4 +56,4 @@ runTool(async () => {
   checkBundle("ios");
   checkBundle("android");
   console.log(`Assets (fonts and images): ${formatTotalSize(listFiles("assets"))}`);
-});
+}
