@@ -17,10 +17,12 @@ function serveApp(stack: Stack, { forPhone, lan }: DevOptions): Promise<void> {
 const isSeeded = (stack: Stack): boolean => existsSync(stack.snapshotFolder);
 
 async function serveData(stack: Stack, options: DevOptions): Promise<void> {
-  await startBackend(stack, { host: options.lan ? "0.0.0.0" : LOOPBACK });
+  const backend = await startBackend(stack, { host: options.lan ? "0.0.0.0" : LOOPBACK });
   if (!isSeeded(stack)) await seedDemo(stack, options);
   lifetime.throwIfAborted();
   onShutdown(() => saveSnapshot(stack));
+  // Started after seeding, because a reload re-enables the triggers that seeding disables.
+  await backend.watchFunctions();
 }
 
 runTool(async () => {

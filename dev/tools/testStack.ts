@@ -1,31 +1,41 @@
 import { partition } from "es-toolkit";
+import { checkIndexFile } from "./indexes/indexFile";
+import { readIndexUsage, saveIndexUsage } from "./indexes/indexUsage";
 import { serveWebExport, serveWebFromSource } from "./stack/app";
 import { prepareStack, startBackend } from "./stack/backend";
 import { chromiumOptions } from "./stack/chromium";
 import type { Stack } from "./stack/layout";
-import { runTool, untilInterrupted } from "./stack/lifetime";
+import { onShutdown, runTool, untilInterrupted } from "./stack/lifetime";
 import { run } from "./stack/processes";
 
-async function serve(stack: Stack, withApp: boolean): Promise<void> {
-  await Promise.all([startBackend(stack), withApp && serveWebFromSource(stack)]);
-  console.log(`Ready for \`npx vitest run FILE\`${withApp ? " and `npx playwright test FILE`" : ""}`);
+async function serveStack(stack: Stack, includeApp: boolean): Promise<void> {
+  const [backend] = await Promise.all([startBackend(stack), includeApp && serveWebFromSource(stack)]);
+  await backend.watchFunctions();
+  onShutdown(() => saveIndexUsage(stack));
+  console.log(`Ready for \`npx vitest run FILE\`${includeApp ? " and `npx playwright test FILE`" : ""}`);
   await untilInterrupted();
 }
 
-/** Runs the given files and folders, or every test when given none. */
-async function test(stack: Stack, files: string[]): Promise<void> {
-  const [browserFiles, serverFiles] = partition(files, (file) => file.includes("e2e"));
-  const inBrowser = files.length === 0 || browserFiles.length > 0;
-  const onServer = files.length === 0 || serverFiles.length > 0;
+/** Runs the test files and directories in `paths`, or every test if it is empty. */
+async function runTests(stack: Stack, paths: string[]): Promise<void> {
+  const [browserPaths, serverPaths] = partition(paths, (path) => path.includes("e2e"));
+  const hasBrowserTests = paths.length === 0 || browserPaths.length > 0;
+  const hasServerTests = paths.length === 0 || serverPaths.length > 0;
 
-  if (inBrowser) console.log(`Browser tests will use ${chromiumOptions().executablePath}`);
-  await Promise.all([startBackend(stack), inBrowser && serveWebExport(stack)]);
-  if (onServer) await run(["vitest", "run", "--project=rules", "--project=functions", ...serverFiles]);
-  if (inBrowser) await run(["playwright", "test", ...browserFiles]);
+  if (hasBrowserTests) console.log(`Browser tests will use ${chromiumOptions().executablePath}`);
+  await Promise.all([startBackend(stack), hasBrowserTests && serveWebExport(stack)]);
+  try {
+    if (hasServerTests)
+      await run(["vitest", "run", "--project=rules", "--project=functions", ...serverPaths]);
+    if (hasBrowserTests) await run(["playwright", "test", ...browserPaths]);
+  } finally {
+    await saveIndexUsage(stack);
+  }
+  await checkIndexFile(await readIndexUsage(stack));
 }
 
 runTool(async () => {
   const args = process.argv.slice(2);
   const stack = await prepareStack("test");
-  await (args[0] === "serve" ? serve(stack, !args.includes("--no-app")) : test(stack, args));
+  await (args[0] === "serve" ? serveStack(stack, !args.includes("--no-app")) : runTests(stack, args));
 });

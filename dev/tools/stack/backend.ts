@@ -6,7 +6,7 @@ import { diskPhotoStorage } from "../../stand-ins/diskPhotoStorage";
 import { LOOPBACK, type StackName } from "../../stand-ins/ports";
 import { startEmulators } from "./emulators";
 import { connectAdmin } from "./environment";
-import { watchFunctions } from "./functionsBundle";
+import { buildFunctions, type FunctionsBuild } from "./functionsBundle";
 import { stackNamed, type Stack } from "./layout";
 import { listen } from "./listen";
 import { checkPrerequisites } from "./prerequisites";
@@ -30,10 +30,11 @@ interface BackendOptions {
 export async function startBackend(
   stack: Stack,
   { host = LOOPBACK, functionsEntry = "dev/functions/index.ts" }: BackendOptions = {},
-): Promise<void> {
-  await watchFunctions(stack, functionsEntry);
+): Promise<FunctionsBuild> {
+  const functionsBuild = await buildFunctions(stack, functionsEntry);
   await startEmulators(stack, host);
   connectAdmin(stack);
   const photos = express().use(cors({ maxAge: 3600 }), createPhotoApi(diskPhotoStorage(stack.photoFolder)));
   await listen(photos, stack.ports.photos, host);
+  return functionsBuild;
 }

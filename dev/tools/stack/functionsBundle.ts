@@ -5,8 +5,12 @@ import { FUNCTIONS_BUNDLE } from "../../../release/scripts/functionsBundle";
 import { ROOT, type Stack } from "./layout";
 import { onShutdown, Problem } from "./lifetime";
 
-/** Bundles `entryPoint` and rebuilds it on every change. The emulator reloads the output. */
-export async function watchFunctions(stack: Stack, entryPoint: string): Promise<void> {
+export interface FunctionsBuild {
+  /** Starts rebuilding on every source change. The emulator reloads the output. */
+  watchFunctions(): Promise<void>;
+}
+
+export async function buildFunctions(stack: Stack, entryPoint: string): Promise<FunctionsBuild> {
   const bundler = await context({
     ...FUNCTIONS_BUNDLE,
     entryPoints: [join(ROOT, entryPoint)],
@@ -15,11 +19,11 @@ export async function watchFunctions(stack: Stack, entryPoint: string): Promise<
     // Discovery does not inherit this setting, and without it Google's libraries probe for a metadata server.
     banner: { js: 'process.env.METADATA_SERVER_DETECTION = "none";' },
   });
-  // Ctrl-C may have ended esbuild's own process already, and then this never settles.
+  // Not awaited: `dispose` never settles if Ctrl-C has already terminated the esbuild process.
   onShutdown(() => void bundler.dispose());
   await bundler.rebuild().catch(() => {
-    throw new Problem("The functions do not build.");
+    throw new Problem("The functions failed to build.");
   });
   await copyFile(join(ROOT, "functions/package.json"), join(stack.functionsFolder, "package.json"));
-  await bundler.watch();
+  return { watchFunctions: () => bundler.watch() };
 }

@@ -1,0 +1,40 @@
+import { existsSync } from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { LOOPBACK, PROJECT_ID } from "../../stand-ins/ports";
+import type { Stack } from "../stack/layout";
+import { Problem } from "../stack/lifetime";
+import type { Index } from "./indexConfig";
+
+function getUsageFile(stack: Stack): string {
+  return join(stack.folder, "index-usage.json");
+}
+
+/** Removes the trailing `__name__` field where it is implicit: in the direction of the field before it. */
+function normalizeIndex({ collectionGroup, queryScope, fields }: Index): Index {
+  const [previous, last] = [fields.at(-2), fields.at(-1)];
+  const isImplicit =
+    previous && last?.fieldPath === "__name__" && last.order === (previous.order ?? "ASCENDING");
+  return {
+    collectionGroup,
+    queryScope,
+    fields: isImplicit ? (fields.slice(0, -1) as Index["fields"]) : fields,
+  };
+}
+
+/** Saves the indexes that the queries on `stack` would use in production. The endpoint is undocumented. */
+export async function saveIndexUsage(stack: Stack): Promise<void> {
+  const project = `projects/${PROJECT_ID}`;
+  const response = await fetch(
+    `http://${LOOPBACK}:${stack.ports.firestore}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
+  );
+  if (!response.ok) throw new Problem(`The emulator's indexUsage endpoint returned ${response.status}.`);
+  const { reports = [] } = (await response.json()) as { reports?: { index: Index }[] };
+  await writeFile(getUsageFile(stack), JSON.stringify(reports.map(({ index }) => normalizeIndex(index))));
+}
+
+export async function readIndexUsage(stack: Stack): Promise<Index[]> {
+  const file = getUsageFile(stack);
+  if (!existsSync(file)) throw new Problem("No index usage is recorded. Run `npm run test:stack` first.");
+  return JSON.parse(await readFile(file, "utf8")) as Index[];
+}
