@@ -9,6 +9,8 @@ const NO_CHARGE = /^(?:free|freebie|gift(?:ed)?|no charge)$/i;
 /** What surrounds an amount without changing it: "~450", "450 dollars", "450,-". */
 const DECORATION = /^[~≈]\s*|\s*(?:dollars|bucks)$|[.,]-$/gi;
 const THOUSANDS = /^\$?\s*(\d+(?:[.,]\d{1,3})?)\s?k\s*\$?$/i;
+/** The unformatted result of a formula: 53.9892 or 1.1955E+03. */
+const COMPUTED_NUMBER = /^\d+[.,]\d{4,}$|^\d(?:[.,]\d+)?e[+-]?\d+$/i;
 const COUNT =
   /^(?:[x×] ?|set of )?(\d+)(?:[.,]0+)?(?: ?(?:[x×]|ea|each|pcs?|pieces?|units?|sets?|kits?|pairs?|packs?|box(?:es)?|bottles?|cans?|tubes?|rolls?|sheets?)\.?)?$/i;
 
@@ -21,6 +23,7 @@ export function findForeignCurrency(text: string): string | null {
 export function parseCost(cell: string): Parsed<number | null> {
   if (NO_CHARGE.test(cell)) return { value: 0 };
   const text = cell.replace(FOREIGN_CURRENCY, "").trim().replace(DECORATION, "");
+  if (COMPUTED_NUMBER.test(text)) return parseMoney(Number(text.replace(",", ".")).toFixed(2));
   const thousands = THOUSANDS.exec(text)?.[1];
   return parseMoney(thousands ? (Number(thousands.replace(",", ".")) * 1000).toFixed(2) : text);
 }

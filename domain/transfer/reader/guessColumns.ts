@@ -86,5 +86,8 @@ export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): Co
     shortColumns.find(({ index }) => nameColumn && Math.abs(index - nameColumn.index) === 1),
   );
   assignField("notes", listFreeColumns(isWords).at(-1));
-  return fields;
+
+  // One of two price columns may be an estimate, so the owner must choose.
+  const hasSecondPriceColumn = listFreeColumns(isPrice).length > 0;
+  return fields.map((field) => (field === "cost" && hasSecondPriceColumn ? null : field));
 }

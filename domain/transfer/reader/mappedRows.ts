@@ -1,6 +1,8 @@
 import { mapValues } from "es-toolkit";
 import { unescapeCell } from "../cellText";
 import { FIELD_LABELS, type FieldTexts } from "../fields";
+import { parseCost } from "./amounts";
+import { isPlainHeading, isSectionName, isTotalLabel } from "./headings";
 import type { ColumnFields, Source, SourceRow } from "./source";
 import { classifyRow } from "./table/classifyRow";
 
@@ -25,19 +27,39 @@ function mapCells(cells: string[], source: Source, fields: ColumnFields): FieldT
   };
 }
 
-/** Assigns each row's cells to `fields`, and marks the headings and subtotals of a table. */
+function getCostCents({ texts }: MappedRow): number {
+  const cost = parseCost(texts.cost);
+  return "value" in cost ? (cost.value ?? 0) : 0;
+}
+
+/** "Engine, $3,400" is a heading rather than an engine if the rows below it add up to that amount. */
+function isHeadingWithSubtotal(row: MappedRow, rows: MappedRow[]): boolean {
+  const { name, catalog_id } = row.texts;
+  if (catalog_id || !isSectionName(name)) return false;
+  let remainingCents = getCostCents(row);
+  let childCount = 0;
+  while (remainingCents > 0) {
+    childCount += 1;
+    const child = rows[row.index + childCount];
+    if (!child || isTotalLabel(child.texts.name) || !isPlainHeading(name, child.texts.name)) return false;
+    remainingCents -= getCostCents(child);
+  }
+  return remainingCents === 0 && childCount > 1;
+}
+
+/** Assigns each row's cells to `fields`, and marks the headings and subtotals that depend on that assignment. */
 export function listMappedRows(source: Source, fields: ColumnFields): MappedRow[] {
   const rows = source.rows.map((row, index) => ({
     ...row,
     index,
     texts: mapCells(row.cells, source, fields),
   }));
-  if (source.format === "list") return rows;
-  return rows.map((row) =>
-    row.error || row.skipReason
-      ? row
-      : { ...row, skipReason: classifyRow(row.cells, row.texts, rows[row.index + 1]?.texts.name) },
-  );
+  return rows.map((row) => {
+    if (row.error || row.skipReason) return row;
+    if (isHeadingWithSubtotal(row, rows)) return { ...row, skipReason: "heading" };
+    if (source.format === "list") return row;
+    return { ...row, skipReason: classifyRow(row.cells, row.texts, rows[row.index + 1]?.texts.name) };
+  });
 }
 
 /** The text that identifies `row` when it is shown as a skipped row or used as a heading. */

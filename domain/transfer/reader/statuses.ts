@@ -6,7 +6,7 @@ const TICK = /^(?:x|y|yes|true|1|\[x\])$|[✅✔✓☑☒]/iu;
 const STATE_PATTERNS: [RecordState, RegExp][] = [
   [
     "planned",
-    /\b(?:not|to[ -]?(?:be|do|buy|get|order|come)|plan(?:s|ned|ning)?|wish ?list|want(?:s|ed)?|need(?:s|ed)?|future|next|soon|upcoming|someday|maybe|backlog|shopping list)\b|^(?:n|no|false|0|\[ ?\])$|[📋☐⬜❌]/iu,
+    /\b(?:not|to[ -]?(?:be|do|buy|get|order|come)|plan(?:s|ned|ning)?|wish ?list|want(?:s|ed)?|need(?:s|ed)?|future|next|soon|upcoming|someday|maybe|backlog|shopping list)\b|^(?:n|no|false|0|\[ ?\])$|[📋☐⬜❌✗✘]/iu,
   ],
   [
     "removed",

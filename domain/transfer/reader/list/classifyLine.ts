@@ -1,4 +1,5 @@
 import { inferCategory } from "../../../catalog/inferCategory";
+import { isKnownHeader } from "../headers";
 import { isPlainHeading, isSectionName, isTotalLabel } from "../headings";
 import type { SkipReason } from "../source";
 import type { PlainLine } from "./markup";
@@ -12,12 +13,13 @@ export interface ListLine extends PlainLine {
 
 const PROSE =
   /\?$|\b(?:i|i['’](?:m|ve|ll|d)|here['’]?s|here (?:is|are)|thanks|cheers|let me know|sent from my|last edited|more to come|stay tuned)(?=$|[\s,.!])(?<![\w-]-i|\b(?:stage|phase|type|mk|mark|series|gen) i)(?! beam)|^(?:hi|hey|hello)(?:[,!]| all| guys| everyone| folks)/i;
-const MODEL_YEAR = /^(?:my |project )?(?:(?:19|20)\d\d|['’]\d\d) \p{L}|^my\d\d\b/iu;
+const MODEL_YEAR = /^(?:my |project )?(?:(?:19|20)\d\d|['’]\d\d) \w|^my\d\d\b/i;
 const LIST_TITLE = /\b(?:build(?: list| thread| sheet| log)?|(?:mods?|parts?) ?list|mods|so far)$/i;
 
-/** Whether `text` names the vehicle or the list, as the first item of a post or signature often does. */
-export function isListTitle(text: string): boolean {
-  return LIST_TITLE.test(text) || (MODEL_YEAR.test(text) && !inferCategory(text) && countPrices(text) === 0);
+/** Whether `firstName`, the first unpriced item of a list, names the vehicle, the list or its column. */
+export function isListTitle(firstName: string, precedesHeading: boolean): boolean {
+  if (LIST_TITLE.test(firstName) || firstName.split(" ").every(isKnownHeader)) return true;
+  return (precedesHeading || MODEL_YEAR.test(firstName)) && !inferCategory(firstName);
 }
 
 function isHeading(line: ListLine, name: string, nextLine: ListLine | undefined): boolean {

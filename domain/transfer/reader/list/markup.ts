@@ -27,13 +27,24 @@ const LIST_ITEM_TAG = /\[\*\]|\[li\]|<li\b/i;
 const BULLET =
   /^(?:[-–—](?![-–—]|\d+ ?an\b)>?|--(?!-)|\*(?!\*)|[+>•·◦▪▫■●○‣⁃►▶→➤»~\uf0b7]|o(?=\t)|\d{1,4}[.)](?=\s|\p{L}{2}))\s*/iu;
 const DECORATIVE_EMOJI = /^(?:\p{Extended_Pictographic}[\ufe0f\u200d]?)+\s*/u;
-const MARK = /\[[ x✓✔]?\]|[✅✔✓☑☒☐⬜❌📋🛒📦🚚]\ufe0f?/iu;
+const MARK = /\[[ x✓✔]?\]|[✅✔✓☑☒☐⬜❌✗✘📋🛒📦🚚]\ufe0f?/iu;
+const LEADING_MARK = new RegExp(`^\\s*(?:${MARK.source}) `, "iu");
+const MARK_BEFORE_NUMBER = new RegExp(`(?:${MARK.source})(?= [\\d.,]+$)`, "iu");
 const STRIKETHROUGH =
   /^(?:\W|\[\*\])*?(?:~~[^~]+~~|\[(?:s|strike)\].*\[\/(?:s|strike)\]|<(?:s|del)>.*<\/(?:s|del)>)\P{L}*(?:sold|removed)?\W*$/iu;
 const TITLE = /^#{1,6}(?:\s|(?=\p{L}))(.+?)#*$|^[-=~:_/]{2,}([^-=~:_/].*?)[-=~:_/]{2,}$|^\[([^\]]+)\]:?$/u;
 const HEADING_TAG = /\[(?:h\d|heading)|<h\d/i;
 const EMPHASIZED =
   /^(?:\*+[^*\s][^*]*(?<! )\*+|_+[^_]+_+|(?:\[[^\]]+\])*\[[bu]\][^[]+(?:\[\/\w+\])+|<(?:b|u|strong)>[^<]+<\/\w+>):?$/i;
+
+/** A one-column CSV quotes a line that contains a comma or an inch mark. */
+function unquote(line: string): string {
+  return /^"((?:[^"]|"")*)"$/.exec(line)?.[1]?.replaceAll('""', '"') ?? line;
+}
+
+export function startsWithBullet(line: string): boolean {
+  return LIST_ITEM_TAG.test(line) || BULLET.test(line.trim()) || LEADING_MARK.test(line);
+}
 
 /** Splits a line that holds several `[*]` or `<li>` items, or HTML line breaks. */
 export function splitMarkupLine(line: string): string[] {
@@ -55,11 +66,12 @@ export function stripMarkup(text: string): string {
 }
 
 export function parseMarkupLine(line: string): PlainLine {
-  const trimmed = line.trim();
+  const trimmed = unquote(line.trim());
   const plainText = stripMarkup(trimmed);
   const isEmphasized = EMPHASIZED.test(trimmed) && !LIST_ITEM_TAG.test(line);
   const tick = MARK.exec(plainText)?.[0];
-  const unmarked = plainText.replace(MARK, "").trim();
+  // Before a final number, a mark also separates the name from the price.
+  const unmarked = plainText.replace(MARK_BEFORE_NUMBER, "-").replace(MARK, "").trim();
   const title = TITLE.exec(unmarked)?.slice(1).join("");
   const text = (title ?? unmarked.replace(BULLET, "")).trim().replace(DECORATIVE_EMOJI, "");
   return {

@@ -28,6 +28,7 @@ const MULTIPLIERS = [
 ];
 /** None of these matches a size or a model, such as "4x4", "17 x 9", "4 x 100" or "BMW X5". */
 const QUANTITIES = [
+  /(?<=[-–—:,] )(\d\d?)(?= for [$€£])/,
   /\b(?:qty|quantity)\.?:? ?(\d{1,3})\b/i,
   /^(\d{1,3})[x×] /i,
   /^(\d{1,3}) [x×] (?=\D|\d{3}\/\d\d|\d\dx\d)/i,

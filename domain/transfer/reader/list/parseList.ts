@@ -1,13 +1,14 @@
 import { findRowError } from "../../../tables/readTable";
 import { formatCount } from "../../../values/numbers";
-import { FIELD_LABELS, type Field, type FieldTexts } from "../../fields";
+import { FIELD_LABELS, type Field } from "../../fields";
 import { isSectionName } from "../headings";
-import type { ReadProblem, Source, SourceRow } from "../source";
+import type { Source } from "../source";
 import { inferState } from "../statuses";
+import { applyBarePrices, listPriceWarnings } from "./barePrices";
 import { classifyLine, isListTitle, type ListLine } from "./classifyLine";
+import { isUnpricedPart, type ListRow } from "./listRow";
 import { parseMarkupLine, splitMarkupLine } from "./markup";
 import { parseItem } from "./parseItem";
-import { detectBarePriceStyles, findPossiblePrice, splitAtBarePrice } from "./prices";
 import { hasStrongSeparator, splitItems } from "./splitItems";
 
 const LIST_FIELDS: Field[] = [
@@ -27,8 +28,6 @@ const LIST_FIELDS: Field[] = [
 const MAX_LINE_LENGTH = 5000;
 /** In a text of up to this many lines, commas separate parts. */
 const MAX_SIGNATURE_LINES = 3;
-
-type ListRow = Omit<SourceRow, "cells"> & { texts: Partial<FieldTexts> & { name: string } };
 
 function parseLines(rawLines: string[]): ListLine[] {
   const lines = rawLines.flatMap((rawLine, index) =>
@@ -85,28 +84,12 @@ function parseRows(line: ListLine, nextLine: ListLine | undefined, isSignature: 
   });
 }
 
-function isPartRow({ error, skipReason }: ListRow): boolean {
-  return !error && !skipReason;
-}
-
-function isUnpriced(row: ListRow): boolean {
-  return isPartRow(row) && !row.texts.cost && !row.texts.unit_cost;
-}
-
-function applyBarePrices(rows: ListRow[]): ListRow[] {
-  const styles = detectBarePriceStyles(rows.filter(isPartRow).map(({ texts }) => texts.name));
-  return rows.map((row) => {
-    const split = isUnpriced(row) && splitAtBarePrice(row.texts.name, styles);
-    return split ? { ...row, texts: { ...row.texts, name: split.name, cost: split.price } } : row;
-  });
-}
-
-function listPriceWarnings(rows: ListRow[]): ReadProblem[] {
-  return rows.filter(isUnpriced).flatMap(({ number, texts }) => {
-    const price = findPossiblePrice(texts.name);
-    const reason = `${price} was kept in the name. If it's a price, write $${price}`;
-    return price ? [{ row: number, column: FIELD_LABELS.cost, reason }] : [];
-  });
+function markTitleRow(rows: ListRow[], lines: ListLine[]): ListRow[] {
+  const [first, second] = rows.filter(({ skipReason }) => skipReason !== "text");
+  const hasBullet = lines.some((line) => line.number === first?.number && line.hasBullet);
+  if (!first || hasBullet || !isUnpricedPart(first)) return rows;
+  if (!isListTitle(first.texts.name, second?.skipReason === "heading")) return rows;
+  return rows.map((row) => (row === first ? { ...row, skipReason: "text" } : row));
 }
 
 /** Converts a forum post, a signature or a note into a table with fixed columns. */
@@ -114,14 +97,7 @@ export function parseList(rawLines: string[]): Source {
   const lines = parseLines(rawLines);
   const isSignature = lines.length <= MAX_SIGNATURE_LINES;
   const parsedRows = lines.flatMap((line, index) => parseRows(line, lines[index + 1], isSignature));
-
-  const firstRow = parsedRows.find(({ skipReason }) => skipReason !== "text");
-  const firstLine = lines.find(({ number }) => number === firstRow?.number);
-  if (firstRow && isUnpriced(firstRow) && !firstLine?.hasBullet && isListTitle(firstRow.texts.name)) {
-    firstRow.skipReason = "text";
-  }
-
-  const rows = applyBarePrices(parsedRows);
+  const rows = applyBarePrices(markTitleRow(parsedRows, lines));
   return {
     format: "list",
     headers: LIST_FIELDS.map((field) => FIELD_LABELS[field]),

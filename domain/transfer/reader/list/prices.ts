@@ -1,7 +1,5 @@
-import { isMostly } from "../majority";
-
-const NUMBER = String.raw`(?:\d(?:[\d.,']*\d)?|\.\d\d)(?:k\b|,-)?`;
-const SPACED_NUMBER = String.raw`\d{1,3}(?: \d{3})+(?:[.,]\d\d?)?(?![\w/])`;
+export const NUMBER = String.raw`(?:\d(?:[\d.,']*\d)?|\.\d\d)(?:k\b|,-)?`;
+export const SPACED_NUMBER = String.raw`\d{1,3}(?: \d{3})+(?:[.,]\d\d?)?(?![\w/])`;
 const SYMBOL = String.raw`(?:\b(?:us|ca?|au?|nz))?[$€£¥]`;
 const CODE = String.raw`(?:usd|eur|euros?|gbp|cad|aud|nzd|chf|dollars|bucks)\b`;
 const RANGE_END = String.raw`[-–][$€£]?${NUMBER}| (?:[-–]|to) [$€£]${NUMBER}`;
@@ -20,15 +18,6 @@ const UNPAID_PREFIX =
 const UNPAID_SUFFIX = /^ ?(?:off|retail|msrp|rebate|value)\b/i;
 const NEUTRAL_PREFIX = /(?:[~≈@]|\b(?:for|at|cost|price|about|around|approx\.?):?) ?$/i;
 const UNIT_SUFFIX = /^ ?(?:\/ ?(?:ea|each|pc|tire|wheel|corner)|each|ea|apiece|a piece|per \w+)\b\.?/i;
-
-/** The three ways to end a line with a price but no currency: "- 450", "(450)" and "450.00". */
-const BARE_PRICE_STYLES = [
-  new RegExp(String.raw`(?: [-–—=]+ |[:,] | ?(?:\.{2,}|…+) ?)(${SPACED_NUMBER}|${NUMBER})$`),
-  new RegExp(String.raw` [([](${NUMBER})[)\]]$`),
-  /(?<![x×:,=–—-]) (\d[\d,.]*[.,]\d\d)$/,
-];
-const SEPARATED_STYLES = BARE_PRICE_STYLES.slice(0, 2);
-const YEAR = /^(?:19|20)\d\d$/;
 
 export interface PriceSplit {
   /** The text before the first amount. */
@@ -72,34 +61,4 @@ export function splitAtPrice(text: string): PriceSplit | null {
     price: paid.map(({ price }) => price).join(" and "),
     isPerUnit: paid.some(({ after }) => UNIT_SUFFIX.test(after)),
   };
-}
-
-/** Returns the styles that most of `texts` use. A number that ends only a few lines is a size or a model. */
-export function detectBarePriceStyles(texts: string[]): RegExp[] {
-  return BARE_PRICE_STYLES.filter((style) => {
-    const hasPrice = (text: string): boolean => {
-      const amount = style.exec(text)?.[1];
-      return amount !== undefined && amount.length > 1 && !YEAR.test(amount);
-    };
-    return texts.filter(hasPrice).length > 1 && isMostly(texts, hasPrice);
-  });
-}
-
-function splitAtStyle(text: string, styles: RegExp[]): { name: string; price: string } | null {
-  const match = styles.map((style) => style.exec(text)).find(Boolean);
-  return match ? { name: text.slice(0, match.index).replace(/[ ,]+$/, ""), price: match[1] ?? "" } : null;
-}
-
-/** Splits off a final number in one of `listStyles`, or a separated one with cents. "4.10" is an axle ratio. */
-export function splitAtBarePrice(text: string, listStyles: RegExp[]): { name: string; price: string } | null {
-  const separated = splitAtStyle(text, SEPARATED_STYLES);
-  return (
-    splitAtStyle(text, listStyles) ?? (separated && /\d\d[.,]\d\d$/.test(separated.price) ? separated : null)
-  );
-}
-
-/** Returns a final number that is set off like a price, as in "Coilovers - 1200". */
-export function findPossiblePrice(name: string): string | null {
-  const price = splitAtStyle(name, SEPARATED_STYLES)?.price;
-  return price && /\d{3}|^\d\d$/.test(price) && !YEAR.test(price) ? price : null;
 }

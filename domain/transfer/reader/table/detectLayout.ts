@@ -5,7 +5,7 @@ import { unescapeCell } from "../../cellText";
 import { isAmount, parseCost } from "../amounts";
 import { isWrittenDate } from "../dates";
 import { isKnownHeader } from "../headers";
-import { parseMarkupLine, stripMarkup } from "../list/markup";
+import { startsWithBullet, stripMarkup } from "../list/markup";
 import { isMostly } from "../majority";
 
 export interface TableLayout {
@@ -44,7 +44,7 @@ function isTabular(lines: string[], delimiter: string): boolean {
     );
   }
   const isListItem = (line: string): boolean =>
-    parseMarkupLine(line).hasBullet || (delimiter === "," && COMMA_IN_PRICE.test(line.replace(/".*?"/g, "")));
+    startsWithBullet(line) || (delimiter === "," && COMMA_IN_PRICE.test(line.replace(/".*?"/g, "")));
   const width = getUsualWidth(rows);
   const fullRows = rows.filter((cells) => cells.length === width);
   if (width < 2 || fullRows.length * 3 < rows.length * 2 || isMostly(lines, isListItem)) return false;
