@@ -26,6 +26,8 @@ test.each([
   ["both a preferred and a fallback header", "description,name,part_number\nLong text,Öhlins,0104"],
   ["title rows", "sep=;\nPrice list, spring\n\nname;part_number\nÖhlins;0104"],
   ["blank rows and a repeated header", "name,part_number\n,\n\nname,part_number\nÖhlins,0104,,"],
+  ["spaces around quoted cells", 'name, part_number\n "Öhlins" , "0104" '],
+  ["decomposed accents", "name,part_number\nO\u0308hlins,0104"],
   ["a text formula", 'name,part_number\nÖhlins,="0104"'],
   ["a quoted text formula", 'name,part_number\nÖhlins,"=""0104"""'],
   ["padding and invisible characters", "name,part_number\n Öhlins\u00a0,\u200e0104"],

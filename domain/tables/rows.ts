@@ -28,12 +28,17 @@ export function* splitLines(chunks: Iterable<string>): Generator<string> {
 }
 
 function cleanCell(cell: string): string {
-  return cell.replace(INVISIBLE_CHARACTERS, "").trim().replace(TEXT_ESCAPE, "$1$2");
+  return cell.normalize("NFC").replace(INVISIBLE_CHARACTERS, "").trim().replace(TEXT_ESCAPE, "$1$2");
+}
+
+/** Papa Parse recognizes a quoted cell only if no space separates it from its delimiter. */
+function trimQuotedCells(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*") *`, "g"), "$1$2");
 }
 
 /** Returns null unless `text` is exactly one well-formed row. */
 export function parseCells(text: string, delimiter: string): string[] | null {
-  const { data, errors } = Papa.parse<string[]>(text.replace(/ +$/, ""), { delimiter, newline: "\n" });
+  const { data, errors } = Papa.parse<string[]>(trimQuotedCells(text, delimiter), { delimiter, newline: "\n" });
   return errors.length > 0 || data.length > 1 ? null : (data[0] ?? []).map(cleanCell);
 }
 
