@@ -37,6 +37,11 @@ test.each([
 test.each([
   ["America/Denver", "MDT"],
   ["America/Phoenix", "MST"],
+  ["America/New_York", "EDT"],
+  ["America/Chicago", "CDT"],
+  ["America/Anchorage", "AKDT"],
+  ["Pacific/Honolulu", "HST"],
+  ["America/Puerto_Rico", "UTC-4"],
 ])("formatZoneName names %s %s in July", (timezone, expected) => {
   expect(formatZoneName("2027-07-04", timezone)).toBe(expected);
 });

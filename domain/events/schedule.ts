@@ -3,6 +3,16 @@ import type { Instant } from "../store/documents";
 import type { Day } from "../values/days";
 import type { EventFields } from "./event";
 
+/** The first letters of each US zone's abbreviation, by its standard UTC offset in hours. */
+const ZONE_PREFIXES = new Map([
+  [-5, "E"],
+  [-6, "C"],
+  [-7, "M"],
+  [-8, "P"],
+  [-9, "AK"],
+  [-10, "H"],
+]);
+
 export type Schedule = Pick<EventFields, "starts_at" | "ends_at" | "timezone">;
 
 /** A date and an HH:mm time without a time zone. */
@@ -35,6 +45,14 @@ function getInterval({ starts_at, ends_at, timezone }: Schedule): { start: DateT
   return { start: toDateTime(starts_at, timezone), end: toDateTime(ends_at, timezone) };
 }
 
+/** Returns "PST" or "PDT". Luxon's "ZZZZ" token is unusable: Hermes on Android formats it as "GMT-8". */
+function formatZone(dateTime: DateTime): string {
+  const standardOffsetHours = dateTime.offset / 60 - (dateTime.isInDST ? 1 : 0);
+  const prefix = ZONE_PREFIXES.get(standardOffsetHours);
+  if (!prefix) return `UTC${dateTime.toFormat("Z")}`;
+  return prefix + (dateTime.isInDST ? "DT" : "ST");
+}
+
 function formatHour(dateTime: DateTime): string {
   return dateTime.toFormat(dateTime.minute === 0 ? "h" : "h:mm");
 }
@@ -44,18 +62,19 @@ export function formatShortTimes(schedule: Schedule): string {
   const { start, end } = getInterval(schedule);
   if (end.diff(start).as("hours") >= 24) {
     const dayCount = Math.ceil(end.diff(start.startOf("day"), "days").days);
-    return `${formatHour(start)} ${start.toFormat("a ZZZZ")} · ${dayCount === 1 ? "all day" : `${dayCount} days`}`;
+    const duration = dayCount === 1 ? "all day" : `${dayCount} days`;
+    return `${formatHour(start)} ${start.toFormat("a")} ${formatZone(start)} · ${duration}`;
   }
   const sharesMeridiem = start.hasSame(end, "day") && start.toFormat("a") === end.toFormat("a");
   const startText = sharesMeridiem ? formatHour(start) : `${formatHour(start)} ${start.toFormat("a")}`;
-  return `${startText} – ${formatHour(end)} ${end.toFormat("a ZZZZ")}`;
+  return `${startText} – ${formatHour(end)} ${end.toFormat("a")} ${formatZone(end)}`;
 }
 
 /** "6:30 AM to 10:00 AM PST" */
 export function formatTimes(schedule: Schedule): string {
   const { start, end } = getInterval(schedule);
-  const startFormat = start.offset === end.offset ? "h:mm a" : "h:mm a ZZZZ";
-  return `${start.toFormat(startFormat)} to ${end.toFormat("h:mm a ZZZZ")}`;
+  const startZone = start.offset === end.offset ? "" : ` ${formatZone(start)}`;
+  return `${start.toFormat("h:mm a")}${startZone} to ${end.toFormat("h:mm a")} ${formatZone(end)}`;
 }
 
 /** "Sunday, January 10" or "Fri, Jan 8 to Sun, Jan 10", with the year if it differs from that of `now`. */
@@ -74,5 +93,5 @@ export function formatSchedule(schedule: Schedule): string {
 
 /** Returns the zone's abbreviation on `day`: "PST" in January, "PDT" in July. */
 export function formatZoneName(day: Day, timezone: string): string {
-  return DateTime.fromISO(`${day}T12:00`, { zone: timezone, locale: "en-US" }).toFormat("ZZZZ");
+  return formatZone(DateTime.fromISO(`${day}T12:00`, { zone: timezone }));
 }
