@@ -1,5 +1,5 @@
-import type { MapViewProps } from "@context/maps";
-import { useColors } from "@context/theme";
+import type { MapMarker, MapViewProps } from "@context/maps";
+import { useColors, useScheme } from "@context/theme";
 import {
   METERS_PER_MILE,
   MILES_PER_DEGREE,
@@ -21,6 +21,7 @@ import { buildMapStyle } from "./mapStyle";
 
 /** Google Maps on Android rejects an animation of 0 ms. */
 const CAMERA_ANIMATION_MS = { normal: 350, reduced: 1 };
+const MARKER_PAINT_MS = 500;
 const CIRCLE_FILL_ALPHA = "1F";
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
@@ -40,6 +41,29 @@ function toRegion(circle: Circle): Region {
   };
 }
 
+/**
+ * Google Maps renders a marker's view to a bitmap on every frame while `tracksViewChanges` is set.
+ * This marker stops after the first paint, so it needs a new `key` whenever its appearance changes.
+ */
+function SnapshotMarker({ marker }: { marker: MapMarker }): ReactElement {
+  const [isTracking, setIsTracking] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTracking(false), MARKER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker
+      coordinate={toLatLng(marker)}
+      accessibilityLabel={marker.label}
+      zIndex={marker.isSelected ? 1 : 0}
+      tracksViewChanges={isTracking}
+      onPress={marker.onPress}
+    >
+      {marker.element}
+    </Marker>
+  );
+}
+
 export function GoogleMapView({
   label,
   camera,
@@ -49,6 +73,7 @@ export function GoogleMapView({
   onPress,
 }: MapViewProps): ReactElement {
   const colors = useColors();
+  const scheme = useScheme();
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -84,18 +109,10 @@ export function GoogleMapView({
             fillColor={colors.accent + CIRCLE_FILL_ALPHA}
           />
         )}
-        {markers.map((marker) => (
-          <Marker
-            // Android renders a marker's view to a bitmap, so a marker that changes size is remounted.
-            key={`${marker.id}:${marker.isSelected}`}
-            coordinate={toLatLng(marker)}
-            accessibilityLabel={marker.label}
-            zIndex={marker.isSelected ? 1 : 0}
-            onPress={marker.onPress}
-          >
-            {marker.element}
-          </Marker>
-        ))}
+        {isReady &&
+          markers.map((marker) => (
+            <SnapshotMarker key={`${marker.id}:${marker.isSelected}:${scheme}`} marker={marker} />
+          ))}
       </MapView>
     </View>
   );
