@@ -1,7 +1,7 @@
 import { provideServices, type Permission, type Reminder, type Services } from "@context/services";
 import { beforeEach, expect, test } from "vitest";
 import { buildTestEvent, DAY_MS, getTimesInDays, HOUR_MS } from "../../../test/support/eventFixtures";
-import { discardReminder, setReminder, syncReminders } from "./reminders";
+import { discardAllReminders, discardReminder, setReminder, syncReminders } from "./reminders";
 
 const event = buildTestEvent();
 const scheduled = new Map<string, Reminder>();
@@ -44,6 +44,13 @@ test("setReminder reports a denied permission and schedules nothing", async () =
 test("discardReminder cancels the reminder", async () => {
   await setReminder(event, 1);
   await discardReminder(event.id);
+  expect(getScheduledTimes()).toEqual([]);
+});
+
+test("discardAllReminders cancels the reminders of every event", async () => {
+  await setReminder(event, 1);
+  await setReminder(buildTestEvent(), 24);
+  await discardAllReminders();
   expect(getScheduledTimes()).toEqual([]);
 });
 

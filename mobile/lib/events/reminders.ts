@@ -60,6 +60,17 @@ export function discardReminder(eventId: string): Promise<void> {
   return replaceReminder(eventId, null).catch(logFailure);
 }
 
+/** Called at sign-out, so that the device's next user does not see this member's events. */
+export async function discardAllReminders(): Promise<void> {
+  try {
+    const { notifications } = services();
+    const scheduled = await notifications.reminders();
+    await Promise.all(scheduled.map(({ id }) => notifications.cancelReminder(id)));
+  } catch (error) {
+    logFailure(error);
+  }
+}
+
 /** Reschedules or cancels the existing reminders of `events` to match their current time and status. */
 export async function syncReminders(events: CarEvent[]): Promise<void> {
   try {
