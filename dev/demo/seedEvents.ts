@@ -8,7 +8,7 @@ import { cancelEvent } from "@functions/events/cancelEvent";
 import { announceCancellation, announcePublicEvent } from "@functions/events/eventNotifications";
 import { toEventDocument } from "@functions/events/eventStore";
 import { expireEvents } from "@functions/events/expireEvents";
-import { buildAttendanceDocument } from "@functions/events/joinEvent";
+import { buildAttendanceDocument, buildPlateDocument } from "@functions/events/joinEvent";
 import { buildEvent } from "@functions/events/saveEvent";
 import { searchPlaces } from "@functions/events/searchPlaces";
 import { collectionAt, docAt, readDocs } from "@functions/shared/firestore";
@@ -77,10 +77,11 @@ async function storeEvent(event: CarEvent, attendees: DemoProfile[]): Promise<vo
   const batch = getFirestore().batch();
   batch.create(docAt(paths.event(event.id)), toEventDocument({ ...event, attendee_count: attendees.length }));
   for (const attendee of attendees) {
-    const user_id = attendee.id;
-    batch.create(docAt(paths.attendance(event.id, user_id)), buildAttendanceDocument(event, attendee));
-    if (event.require_plate)
-      batch.create(docAt(paths.plate(event.id, user_id)), { user_id, ...PLATES[user_id] });
+    const { id } = attendee;
+    batch.create(docAt(paths.attendance(event.id, id)), buildAttendanceDocument(event, attendee));
+    if (event.require_plate) {
+      batch.create(docAt(paths.plate(event.id, id)), buildPlateDocument(id, PLATES[id]));
+    }
   }
   await batch.commit();
 }

@@ -1,6 +1,5 @@
 import type { Instant } from "../store/documents";
-import { squash } from "../values/text";
-import type { Plate, StoredPlate } from "./plate";
+import type { StoredPlate } from "./plate";
 
 export interface Attendance {
   id: string;
@@ -8,6 +7,8 @@ export interface Attendance {
   user_id: string;
   user_handle: string;
   user_avatar_url: string | null;
+  /** From `buildHandleKeys`. */
+  search_keys: string[];
   joined_at: Instant;
   /** A copy of the event's `ends_at`, by which a member's attendances are filtered and sorted. */
   event_ends_at: Instant;
@@ -15,7 +16,7 @@ export interface Attendance {
 
 export interface Attendee extends Attendance {
   /** Null unless the reader is the host and the event holds a plate for this attendee. */
-  plate: Plate | null;
+  plate: StoredPlate | null;
 }
 
 export function attachPlates(attendances: Attendance[], plates: StoredPlate[]): Attendee[] {
@@ -24,12 +25,4 @@ export function attachPlates(attendances: Attendance[], plates: StoredPlate[]): 
     ...attendance,
     plate: platesByUser.get(attendance.user_id) ?? null,
   }));
-}
-
-/** Returns the attendees whose handle or plate contains `query`, ignoring case and punctuation. */
-export function searchAttendees(attendees: Attendee[], query: string): Attendee[] {
-  const key = squash(query);
-  return attendees.filter(
-    ({ user_handle, plate }) => squash(user_handle).includes(key) || squash(plate?.plate ?? "").includes(key),
-  );
 }

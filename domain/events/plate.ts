@@ -30,4 +30,6 @@ export type Plate = z.infer<typeof plateSchema>;
 /** A separate document from the attendance, because the rules grant access to whole documents. */
 export interface StoredPlate extends Plate {
   user_id: string;
+  /** From `buildPlateKeys`. */
+  search_keys: string[];
 }

@@ -1,9 +1,10 @@
 import type { Profile } from "@domain/accounts/profile";
 import type { Attendance } from "@domain/events/attendance";
+import { buildHandleKeys, buildPlateKeys } from "@domain/events/attendeeSearch";
 import type { JoinRequest } from "@domain/events/calls";
 import { getEventPhase, isFull, type CarEvent } from "@domain/events/event";
 import { PHASE_MESSAGES, REMOVED_MESSAGE } from "@domain/events/eventRules";
-import { PLATE_REQUIRED, type StoredPlate } from "@domain/events/plate";
+import { PLATE_REQUIRED, type Plate, type StoredPlate } from "@domain/events/plate";
 import { paths } from "@domain/store/paths";
 import { Timestamp, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
@@ -28,9 +29,14 @@ export function buildAttendanceDocument(event: CarEvent, member: Member): Record
     user_id: member.id,
     user_handle: member.handle,
     user_avatar_url: member.avatar_url,
+    search_keys: buildHandleKeys(member.handle),
     joined_at: Timestamp.now(),
     event_ends_at: Timestamp.fromMillis(event.ends_at),
   };
+}
+
+export function buildPlateDocument(uid: string, { plate, plate_region }: Plate): StoredPlate {
+  return { user_id: uid, plate, plate_region, search_keys: buildPlateKeys(plate) };
 }
 
 /** Idempotent: for a member who already attends, it only replaces the plate. */
@@ -46,8 +52,8 @@ export function joinEvent(
 
     if (event.require_plate) {
       if (!plate) throw new HttpsError("invalid-argument", PLATE_REQUIRED);
-      const storedPlate: StoredPlate = { user_id: member.id, plate, plate_region };
-      transaction.set(docAt(paths.plate(event_id, member.id)), storedPlate);
+      const plateDocument = buildPlateDocument(member.id, { plate, plate_region });
+      transaction.set(docAt(paths.plate(event_id, member.id)), plateDocument);
     }
     if (isAttending) return 0;
     transaction.create(docAt(paths.attendance(event_id, member.id)), buildAttendanceDocument(event, member));

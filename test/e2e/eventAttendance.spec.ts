@@ -26,6 +26,8 @@ test("acceptance check 7: plate privacy", async ({ signIn }) => {
   const hostPage = await signIn(host, `/events/${event.id}`);
   await getButton(hostPage, "Attendees").click();
   await expect(hostPage.getByText("ABC 123", { exact: true })).toBeVisible();
+  await hostPage.getByRole("searchbox").fill("bc12");
+  await expect(hostPage.getByRole("button", { name: /^Remove @/ })).toHaveCount(1);
 
   const pageC = await signIn(memberC, `/events/${event.id}`);
   await getButton(pageC, "Attendees").click();

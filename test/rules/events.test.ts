@@ -78,6 +78,12 @@ test.each([
   ["all events", [], paths.events, []],
   ["private events", [], paths.events, [where("is_public", "==", false)]],
   ["a host's events", ["host"], paths.events, [where("host_id", "==", HOST_ID)]],
+  [
+    "plates by search key",
+    ["host"],
+    paths.plates(PUBLIC_ID),
+    [where("search_keys", "array-contains", "abc")],
+  ],
   ["an event's plates", ["host"], paths.plates(PUBLIC_ID), []],
   [
     "plates by user",

@@ -4,7 +4,7 @@ import type { CarEvent } from "@domain/events/event";
 import type { Notification } from "@domain/notifications/notification";
 import { paths } from "@domain/store/paths";
 import { toEventDocument } from "@functions/events/eventStore";
-import { buildAttendanceDocument } from "@functions/events/joinEvent";
+import { buildAttendanceDocument, buildPlateDocument } from "@functions/events/joinEvent";
 import { buildEvent } from "@functions/events/saveEvent";
 import { chunk } from "es-toolkit";
 import { getFirestore } from "firebase-admin/firestore";
@@ -54,7 +54,7 @@ export async function storeAttendees(event: CarEvent, attendees: Host[]) {
     await storeDocuments(
       attendees.map(({ id }, index) => [
         paths.plate(event.id, id),
-        { user_id: id, plate: `CAR ${index}`, plate_region: "CA" },
+        buildPlateDocument(id, { plate: `CAR ${index}`, plate_region: "CA" }),
       ]),
     );
   }

@@ -74,7 +74,11 @@ export function AttendeesScreen({ detail }: { detail: EventDetail }): ReactEleme
   const searchedFields = canSeePlates(detail) ? "handle or plate" : "handle";
 
   const emptyState = searchText.trim() ? (
-    <EmptyState art="magnify" title="Nobody matches" message={`Try any part of a ${searchedFields}.`} />
+    <EmptyState
+      art="magnify"
+      title="Nobody matches"
+      message={`Try just a few characters of the ${searchedFields}.`}
+    />
   ) : (
     <EmptyState
       art="account-group-outline"

@@ -1,24 +1,22 @@
 import { useMe } from "@context/session";
-import { attachPlates, searchAttendees, type Attendance, type Attendee } from "@domain/events/attendance";
+import type { Attendee } from "@domain/events/attendance";
+import { hasSearchKey, toSearchKey } from "@domain/events/attendeeSearch";
 import type { CarEvent } from "@domain/events/event";
 import type { Plate, StoredPlate } from "@domain/events/plate";
 import { paths } from "@domain/store/paths";
 import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
-import { orderBy, query, where, type Query } from "firebase/firestore";
-import { useMemo } from "react";
-import { collectionAt, mapPage, readAll, readDoc, readPage, type Page } from "../data/firestore";
+import { useDebounce } from "use-debounce";
+import { readDoc } from "../data/firestore";
 import { usePages, type Paged } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
 import { isParticipant, type EventDetail } from "./eventDetail";
+import { readAttendeePage, readMatchingAttendees } from "./readAttendees";
 
 const PREVIEW_SIZE = 4;
+const SEARCH_DEBOUNCE_MS = 250;
 
 function getAttendeesKey(eventId: string, ...suffix: string[]): QueryKey {
   return ["attendees", eventId, ...suffix];
-}
-
-function buildAttendanceQuery(eventId: string): Query {
-  return query(collectionAt(paths.attendances), where("event_id", "==", eventId), orderBy("joined_at"));
 }
 
 /** Only the host may list plates, and only until they expire. */
@@ -26,56 +24,38 @@ export function canSeePlates({ event, role }: EventDetail): boolean {
   return role === "host" && event.plates_expire_at !== null;
 }
 
-async function readPlates(eventId: string, attendances: Attendance[]): Promise<StoredPlate[]> {
-  if (attendances.length === 0) return [];
-  const userIds = attendances.map(({ user_id }) => user_id);
-  const plates = query(collectionAt(paths.plates(eventId)), where("user_id", "in", userIds));
-  return (await readPage<StoredPlate>(plates)).items;
-}
-
-async function readAttendeePage(detail: EventDetail): Promise<Page<Attendee>> {
-  const eventId = detail.event.id;
-  return mapPage(await readPage<Attendance>(buildAttendanceQuery(eventId)), async (attendances) =>
-    attachPlates(attendances, canSeePlates(detail) ? await readPlates(eventId, attendances) : []),
-  );
-}
-
-async function readAllAttendees(detail: EventDetail): Promise<Attendee[]> {
-  const [attendances, plates] = await Promise.all([
-    readAll<Attendance>(buildAttendanceQuery(detail.event.id)),
-    canSeePlates(detail) ? readAll<StoredPlate>(collectionAt(paths.plates(detail.event.id))) : [],
-  ]);
-  return attachPlates(attendances, plates);
-}
-
 /**
- * Returns the attendees in pages, in the order they joined. A search loads the whole list once and filters it on
- * the device, because Firestore cannot match part of a plate.
+ * Returns the attendees in pages, or those that match `searchText`.
+ * A fully loaded list is searched on the device, which also works without a connection.
  */
 export function useAttendees(detail: EventDetail, searchText: string): Paged<Attendee> {
-  const isSearching = searchText.trim() !== "";
-  const pages = usePages(getAttendeesKey(detail.event.id, "pages"), () => readAttendeePage(detail), {
+  const scope = { eventId: detail.event.id, includesPlates: canSeePlates(detail) };
+  const pages = usePages(getAttendeesKey(scope.eventId, "pages"), () => readAttendeePage(scope), {
     staleTime: 0,
   });
-  const isFullyLoaded = pages.data !== undefined && !pages.loadMore;
-  const all = useQuery({
-    queryKey: getAttendeesKey(detail.event.id, "all"),
-    queryFn: () => readAllAttendees(detail),
-    enabled: isSearching && !isFullyLoaded,
+  const allAttendees = pages.loadMore ? undefined : pages.data;
+
+  const key = toSearchKey(searchText);
+  const [debouncedKey] = useDebounce(key, SEARCH_DEBOUNCE_MS);
+  const { data, error, refetch } = useQuery({
+    queryKey: getAttendeesKey(scope.eventId, "search", key),
+    queryFn: () => readMatchingAttendees(scope, key),
+    enabled: key !== "" && key === debouncedKey && !allAttendees,
+    staleTime: 0,
   });
 
-  const { data: attendees, error, refetch } = isFullyLoaded ? pages : all;
-  const matches = useMemo(() => attendees && searchAttendees(attendees, searchText), [attendees, searchText]);
-  return isSearching ? { data: matches, error, refetch } : pages;
+  if (key === "") return pages;
+  if (allAttendees) return { ...pages, data: allAttendees.filter((attendee) => hasSearchKey(attendee, key)) };
+  return { data, error, refetch };
 }
 
 /** Returns the first few attendees, or none for a member who may not see the list. */
-export function useAttendeePreview({ event, role }: EventDetail): Attendance[] {
+export function useAttendeePreview({ event, role }: EventDetail): Attendee[] {
   const isVisible = isParticipant(role) && event.attendee_count > 0;
   const { data } = useQuery({
     queryKey: ["attendee-preview", event.id, event.attendee_count],
-    queryFn: isVisible ? () => readPage<Attendance>(buildAttendanceQuery(event.id), PREVIEW_SIZE) : skipToken,
-    staleTime: 0,
+    queryFn: () => readAttendeePage({ eventId: event.id, includesPlates: false }, PREVIEW_SIZE),
+    enabled: isVisible,
   });
   return isVisible && data ? data.items : [];
 }
