@@ -16,6 +16,7 @@ import { switchMirror } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
 import { read, write } from "../data/request";
 import { validateSession } from "../data/validateSession";
+import { discardAllReminders } from "../events/reminders";
 import { clearPushToken } from "../notifications/pushToken";
 
 const LAST_UID_KEY = "last-uid";
@@ -64,6 +65,7 @@ async function clearSession(): Promise<void> {
   await switchUser(null);
   resumeSession();
   await services().sessionStorage.removeItem(LAST_UID_KEY);
+  await discardAllReminders();
 }
 
 async function handleSignedOut(): Promise<void> {
