@@ -37,7 +37,7 @@ function indexRecords(records: PartRecord[]): Map<string, Set<PartRecord>> {
   const recordsByKey = new Map<string, Set<PartRecord>>();
   for (const record of records) {
     for (const key of [record.part_id, buildTitleKey(record), normalizeText(formatPartTitle(record))]) {
-      if (key) recordsByKey.set(key, (recordsByKey.get(key) ?? new Set<PartRecord>()).add(record));
+      if (key !== null) recordsByKey.set(key, (recordsByKey.get(key) ?? new Set<PartRecord>()).add(record));
     }
   }
   return recordsByKey;
@@ -53,7 +53,8 @@ export function findLoggedEntries(entries: ImportEntry[], log: BuildLog): Set<nu
   const loggedIndexes = new Set<number>();
   for (const isMatch of [isIdentical, isCompatible]) {
     for (const entry of entries.filter(({ index }) => !loggedIndexes.has(index))) {
-      const record = [buildTitleKey(entry), entry.part_id ?? ""]
+      const record = [buildTitleKey(entry), entry.part_id]
+        .filter((key) => key !== null)
         .flatMap((key) => [...(recordsByKey.get(key) ?? [])])
         .find((candidate) => !pairedRecords.has(candidate) && isMatch(entry, candidate, log));
       if (!record) continue;

@@ -57,7 +57,7 @@ export function listMappedRows(source: Source, fields: ColumnFields): MappedRow[
   return rows.map((row) => {
     if (row.error || row.skipReason) return row;
     if (isHeadingWithSubtotal(row, rows)) return { ...row, skipReason: "heading" };
-    if (source.format === "list") return row;
+    if (source.format === "list" || !fields.includes("name")) return row;
     return { ...row, skipReason: classifyRow(row.cells, row.texts, rows[row.index + 1]?.texts.name) };
   });
 }

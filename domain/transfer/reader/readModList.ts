@@ -36,6 +36,7 @@ export interface StatusValue {
   key: string;
   /** As first written. Empty for the rows without a status. */
   label: string;
+  firstPartName: string;
   rowCount: number;
   state: RecordState;
 }
@@ -63,11 +64,12 @@ export interface ModList {
 function collectStatuses(rows: PartRow[], chosenStates: ReadOptions["states"]): Map<string, StatusValue> {
   const keys = [...new Set(rows.map(({ status }) => buildStatusKey(status)))];
   const statuses = new Map<string, StatusValue>();
-  for (const { status: label } of rows) {
+  for (const { status: label, texts } of rows) {
     const key = buildStatusKey(label);
     const status = statuses.get(key) ?? {
       key,
       label,
+      firstPartName: texts.name,
       rowCount: 0,
       state: chosenStates?.get(key) ?? getDefaultState(key, keys),
     };

@@ -7,7 +7,7 @@ const RANGE_END = String.raw`[-–][$€£]?${NUMBER}| (?:[-–]|to) [$€£]${N
 /** In "Stage 2 450 €" the 2 is part of the name, so a space groups digits only after a symbol or a separator. */
 const PRICE = new RegExp(
   String.raw`(?:${SYMBOL}|\b(?:usd|eur|gbp|chf)) ?(?:${SPACED_NUMBER}|${NUMBER})(?:${RANGE_END})?(?: ${CODE})?` +
-    String.raw`|(?:(?<=[-–—:(=] ?)${SPACED_NUMBER}|(?<![\w.])${NUMBER}) ?(?:[$€£](?! ?\d)|${CODE}(?! (?!each|ea\b)[a-z]))` +
+    String.raw`|(?:(?<=[-–—:(=] ?)${SPACED_NUMBER}|(?<!\w\.?)${NUMBER}) ?(?:[$€£](?! ?\d)|${CODE}(?! (?!each|ea\b)[a-z]))` +
     String.raw`|(?<=[-–—:,] |[([])(?:free|gift)(?=$|[!,)\]]| from| with)`,
   "gi",
 );

@@ -15,7 +15,8 @@ export interface TableLayout {
 }
 
 /** A comma inside the price of a list item: "Coilovers - $1,200". */
-const COMMA_IN_PRICE = /(?:[\w)"] [$€£]| [-–—] [$€£]?|[:=] [$€£]?|[([][$€£]?)[\d.]+,\d|\d,\d\d ?€/;
+const COMMA_IN_PRICE =
+  /(?:[\w)"] [$€£]| [-–—] [$€£]?|[:=] [$€£]?|[([][$€£]?)[\d.]+,\d|[$£]\d{1,3},\d{3}\b|\d,\d\d ?€/;
 /** Longer lines are truncated before they are inspected. */
 const MAX_SAMPLE_LENGTH = 5000;
 

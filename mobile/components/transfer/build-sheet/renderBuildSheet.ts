@@ -23,6 +23,9 @@ export interface BuildSheet {
   includeTimeline: boolean;
 }
 
+/** A longer description goes below the specs instead of beside the photo. */
+const MAX_HERO_DESCRIPTION_LENGTH = 300;
+
 const LOGO = markup`<svg viewBox="-14 -14 92 92">
   <rect x="-14" y="-14" width="92" height="92" rx="24" fill="${PALETTES.light.accent}"/>
   <path d="${LOGO_PATH}" fill="${PALETTES.light.white}"/>
@@ -53,6 +56,8 @@ export function renderBuildSheet(sheet: BuildSheet): string {
     vehicle.nickname && `“${vehicle.nickname}”`,
     `Built by @${vehicle.owner_handle}`,
   ]).join(" · ");
+  const description = vehicle.description && markup`<p class="description">${vehicle.description}</p>`;
+  const isLongDescription = (vehicle.description ?? "").length > MAX_HERO_DESCRIPTION_LENGTH;
   const fontFaces = assets.fonts.map(
     ({ weight, url }) =>
       markup`@font-face { font-family: Barlow; font-weight: ${weight}; src: url(${url}); }`,
@@ -68,11 +73,12 @@ export function renderBuildSheet(sheet: BuildSheet): string {
       </head>
       <body>
         <header class="masthead">${LOGO}<b>Wrenchfolio</b><span class="overline">Build sheet · ${formatDay(printedOn)}</span></header>
-        ${assets.coverUrl && markup`<img class="cover" alt="" src="${assets.coverUrl}">`}
-        <h1>${title}</h1>
-        <p class="subtitle">${subtitle}</p>
+        <section class="hero">
+          ${assets.coverUrl && markup`<img class="cover" alt="" src="${assets.coverUrl}">`}
+          <div><h1>${title}</h1><p class="subtitle">${subtitle}</p>${!isLongDescription && description}</div>
+        </section>
         ${renderSpecs(sheet)}
-        ${vehicle.description && markup`<p class="description">${vehicle.description}</p>`}
+        ${isLongDescription && description}
         ${renderParts(filterByState(log.records, "installed"), log, includeCosts)}
         ${includeTimeline && log.milestones.length > 0 && renderTimeline(log.milestones, vehicle.odometer_unit)}
         <footer>As logged by the owner in Wrenchfolio. This is not an inspection or an appraisal.</footer>

@@ -18,9 +18,10 @@ export const BUILD_SHEET_STYLES = markup`
   .masthead svg { width: 20pt; height: 20pt; margin-right: 6pt; }
   .masthead b { flex: 1; font-size: 13pt; font-weight: 800; }
   .overline, dt { font-size: 8pt; font-weight: 600; letter-spacing: 0.8pt; text-transform: uppercase; color: ${colors.text3}; }
-  .cover { display: block; width: 100%; height: 270pt; margin-bottom: 12pt; border-radius: 12pt; object-fit: cover; }
-  h1 { font-size: 32pt; font-weight: 800; line-height: 1.1; letter-spacing: -0.4pt; }
-  .subtitle { margin-top: 2pt; font-size: 13pt; color: ${colors.text2}; }
+  .hero { display: flex; align-items: center; }
+  .cover { flex: none; max-width: 56%; max-height: 210pt; margin-right: 18pt; border-radius: 10pt; }
+  h1 { font-size: 30pt; font-weight: 800; line-height: 1.05; letter-spacing: -0.4pt; }
+  .subtitle { margin-top: 5pt; font-size: 12pt; font-weight: 600; color: ${colors.text2}; }
   .description { margin-top: 10pt; color: ${colors.text2}; white-space: pre-line; }
 
   dl { display: flex; margin-top: 12pt; padding: 9pt 0; border-radius: 10pt; background: ${colors.canvas}; break-inside: avoid; }
@@ -31,14 +32,14 @@ export const BUILD_SHEET_STYLES = markup`
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   table.short, tr { break-inside: avoid; }
   thead { break-inside: avoid; break-after: avoid; }
-  th { padding: 13pt 0 3pt; border-bottom: 1.5pt solid ${colors.accent}; text-align: left; vertical-align: bottom; }
+  th { padding: 11pt 0 2pt; border-bottom: 1.5pt solid ${colors.accent}; text-align: left; vertical-align: bottom; }
   th.title { font-size: 13pt; font-weight: 800; }
   th.title span { margin-left: 4pt; font-size: 9pt; font-weight: 400; color: ${colors.text3}; }
-  td { padding: 3.5pt 10pt 3.5pt 0; border-bottom: 1px solid ${colors.line}; vertical-align: baseline; }
+  td { padding: 3pt 10pt 3pt 0; border-bottom: 1px solid ${colors.line}; vertical-align: baseline; }
   th:last-child, td:last-child { padding-right: 0; text-align: right; }
-  .number { width: 100pt; }
-  .date { width: 70pt; }
-  .amount { width: 72pt; }
+  .number { width: 92pt; }
+  .date { width: 64pt; }
+  .amount { width: 66pt; }
   .secondary { font-size: 9pt; color: ${colors.text2}; }
   .note { white-space: pre-line; }
   .money { font-weight: 600; color: ${colors.green}; }

@@ -2,7 +2,6 @@ import { countOf } from "@domain/values/numbers";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { describeProblem } from "@lib/data/problems";
 import type { ImportRun } from "@lib/transfer/useImportRun";
-import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { formatVehicleLabel } from "../../catalog/formatVehicleLabel";
@@ -14,16 +13,7 @@ import { Problem } from "../../ui/Notice";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { ScrollScreen } from "../../ui/ScrollScreen";
 import { UndoImportButton } from "../UndoImportButton";
-
-function formatSummary({ entries }: ImportRun): string {
-  const catalogCount = entries.filter((entry) => entry.part_id !== null).length;
-  const oneOffCount = entries.length - catalogCount;
-  const counts = compact([
-    catalogCount && countOf(catalogCount, "catalog part"),
-    oneOffCount && countOf(oneOffCount, "one-off"),
-  ]);
-  return `${counts.join(" and ")}. You can also undo this later, under Import and export.`;
-}
+import { ImportSummary } from "./ImportSummary";
 
 function RunStatus({ run }: { run: ImportRun }): ReactElement {
   const partCount = countOf(run.entries.length, "part");
@@ -33,7 +23,7 @@ function RunStatus({ run }: { run: ImportRun }): ReactElement {
         <EmptyState
           art={<IconTile name="check-bold" hue="green" size={64} round />}
           title={`${partCount} imported`}
-          message={formatSummary(run)}
+          message="You can undo this now, or later under Import and export."
         />
       );
     case "error":
@@ -75,6 +65,7 @@ export function RunStep({ vehicle, run }: { vehicle: Vehicle; run: ImportRun }):
   return (
     <ScrollScreen title="Import parts" subtitle={`to ${formatVehicleLabel(vehicle)}`} footer={footer}>
       <RunStatus run={run} />
+      {run.status === "success" && <ImportSummary entries={run.entries} />}
     </ScrollScreen>
   );
 }

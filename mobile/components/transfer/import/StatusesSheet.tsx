@@ -19,14 +19,15 @@ function StatusRow({
   const label = status.label || "No status";
   return (
     <Column gap={8}>
-      <Row spread>
+      <Column>
         <Text variant="strong" numberOfLines={2}>
           {label}
         </Text>
-        <Text variant="detail" tone="text3">
+        <Text variant="detail" tone="text3" numberOfLines={1}>
           {countOf(status.rowCount, "row")}
+          {status.rowCount > 1 ? ", such as" : ":"} {status.firstPartName}
         </Text>
-      </Row>
+      </Column>
       <Row role="radiogroup" aria-label={label} gap={6}>
         {RECORD_STATES.map((state) => (
           <Chip
