@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { parseEnv } from "node:util";
-import { mapValues, sumBy } from "es-toolkit";
+import { mapValues, sumBy, uniq } from "es-toolkit";
 import { expoOptions } from "../stack/app";
 import { ROOT } from "../stack/layout";
 import { Problem } from "../stack/lifetime";
@@ -13,7 +13,13 @@ const OUTPUT_DIRECTORY = join(ROOT, ENTRY_DIRECTORY, "dist");
 /** Paths in the source maps are relative to the workspace root. */
 const DEVELOPMENT_SOURCE = /^\/(dev|test|bench)\//;
 
-function listFiles(directory: string, extension = ""): string[] {
+type Platform = "ios" | "android";
+
+interface ExportMetadata {
+  fileMetadata: Record<Platform, { assets: { path: string }[] }>;
+}
+
+function listFiles(directory: string, extension: string): string[] {
   return readdirSync(join(OUTPUT_DIRECTORY, directory))
     .filter((name) => name.endsWith(extension))
     .map((name) => join(OUTPUT_DIRECTORY, directory, name));
@@ -27,7 +33,14 @@ function readSourcePaths(sourceMapFile: string): string[] {
   return (JSON.parse(readFileSync(sourceMapFile, "utf8")) as { sources: string[] }).sources;
 }
 
-function checkBundle(platform: "ios" | "android"): void {
+function listAssetFiles(platform: Platform): string[] {
+  const { fileMetadata } = JSON.parse(
+    readFileSync(join(OUTPUT_DIRECTORY, "metadata.json"), "utf8"),
+  ) as ExportMetadata;
+  return uniq(fileMetadata[platform].assets.map(({ path }) => join(OUTPUT_DIRECTORY, path)));
+}
+
+function checkBundle(platform: Platform): void {
   const directory = `_expo/static/js/${platform}`;
   const sources = listFiles(directory, ".map").flatMap(readSourcePaths);
   if (!sources.includes(`/${ENTRY_DIRECTORY}/index.ts`)) {
@@ -41,6 +54,7 @@ function checkBundle(platform: "ios" | "android"): void {
   }
   const size = formatTotalSize(listFiles(directory, ".hbc"));
   console.log(`${platform} Hermes bundle: ${size}, ${sources.length} modules, none from dev/`);
+  console.log(`${platform} fonts and images: ${formatTotalSize(listAssetFiles(platform))}`);
 }
 
 /** Exports the iOS and Android bundles, checks their sources and prints their sizes. */
@@ -55,5 +69,4 @@ export async function checkAppBundles(): Promise<void> {
   });
   checkBundle("ios");
   checkBundle("android");
-  console.log(`Assets (fonts and images): ${formatTotalSize(listFiles("assets"))}`);
 }

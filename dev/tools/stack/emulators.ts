@@ -27,6 +27,7 @@ function configOf({ ports, folder, functionsFolder }: Stack, host: string): obje
       firestore: { host, port: ports.firestore, websocketPort: ports.websocket },
       functions: { host, port: ports.functions },
       hub: { host: LOOPBACK, port: ports.hub },
+      logging: { host: LOOPBACK, port: ports.logging },
       eventarc: { host: LOOPBACK, port: ports.eventarc },
       tasks: { host: LOOPBACK, port: ports.tasks },
       ui: { enabled: false },

@@ -11,19 +11,28 @@ import { fail, lifetime, onShutdown, Problem } from "./lifetime";
 type Command = [program: string, ...args: string[]];
 type Options = Pick<SpawnOptions, "cwd" | "env" | "stdio">;
 
-const PATIENCE_MS = 60_000;
+const SHUTDOWN_TIMEOUT_MS = 60_000;
 
-/** Interrupts a process and its children as Ctrl-C would, and waits for it to finish. */
-async function stop(child: ChildProcess): Promise<void> {
-  const { pid, exitCode, signalCode } = child;
-  if (pid === undefined || exitCode !== null || signalCode !== null) return;
-  const lastResort = setTimeout(() => process.kill(-pid, "SIGKILL"), PATIENCE_MS);
-  process.kill(-pid, "SIGINT");
-  await once(child, "exit");
-  clearTimeout(lastResort);
+function signalProcessGroup(pid: number, signal: NodeJS.Signals): void {
+  try {
+    process.kill(-pid, signal);
+  } catch (error) {
+    // ESRCH means that every process in the group has already exited.
+    if ((error as NodeJS.ErrnoException).code !== "ESRCH") throw error;
+  }
 }
 
-function start([program, ...args]: Command, { env, ...options }: Options): ChildProcess {
+/** Sends SIGINT to the process group of `child`, and SIGKILL if it is still running after SHUTDOWN_TIMEOUT_MS. */
+async function stopProcess(child: ChildProcess): Promise<void> {
+  const { pid, exitCode, signalCode } = child;
+  if (pid === undefined || exitCode !== null || signalCode !== null) return;
+  const timeout = setTimeout(() => signalProcessGroup(pid, "SIGKILL"), SHUTDOWN_TIMEOUT_MS);
+  signalProcessGroup(pid, "SIGINT");
+  await once(child, "exit");
+  clearTimeout(timeout);
+}
+
+function spawnProcess([program, ...args]: Command, { env, ...options }: Options): ChildProcess {
   const PATH = [join(ROOT, "node_modules/.bin"), process.env.PATH].join(delimiter);
   const child = spawn(program, args, {
     cwd: ROOT,
@@ -32,14 +41,14 @@ function start([program, ...args]: Command, { env, ...options }: Options): Child
     // Out of the terminal's reach: the emulators must outlive Ctrl-C until their data is saved.
     detached: true,
   });
-  onShutdown(() => stop(child));
+  onShutdown(() => stopProcess(child));
   return child;
 }
 
 /** Runs a program to its end, with its output on the terminal. */
 export async function run(command: Command, options: Options = {}): Promise<void> {
   const [exitCode] = await once(
-    start(command, { stdio: ["ignore", "inherit", "inherit"], ...options }),
+    spawnProcess(command, { stdio: ["ignore", "inherit", "inherit"], ...options }),
     "exit",
   );
   if (exitCode !== 0) throw new Problem(`\`${command.join(" ")}\` failed.`);
@@ -56,7 +65,7 @@ interface Service extends Omit<Options, "stdio"> {
 
 /** Starts a program that runs as long as the tool does. If it stops first, the tool fails. */
 export function startService({ command, logFile, ready, shown, ...options }: Service): Promise<void> {
-  const child = start(command, { ...options, stdio: "pipe" });
+  const child = spawnProcess(command, { ...options, stdio: "pipe" });
   const log = createWriteStream(logFile);
   child.on("exit", () => fail(new Problem(`${command[0]} stopped. See ${relative(ROOT, logFile)}.`)));
 
