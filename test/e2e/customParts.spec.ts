@@ -34,7 +34,7 @@ test("acceptance check 5: custom part review", async ({ signIn }) => {
   await getButton(submitterPage, "Add custom part").click();
   await getTextField(submitterPage, "Brand").fill(part.brand);
   await getButton(submitterPage, "Submit for review").click();
-  await expect(submitterPage.getByRole("button", { name: part.name })).toContainText("Pending");
+  await expect(submitterPage.getByRole("link", { name: part.name })).toContainText("Pending");
   await submitterPage.goto(`/vehicles/${vehicle.id}/parts/add`);
   await getPartSearchBox(submitterPage).fill(part.brand);
   await expect(getPartResult(submitterPage, part)).toContainText("Pending");
@@ -64,7 +64,7 @@ test("the custom part form offers an existing part with the same brand and numbe
   await getTextField(page, "Cost").fill("450");
   await getButton(page, "Add to build").click();
 
-  await expect(page.getByRole("button", { name: part.name })).toContainText("$450.00");
+  await expect(page.getByRole("link", { name: part.name })).toContainText("$450.00");
   expect(await readDocs(collectionAt(paths.records(vehicle.id)))).toMatchObject([{ part_id: part.id }]);
 });
 
@@ -88,14 +88,19 @@ test("a rejected part shows its reason, is corrected, and is approved with edits
   await getButton(await findReviewCard(moderatorPage, part), "Edit").click();
   await getTextField(moderatorPage, "Part name").fill("Street Series Coilovers");
   await getButton(moderatorPage, "Save and approve").click();
-  await expect.poll(() => readSubmittedRecord(submission)).toMatchObject({ status: "verified", name: "Street Series Coilovers", part_number: "SC-1" });
+  await expect
+    .poll(() => readSubmittedRecord(submission))
+    .toMatchObject({ status: "verified", name: "Street Series Coilovers", part_number: "SC-1" });
 });
 
 test("a part submitted despite its duplicate is merged by a moderator", async ({ signIn }) => {
   const existing = await makePart();
   const owner = await makeMember();
   const vehicle = await makeVehicle(owner);
-  const ownerPage = await signIn(owner, `/vehicles/${vehicle.id}/parts/custom?text=${existing.brand} ${existing.name}`);
+  const ownerPage = await signIn(
+    owner,
+    `/vehicles/${vehicle.id}/parts/custom?text=${existing.brand} ${existing.name}`,
+  );
   await getButton(ownerPage, "Mine is different").click();
   await getButton(ownerPage, "Submit for review").click();
   await expect(ownerPage.getByText("Sent for review")).toBeVisible();
@@ -104,7 +109,9 @@ test("a part submitted despite its duplicate is merged by a moderator", async ({
   await getButton(await findReviewCard(moderatorPage, existing), "Compare").click();
   await moderatorPage.getByRole("radio", { name: existing.name }).click();
   await getButton(moderatorPage, "Merge into this part").click();
-  await expect.poll(() => readDocs(collectionAt(paths.records(vehicle.id)))).toMatchObject([{ part_id: existing.id }]);
+  await expect
+    .poll(() => readDocs(collectionAt(paths.records(vehicle.id))))
+    .toMatchObject([{ part_id: existing.id }]);
 });
 
 test("a moderator is told when another has reviewed the part first", async ({ signIn }) => {
