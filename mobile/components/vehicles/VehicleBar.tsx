@@ -68,6 +68,14 @@ export function VehicleBar({ vehicle, isSolid, children }: Props): ReactElement 
           />
         )}
         {!(isSolid && isOwner) && <ShareButton kind={kind} title={vehicleName(vehicle)} route={route} />}
+        {isOwner && !isSolid && (
+          <IconButton
+            kind={kind}
+            icon="file-swap-outline"
+            label="Import, export and print"
+            onPress={() => router.navigate(`${route}/transfer`)}
+          />
+        )}
         {isOwner && (
           <IconButton
             kind={kind}

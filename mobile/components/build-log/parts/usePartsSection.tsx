@@ -39,6 +39,12 @@ export function usePartsSection(vehicle: Vehicle): VehicleSection {
         message="Log what's on it now, or start with what you're planning."
       >
         <Button kind="tinted" size="small" icon="magnify" label="Find your first part" onPress={openPicker} />
+        <Button
+          kind="link"
+          size="small"
+          label="Import a spreadsheet or mod list"
+          onPress={() => router.navigate(`/vehicles/${vehicle.id}/import`)}
+        />
       </EmptyState>
     ) : (
       <EmptyState
