@@ -27,15 +27,27 @@ export async function readPublicBuilds(
   );
 }
 
-/** Adds `isFollowed` to `page` and to the pages after it, with one request per page. */
-export function addFollowState(uid: string, page: Page<BuildSummary>): Promise<Page<FollowableBuild>> {
-  return mapPage(page, async (builds) => {
-    if (builds.length === 0) return [];
-    const vehicleIds = builds.map(({ id }) => id);
-    const follows = await readPage<Follow>(queryFollows(uid, where("vehicle_id", "in", vehicleIds)));
-    const followedIds = new Set(follows.items.map(({ vehicle_id }) => vehicle_id));
-    return builds.map((build) => ({ ...build, isFollowed: followedIds.has(build.id) }));
-  });
+async function readFollowedIds(uid: string, builds: BuildSummary[]): Promise<string[]> {
+  if (builds.length === 0) return [];
+  const vehicleIds = builds.map(({ id }) => id);
+  const { items } = await readPage<Follow>(queryFollows(uid, where("vehicle_id", "in", vehicleIds)));
+  return items.map(({ vehicle_id }) => vehicle_id);
+}
+
+/**
+ * Adds `isFollowed` to a page and to the pages after it, with one request per page. `knownFollowedIds`, the
+ * complete list of followed builds, replaces the request for the first page.
+ */
+export async function addFollowState(
+  uid: string,
+  { items, readNext }: Page<BuildSummary>,
+  knownFollowedIds?: string[],
+): Promise<Page<FollowableBuild>> {
+  const followedIds = knownFollowedIds ?? (await readFollowedIds(uid, items));
+  return {
+    items: items.map((build) => ({ ...build, isFollowed: followedIds.includes(build.id) })),
+    readNext: readNext && (async () => addFollowState(uid, await readNext())),
+  };
 }
 
 /** Reads followed builds by latest activity, with two requests per page. Private builds make a page short. */

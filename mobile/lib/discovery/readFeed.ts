@@ -34,8 +34,10 @@ async function readFilteredBuilds(uid: string, filters: FeedFilters): Promise<Fe
 }
 
 async function readSuggestions(uid: string): Promise<FeedPage> {
-  const popular = await readFilteredBuilds(uid, { sort: "popular", make: null, era: null });
-  return mapPage(popular, (builds) => builds.map((build) => ({ ...build, isSuggestion: true })));
+  const popular = await readPublicBuilds(buildConstraints({ sort: "popular", make: null, era: null }));
+  return mapPage(await addFollowState(uid, popular, []), (builds) =>
+    builds.map((build) => ({ ...build, isSuggestion: true })),
+  );
 }
 
 /** `recent` covers every public build, so `followed` is paged only until it passes `promotedSince`. */
@@ -60,7 +62,12 @@ export async function readDiscoverFeed(uid: string, filters: FeedFilters): Promi
     readPublicBuilds(buildConstraints(filters)),
   ]);
   if (isEmptyList(followed)) return readSuggestions(uid);
-  return mergePages(followed, await addFollowState(uid, recent), Date.now() - PROMOTION_WINDOW_MS);
+  const knownFollowedIds = followed.readNext ? undefined : followed.items.map(({ id }) => id);
+  return mergePages(
+    followed,
+    await addFollowState(uid, recent, knownFollowedIds),
+    Date.now() - PROMOTION_WINDOW_MS,
+  );
 }
 
 export async function readFollowingFeed(uid: string): Promise<FeedPage> {
