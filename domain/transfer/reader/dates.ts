@@ -14,7 +14,8 @@ const YEAR = String.raw`'?(${FULL_YEAR}|\d\d)`;
 
 const FORMATS = {
   yearFirst: String.raw`(${FULL_YEAR})[-/.](\d\d?)[-/.](\d\d?)`,
-  yearLast: String.raw`(\d\d?)[-/.](\d\d?)[-/.]${YEAR}`,
+  // Both separators must be the same, which excludes the size 2-1/16.
+  yearLast: String.raw`(?=\d+(?:-\d+-|/\d+/|\.\d+\.))(\d\d?)[-/.](\d\d?)[-/.]${YEAR}`,
   dayThenMonth: `${DAY}(?: of)?[ /-]?${MONTH},?[ /-]?${YEAR}`,
   monthThenDay: `${MONTH}[ /-]${DAY},?[ /-]${YEAR}`,
   monthOnly: String.raw`${MONTH},? ${FULL_YEAR}|${MONTH}(?: '|-)\d\d|(?:0?[1-9]|1[0-2])[/.]${FULL_YEAR}`,

@@ -11,8 +11,13 @@ export interface ListLine extends PlainLine {
   followsBlankLine: boolean;
 }
 
-const PROSE =
-  /\?$|\b(?:i|i['’](?:m|ve|ll|d)|here['’]?s|here (?:is|are)|thanks|cheers|let me know|sent from my|last edited|more to come|stay tuned)(?=$|[\s,.!])(?<![\w-]-i|\b(?:stage|phase|type|mk|mark|series|gen) i)(?! beam)|^(?:hi|hey|hello)(?:[,!]| all| guys| everyone| folks)/i;
+/** A question, a greeting, a sentence in the first person or a sign-off. */
+const PROSE_PATTERNS = [
+  /\?$/,
+  /^(?:hi|hey|hello)(?:[,!]| all| guys| everyone| folks)/i,
+  /^i (?!beam)[a-z]|\bi['’](?:m|ve|ll|d)\b| i (?:am|was|have|had|got|just|bought|did|will|think|plan|want)\b/i,
+  /\b(?:here['’]?s|here (?:is|are)|thanks|cheers|let me know|sent from my|last edited|more to come|stay tuned)\b/i,
+];
 const MODEL_YEAR = /^(?:my |project )?(?:(?:19|20)\d\d|['’]\d\d) \w|^my\d\d\b/i;
 const LIST_TITLE = /\b(?:build(?: list| thread| sheet| log)?|(?:mods?|parts?) ?list|mods|so far)$/i;
 
@@ -45,7 +50,8 @@ export function classifyLine(line: ListLine, nextLine: ListLine | undefined): Sk
   if (isTotalLabel(getTextBeforePrice(line.text))) return "subtotal";
   if (!line.hasBullet && !line.isTitle) {
     if (hasPrice && name === "" && line.followsBlankLine) return "subtotal";
-    if (!hasPrice && (name === "" || PROSE.test(line.text))) return "text";
+    if (!hasPrice && (name === "" || PROSE_PATTERNS.some((pattern) => pattern.test(line.text))))
+      return "text";
   }
   return isHeading(line, name, nextLine) ? "heading" : null;
 }

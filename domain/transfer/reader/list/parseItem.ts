@@ -15,7 +15,7 @@ const PRIVATE_TEXT =
 // Each of the following patterns captures its value in the first group.
 const PART_NUMBER =
   /(?:\b(?:p\/n|pn|mpn|sku|part (?:no\.?|number))[ :#]+|\bpart ?#:? ?|(?<=^|[\s([])#)((?=[\w./-]*\d)\w[\w./-]{2,}\w)/i;
-const DATE = new RegExp(String.raw`(?:\b(?:on|in) )?(?<![\w./-])(${DATE_PATTERN})(?![\w/"]|[.-]\d)`, "i");
+const DATE = new RegExp(String.raw`(?:\b(?:on|in) )?(?<![\w./-])(${DATE_PATTERN})(?![\w/"+]|[.-]\d)`, "i");
 const STATUS =
   /(?<=[-–—,:] |[([]|\d )(not (?:yet )?installed(?: yet)?|installed|fitted|done|planned|wish ?list|(?:coming )?soon|(?:back)?ordered|on order|on the way|in the garage|(?:awaiting|waiting (?:on|for|to)) install|removed|sold)(?=\s*(?:$|[-–—,!()\]]|for [$€£]))/i;
 const DATED_STATUS = /\b(installed|fitted|ordered|removed|sold):?\s*$/i;
@@ -36,8 +36,8 @@ const QUANTITIES = [
   /[([][x×] ?(\d{1,3})[)\]]/,
   /[([](\d{1,3}) ?(?:[x×]|pcs)[)\]]/i,
   /(?<!\b(?:[Bb][Mm][Ww]|[Ss][Cc][Tt])| 1[3-9]| 2[0-4])(?:^| )[x×](\d\d?)(?=$|[\s,)])/,
-  /(?<! [\d.]+"?) [x×] (\d\d?)(?=$|,| [-–—($€£@])/,
-  / \(([2-9])\)(?=$| [-–—$€£])/,
+  /(?<! [\d./-]+"?) [x×] (\d\d?)(?=$|,| [-–—($€£@])/,
+  / \(([2-9])\)(?=$|(?: [-–—])? [$€£])/,
 ];
 
 function cleanPunctuation(text: string): string {
@@ -46,7 +46,7 @@ function cleanPunctuation(text: string): string {
     .replace(/\(\)|\[\]/g, "")
     .replace(/\s+/g, " ")
     .replace(/ [-–—](?= [-–—] )| (?=,)/g, "")
-    .replace(/^(?:[\s,;:|=–—]|[.-](?!\d))+|[\s,;:|=@.…([–—-]+$/g, "");
+    .replace(/^(?:[\s,;:|=–—]|[.-](?!\d))+|(?:\.\.|[\s,;:|=@…([–—-])[\s,;:|=@.…([–—-]*$/g, "");
 }
 
 /** Repairs the bracket that is cut when a price is taken out of "Pads (front, $80)". */
@@ -56,9 +56,9 @@ function balanceBrackets(text: string): string {
   return cleanPunctuation(text.replace(/^([^([]*)[)\]]/, "$1"));
 }
 
-/** "31/10/15" directly after a word is more likely a size than a date. */
+/** Directly after a word, "31/10/15" is more likely a size and "06/2013" a fitment. */
 function isPlausibleDate(date: string, precedingText: string): boolean {
-  return /\d{4}|[a-z]/i.test(date) || /(?:^|[-–—,:([\d]|ed) ?$/.test(precedingText);
+  return /[a-z]|^\d{4}|\d\D\d+\D\d{4}$/i.test(date) || /(?:^|[-–—,:([\d]|ed) ?$/.test(precedingText);
 }
 
 /** Takes the details out of one list item. What remains is its name. */

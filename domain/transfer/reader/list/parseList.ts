@@ -2,6 +2,7 @@ import { findRowError } from "../../../tables/readTable";
 import { formatCount } from "../../../values/numbers";
 import { FIELD_LABELS, type Field } from "../../fields";
 import { isSectionName } from "../headings";
+import { isMostly } from "../majority";
 import type { Source } from "../source";
 import { inferState } from "../statuses";
 import { applyBarePrices, listPriceWarnings } from "./barePrices";
@@ -9,7 +10,7 @@ import { classifyLine, isListTitle, type ListLine } from "./classifyLine";
 import { isUnpricedPart, type ListRow } from "./listRow";
 import { parseMarkupLine, splitMarkupLine } from "./markup";
 import { parseItem } from "./parseItem";
-import { hasStrongSeparator, splitItems } from "./splitItems";
+import { countStrongSeparators, splitItems } from "./splitItems";
 
 const LIST_FIELDS: Field[] = [
   "name",
@@ -74,7 +75,7 @@ function parseRows(line: ListLine, nextLine: ListLine | undefined, isSignature: 
   }
 
   const { label: lineLabel, body } = splitLabel(text);
-  const isEnumeration = lineLabel !== "" || (!hasBullet && (isSignature || hasStrongSeparator(body)));
+  const isEnumeration = lineLabel !== "" || (!hasBullet && (isSignature || countStrongSeparators(body) > 1));
   let label = lineLabel;
   return splitItems(body, isEnumeration).map((itemText) => {
     // A label applies to the items after it, up to the next label on the line.
@@ -95,7 +96,9 @@ function markTitleRow(rows: ListRow[], lines: ListLine[]): ListRow[] {
 /** Converts a forum post, a signature or a note into a table with fixed columns. */
 export function parseList(rawLines: string[]): Source {
   const lines = parseLines(rawLines);
-  const isSignature = lines.length <= MAX_SIGNATURE_LINES;
+  const isSignature =
+    lines.length <= MAX_SIGNATURE_LINES ||
+    isMostly(lines, ({ text }) => countStrongSeparators(text.slice(0, MAX_LINE_LENGTH)) > 0);
   const parsedRows = lines.flatMap((line, index) => parseRows(line, lines[index + 1], isSignature));
   const rows = applyBarePrices(markTitleRow(parsedRows, lines));
   return {

@@ -45,6 +45,7 @@ export function splitItems(text: string, isEnumeration: boolean): string[] {
   return items.length > 1 && (isEnumeration || areEvidentParts()) ? items : [text];
 }
 
-export function hasStrongSeparator(text: string): boolean {
-  return STRONG_SEPARATOR.test(text);
+/** Counts separators such as "|" and "//", which signatures put between parts. */
+export function countStrongSeparators(text: string): number {
+  return (text.split(STRONG_SEPARATOR).length - 1) / 2;
 }
