@@ -81,8 +81,13 @@ export function formatLocation(event: EventFields): string {
   return [event.spot_name, formatPlace(getEventPlace(event))].filter(Boolean).join(", ");
 }
 
-/** "86 going", "18 of 24 going" */
-export function formatAttendeeCount({ attendee_count, capacity }: CarEvent): string {
+/** "86", "18 of 24" */
+export function formatOccupancy({ attendee_count, capacity }: CarEvent): string {
   const count = formatCount(attendee_count);
-  return capacity === null ? `${count} going` : `${count} of ${formatCount(capacity)} going`;
+  return capacity === null ? count : `${count} of ${formatCount(capacity)}`;
+}
+
+/** "86 going", "18 of 24 going" */
+export function formatAttendeeCount(event: CarEvent): string {
+  return `${formatOccupancy(event)} going`;
 }

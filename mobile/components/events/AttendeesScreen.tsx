@@ -6,6 +6,7 @@ import { canSeePlates, useAttendees } from "@lib/events/attendees";
 import { removeAttendee } from "@lib/events/eventActions";
 import type { EventDetail } from "@lib/events/eventDetail";
 import { toastDone } from "@utils/toast";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -28,10 +29,12 @@ const PLATE_NOTICE = `Only you see these plates. They're erased ${PLATE_RETENTIO
 
 function AttendeeRow({ attendee, onRemove }: { attendee: Attendee; onRemove?(): void }): ReactElement {
   const { user_handle, user_avatar_url, plate } = attendee;
+  const isNarrow = useIsNarrow();
+  const hasRoomForAvatar = !isNarrow || !plate;
   return (
     <Row style={styles.row}>
       <Tap style={styles.profileLink} onPress={() => router.navigate(`/users/${user_handle}`)}>
-        <Avatar handle={user_handle} url={user_avatar_url} size={36} />
+        {hasRoomForAvatar && <Avatar handle={user_handle} url={user_avatar_url} size={36} />}
         <Text variant="strong" numberOfLines={1}>
           @{user_handle}
         </Text>

@@ -7,6 +7,7 @@ import type { ListedEvent } from "@domain/events/calls";
 import {
   formatAttendeeCount,
   formatLocation,
+  formatOccupancy,
   getEventPhase,
   getEventPlace,
   isClosed,
@@ -16,6 +17,7 @@ import { formatDistance } from "@domain/events/geo";
 import { formatPlace } from "@domain/events/place";
 import { formatSchedule, formatShortTimes, toDateTime } from "@domain/events/schedule";
 import { toEventDetail } from "@lib/events/eventDetail";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import { useNow } from "@utils/useNow";
 import { compact, range } from "es-toolkit";
 import { router } from "expo-router";
@@ -56,12 +58,13 @@ function DateBlock({ event, hue }: { event: CarEvent; hue: Hue }): ReactElement 
   );
 }
 
-/** Truncates the spot's name first, because the town matters more when scanning a list. */
+/** Truncates or omits the spot's name first, because the town matters more when scanning a list. */
 function LocationLine({ event, distance }: { event: CarEvent; distance: string | null }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Row>
       <Row grow gap={4}>
-        {event.spot_name !== null && (
+        {event.spot_name !== null && !isNarrow && (
           <Text variant="detail" tone="text2" numberOfLines={1}>
             {event.spot_name},
           </Text>
@@ -109,7 +112,7 @@ export function EventCard({ event }: { event: ListedEvent }): ReactElement {
             <Row gap={6}>
               <Avatar handle={event.host_handle} url={event.host_avatar_url} size={24} />
               <Text variant="detail" tone="text2">
-                {formatAttendeeCount(event)}
+                {event.capacity === null ? formatAttendeeCount(event) : formatOccupancy(event)}
               </Text>
             </Row>
             {statusTag && <Tag {...statusTag} />}

@@ -7,6 +7,7 @@ import {
   type SearchArea,
 } from "@domain/events/filter";
 import { formatPlace } from "@domain/events/place";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Chip } from "../../ui/Chip";
@@ -38,6 +39,7 @@ function FilterButton({
   text,
   onPress,
 }: FilterValue & { label: string; onPress(): void }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Tap aria-label={`${label}: ${text}`} onPress={onPress} style={styles.button}>
       <InputFrame>
@@ -45,7 +47,7 @@ function FilterButton({
         <Text variant="strong" numberOfLines={1} style={styles.value}>
           {text}
         </Text>
-        <Icon name="chevron-down" />
+        {!isNarrow && <Icon name="chevron-down" />}
       </InputFrame>
     </Tap>
   );

@@ -1,5 +1,5 @@
+import { useIsNarrow } from "@utils/useIsNarrow";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import { Segmented } from "../../ui/Segmented";
 import type { Choice, Option } from "../../ui/options";
 
@@ -12,11 +12,7 @@ const OPTIONS: Option<EventsView>[] = [
 ];
 const COMPACT_OPTIONS = OPTIONS.map(({ value, label }) => ({ value, label }));
 
-/** In a narrower window, the icons would truncate the tab's title. */
-const MIN_WIDTH_FOR_ICONS = 360;
-
 export function ViewSwitcher(props: Pick<Choice<EventsView>, "value" | "onChange">): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const options = width / fontScale >= MIN_WIDTH_FOR_ICONS ? OPTIONS : COMPACT_OPTIONS;
+  const options = useIsNarrow() ? COMPACT_OPTIONS : OPTIONS;
   return <Segmented label="View" options={options} {...props} />;
 }

@@ -16,6 +16,7 @@ import { Text } from "../../ui/Text";
 
 /** The fill ratio from which the remaining spots are highlighted. */
 const NEARLY_FULL_RATIO = 0.75;
+const AVATAR_OVERLAP = 10;
 
 function CapacityMeter({ event, phase }: { event: CarEvent; phase: EventPhase }): ReactElement {
   const styles = useStyles();
@@ -59,7 +60,7 @@ function AttendeesRow({ detail }: { detail: EventDetail }): ReactElement {
           {attendees[0] ? `@${attendees[0].user_handle}${others}` : "See who has joined"}
         </Text>
       </Column>
-      <Row gap={0}>
+      <Row gap={0} style={styles.avatarStack}>
         {attendees.map(({ id, user_handle, user_avatar_url }) => (
           <View key={id} style={styles.stackedAvatar}>
             <Avatar handle={user_handle} url={user_avatar_url} size={28} />
@@ -107,5 +108,11 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
-  stackedAvatar: { marginLeft: -10, borderWidth: 2, borderColor: colors.card, borderRadius: RADIUS.full },
+  avatarStack: { paddingLeft: AVATAR_OVERLAP },
+  stackedAvatar: {
+    marginLeft: -AVATAR_OVERLAP,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: RADIUS.full,
+  },
 }));

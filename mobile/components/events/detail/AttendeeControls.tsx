@@ -4,6 +4,7 @@ import { useOwnPlate } from "@lib/events/attendees";
 import { joinEvent, leaveEvent } from "@lib/events/eventActions";
 import { toastDone } from "@utils/toast";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
 import { ConfirmButton } from "../../ui/ConfirmSheet";
 import { Icon } from "../../ui/Icon";
@@ -75,15 +76,18 @@ export function AttendeeControls({
     onConfirm: () => leaveEvent(event.id),
   };
   return (
-    <Row gap={10}>
-      <Row grow gap={6}>
+    <Row spread wrap gap={10}>
+      <Row gap={6}>
         <Icon name="check-circle" size={22} tone="green" />
         <Text variant="strong" tone="green">
           {"You're going"}
         </Text>
       </Row>
       {plate && (hasStarted ? <PlateBadge {...plate} /> : <EditablePlate eventId={event.id} plate={plate} />)}
-      <ConfirmButton kind="secondary" label="Leave" question={question} />
+      <ConfirmButton kind="secondary" label="Leave" question={question} style={plate && styles.leaveButton} />
     </Row>
   );
 }
+
+// Beside a plate the button may wrap onto its own line, which it then fills.
+const styles = StyleSheet.create({ leaveButton: { flexGrow: 1 } });

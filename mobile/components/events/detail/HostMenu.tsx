@@ -25,7 +25,7 @@ export function HostMenu({ event }: { event: CarEvent }): ReactElement {
           <MenuRow
             icon="ticket-confirmation-outline"
             label="Copy invite code"
-            detail="Anyone with the code or link can join"
+            detail="Anyone who has it can join"
             onPress={() => inviteCopy.mutate()}
           />
         )}

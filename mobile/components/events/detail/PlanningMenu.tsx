@@ -45,7 +45,7 @@ function ReminderRow({ event, options }: { event: CarEvent; options: LeadHours[]
           />
         ))}
       </Row>
-      {!isPermitted && <PermissionNotice message="A reminder is a notification, and those are turned off." />}
+      {!isPermitted && <PermissionNotice message="Reminders need notifications on." />}
     </Column>
   );
 }

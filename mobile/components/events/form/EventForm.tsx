@@ -6,6 +6,7 @@ import { createEvent, updateEvent } from "@lib/events/eventActions";
 import { toastDone } from "@utils/toast";
 import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
+import type { FieldErrors } from "react-hook-form";
 import { Button } from "../../ui/Button";
 import { Menu } from "../../ui/MenuRow";
 import { SwitchField } from "../../ui/form/ChoiceFields";
@@ -26,6 +27,12 @@ const VISIBILITY_OPTIONS = [
   { value: false, icon: "lock", label: "Private", detail: "Unlisted. Opens by link or invite code" },
 ] as const;
 
+/** An invalid field may be scrolled out of view, and the switch has no error text of its own. */
+function summarizeErrors(errors: FieldErrors<EventFormValues>): string | null {
+  if (Object.keys(errors).length === 0) return null;
+  return errors.require_plate?.message ?? "Check the marked fields above";
+}
+
 interface Props {
   initialValues: EventFormValues;
   /** The event to update. Without it the form creates one. */
@@ -39,8 +46,9 @@ export function EventForm({ initialValues, event }: Props): ReactElement {
   const exit = useExit(form.changed);
   const { control } = form;
   const attendeeCount = event?.attendee_count ?? 0;
-  // The form is longer than a screen, so an invalid field may be out of view.
-  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+  const { errors, dirtyFields } = form.formState;
+  // Someone may join after the host flips the switch, which must then stay enabled to be flipped back.
+  const isPlateFlagLocked = attendeeCount > 0 && !dirtyFields.require_plate;
 
   const saveEvent = form.submit(async (fields) => {
     if (event) {
@@ -58,7 +66,7 @@ export function EventForm({ initialValues, event }: Props): ReactElement {
       title={event ? "Edit event" : "Host an event"}
       subtitle={attendeeCount > 0 ? "Attendees are told of a new time or place" : undefined}
       exit={exit}
-      problem={hasFieldErrors ? "Check the fields marked in red" : form.problem}
+      problem={summarizeErrors(errors) ?? form.problem}
       footer={<Button label={event ? "Save" : "Create event"} busy={form.saving} onPress={saveEvent} />}
     >
       <TextField
@@ -106,7 +114,7 @@ export function EventForm({ initialValues, event }: Props): ReactElement {
           detail={
             attendeeCount > 0 ? "Can't change once someone has joined" : "For a gate list that only you see"
           }
-          disabled={attendeeCount > 0}
+          disabled={isPlateFlagLocked}
         />
       </Menu>
       <TilesField control={control} name="is_public" label="Visibility" options={VISIBILITY_OPTIONS} />
