@@ -59,14 +59,7 @@ export function VehicleBar({ vehicle, isSolid, children }: Props): ReactElement 
             </>
           )}
         </Row>
-        {!isSolid && (
-          <IconButton
-            kind={kind}
-            icon="image-multiple-outline"
-            label="All photos"
-            onPress={() => router.navigate(`${route}/photos`)}
-          />
-        )}
+
         {!(isSolid && isOwner) && <ShareButton kind={kind} title={vehicleName(vehicle)} route={route} />}
         {isOwner && !isSolid && (
           <IconButton

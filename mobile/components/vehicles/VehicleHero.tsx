@@ -1,11 +1,13 @@
-import { GUTTER } from "@constants/layout";
+import { GUTTER, TAP_SIZE } from "@constants/layout";
 import { themedStyles } from "@context/theme";
 import { specLine, vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Carousel } from "react-native-reanimated-carousel";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { IconButton } from "../ui/Button";
 import { Column, Row } from "../ui/Layout";
 import { Photo } from "../ui/Photo";
 import { PhotoViewer } from "../ui/PhotoViewer";
@@ -82,30 +84,35 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Scrim kind="hero" />
       </View>
       <Column style={styles.titles}>
-        <Row spread>
-          <Text
-            role="heading"
-            variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
-            tone="white"
-            numberOfLines={2}
-            style={styles.name}
-          >
-            {name}
-          </Text>
-          {urls.length > 1 && (
-            <Row gap={4}>
-              {urls.map((url, index) => (
-                <View key={url} style={[styles.dot, index === activeIndex && styles.activeDot]} />
-              ))}
-            </Row>
-          )}
-        </Row>
+        {urls.length > 1 && (
+          <Row gap={4} style={styles.dots}>
+            {urls.map((url, index) => (
+              <View key={url} style={[styles.dot, index === activeIndex && styles.activeDot]} />
+            ))}
+          </Row>
+        )}
+        <Text
+          role="heading"
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
+          tone="white"
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {name}
+        </Text>
         {specs !== "" && (
           <Text variant="strong" tone="photoText2" numberOfLines={2}>
             {specs}
           </Text>
         )}
       </Column>
+      <IconButton
+        kind="onPhoto"
+        icon="image-multiple-outline"
+        label="All photos"
+        style={styles.galleryButton}
+        onPress={() => router.navigate(`/vehicles/${vehicle.id}/photos`)}
+      />
       {viewerIndex !== null && (
         <PhotoViewer
           photos={urls.map((url) => ({ url, caption: name }))}
@@ -119,9 +126,11 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   hero: { marginHorizontal: -GUTTER, backgroundColor: colors.photoShade },
-  titles: { position: "absolute", left: GUTTER, right: GUTTER, bottom: 12, pointerEvents: "none" },
+  titles: { position: "absolute", left: GUTTER, right: GUTTER + TAP_SIZE, bottom: 12, pointerEvents: "none" },
+  galleryButton: { position: "absolute", right: GUTTER - 6, bottom: 14 },
   // The display style's line height is too tight for descenders.
   name: { paddingBottom: 3 },
+  dots: { paddingBottom: 4 },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.white, opacity: 0.5 },
   activeDot: { width: 18, opacity: 1 },
 }));

@@ -36,7 +36,7 @@ export function usePartsSection(vehicle: Vehicle): VehicleSection {
       <EmptyState
         art="wrench-outline"
         title="No parts yet"
-        message="Log what's on it now, or start with what you're planning."
+        message="Log what's on it, or what you're planning."
       >
         <Button kind="tinted" size="small" icon="magnify" label="Find your first part" onPress={openPicker} />
         <Button
