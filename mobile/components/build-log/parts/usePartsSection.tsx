@@ -7,6 +7,7 @@ import { useMemo } from "react";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { FloatingButton } from "../../ui/FloatingButton";
+import { Row } from "../../ui/Layout";
 import type { SectionRow, VehicleSection } from "../../vehicles/section";
 import { AddMilestoneButton } from "./AddMilestoneButton";
 import { PartsHeader } from "./PartsHeader";
@@ -38,13 +39,16 @@ export function usePartsSection(vehicle: Vehicle): VehicleSection {
         title="No parts yet"
         message="Log what's on it, or what you're planning."
       >
-        <Button kind="tinted" size="small" icon="magnify" label="Find your first part" onPress={openPicker} />
-        <Button
-          kind="link"
-          size="small"
-          label="Import a spreadsheet or mod list"
-          onPress={() => router.navigate(`/vehicles/${vehicle.id}/import`)}
-        />
+        <Row>
+          <Button kind="tinted" size="small" icon="magnify" label="Find a part" onPress={openPicker} />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="tray-arrow-down"
+            label="Import a list"
+            onPress={() => router.navigate(`/vehicles/${vehicle.id}/import`)}
+          />
+        </Row>
       </EmptyState>
     ) : (
       <EmptyState
