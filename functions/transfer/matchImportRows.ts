@@ -28,7 +28,7 @@ async function readCandidateBrands(queries: MatchQuery[]): Promise<Brand[]> {
 
 export async function matchImportRows(
   caller: { id: string },
-  { model, queries }: MatchRequest,
+  { vehicle, queries }: MatchRequest,
 ): Promise<{ matches: (CatalogMatch | null)[] }> {
   const [partsById, brands, storedVocabulary] = await Promise.all([
     readUsableParts(
@@ -38,7 +38,7 @@ export async function matchImportRows(
     readCandidateBrands(queries),
     readDoc<StoredVocabulary>(paths.vocabulary),
   ]);
-  const context = { brands, vocabulary: parseVocabulary(storedVocabulary), readParts, model };
+  const context = { brands, vocabulary: parseVocabulary(storedVocabulary), readParts, vehicle };
   const matches = await Promise.all(
     queries.map((query) => {
       const exportedPart = partsById.get(query.catalog_id ?? "");

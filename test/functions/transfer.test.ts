@@ -228,7 +228,7 @@ describe("matchImportRows", () => {
       catalog_id: null,
       ...row,
     }));
-    return (await client.call(matchImportRowsCall, { model: "Supra", queries })).matches;
+    return (await client.call(matchImportRowsCall, { vehicle, queries })).matches;
   }
 
   test("answers each row in order", async () => {

@@ -11,8 +11,8 @@ const importKeySchema = vehicleKeySchema.extend({ import_id: z.uuid() });
 export type ImportKey = z.output<typeof importKeySchema>;
 
 const matchRequestSchema = z.object({
-  /** The vehicle's model, which ranks the suggestions. */
-  model: z.string().max(VEHICLE_LIMITS.model),
+  /** What a suggested part must fit. */
+  vehicle: z.object({ year: z.int(), model: z.string().max(VEHICLE_LIMITS.model) }),
   queries: z.array(matchQuerySchema).max(CHUNK_SIZES.match),
 });
 export type MatchRequest = z.output<typeof matchRequestSchema>;
@@ -21,7 +21,7 @@ export type MatchRequest = z.output<typeof matchRequestSchema>;
 export const matchImportRowsCall: Call<MatchRequest, { matches: (CatalogMatch | null)[] }> = {
   name: "matchImportRows",
   input: matchRequestSchema,
-  limit: { calls: 400, per: "hour" },
+  limit: { calls: 500, per: "hour" },
 };
 
 const importChunkSchema = importKeySchema.extend({

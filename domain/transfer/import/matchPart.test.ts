@@ -10,6 +10,7 @@ const catalog = createMemoryCatalog({
   redMats: ["Rally Armor", "Mud Flaps", "MF-RED"],
   blueMats: ["Rally Armor", "Mud Flaps", "MF-BLUE"],
   civicCoilovers: ["BC Racing", "BR Series Coilovers - 2016-2021 Civic"],
+  olderCoilovers: ["BC Racing", "BR Series Coilovers - 2008-2014 WRX"],
   wrxCoilovers: ["BC Racing", "BR Series Coilovers - 2015-2021 WRX"],
   mustangExhaust: ["Borla", "Cat-Back Exhaust - 2018-2023 Mustang", "140743"],
 });
@@ -19,7 +20,7 @@ async function matchRow(fields: Partial<MatchQuery>) {
   const brands = catalog.parts
     .map((part) => buildStoredBrand(part.brand))
     .filter(({ keys }) => listBrandKeys(query).some((key) => keys.includes(key)));
-  return matchPart(query, { ...catalog, brands, model: "WRX" });
+  return matchPart(query, { ...catalog, brands, vehicle: { year: 2018, model: "WRX" } });
 }
 
 test.each([

@@ -8,9 +8,11 @@ import { buildIdentity, buildMatchKeys, type Part } from "../../catalog/part";
 import type { PartReader } from "../../catalog/partFilter";
 import { isSearchable } from "../../catalog/search/planSearch";
 import { searchParts } from "../../catalog/search/runSearch";
+import { tokenize } from "../../catalog/search/tokenize";
 import type { Vocabulary } from "../../catalog/search/vocabulary";
 import { idSchema } from "../../store/documents";
 import { squash } from "../../values/text";
+import type { Vehicle } from "../../vehicles/vehicle";
 
 export const matchQuerySchema = oneOffFormSchema.shape.part
   .omit({ category: true })
@@ -30,8 +32,7 @@ export interface MatchContext {
   brands: Brand[];
   vocabulary: Vocabulary;
   readParts: PartReader;
-  /** The vehicle's model. */
-  model: string;
+  vehicle: Pick<Vehicle, "year" | "model">;
 }
 
 /** A query with its brand resolved and removed from the other two fields. */
@@ -106,10 +107,14 @@ function isNumberInName({ part_number }: Part, name: string): boolean {
   );
 }
 
-/** Suggests a part for this vehicle's model or a universal one, never one for another vehicle. */
+function hasModelYear({ name }: Part): boolean {
+  return splitFitment(name).fitment !== "" || tokenize(name).years.length > 0;
+}
+
+/** Suggests a part that names this vehicle's year and model, or else one that names no model year. */
 async function matchBySearch(
   { brand, name, part_number }: BrandedQuery,
-  { vocabulary, readParts, model }: MatchContext,
+  { vocabulary, readParts, vehicle }: MatchContext,
 ): Promise<CatalogMatch | null> {
   if (!isSearchable(name)) return null;
   const search = { text: name, brandId: brand.id };
@@ -119,8 +124,9 @@ async function matchBySearch(
   const [numberedPart, ...otherNumberedParts] = results.filter((part) => isNumberInName(part, name));
   if (numberedPart) return buildMatch(numberedPart, !part_number && otherNumberedParts.length === 0);
 
+  const model = `${vehicle.year} ${vehicle.model}`;
   const [partForModel] = await searchParts({ ...search, model }, vocabulary, readParts, 1);
-  const part = partForModel ?? results.find((result) => splitFitment(result.name).fitment === "");
+  const part = partForModel ?? results.find((result) => !hasModelYear(result));
   return part ? buildMatch(part, false) : null;
 }
 

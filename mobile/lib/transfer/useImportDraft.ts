@@ -53,7 +53,7 @@ export function useImportDraft(vehicle: Vehicle, source: Source): ImportDraft {
   const [selections, setSelected] = useOverrides();
   const [acceptances, setMatchAccepted] = useOverrides();
   const modList = useMemo(() => readModList(source, options), [source, options]);
-  const { getMatch, ...matching } = useCatalogMatches(modList.rows, vehicle.model);
+  const { getMatch, ...matching } = useCatalogMatches(modList.rows, vehicle);
   const log = useCompleteLog(vehicle);
   // Until this succeeds, `log` may lack the records of an interrupted import, which must count as duplicates.
   const logSync = useQuery({
@@ -62,10 +62,12 @@ export function useImportDraft(vehicle: Vehicle, source: Source): ImportDraft {
     gcTime: 0,
   });
 
+  const isMatchingDone = matching.progress === 1;
   const loggedIndexes = useMemo(() => {
+    if (!isMatchingDone || !log.data) return null;
     const entries = modList.rows.map((row) => buildImportEntry(row, getMatch(row)?.part.id ?? null));
-    return log.data && findLoggedEntries(entries, log.data);
-  }, [modList, getMatch, log.data]);
+    return findLoggedEntries(entries, log.data);
+  }, [modList, getMatch, isMatchingDone, log.data]);
 
   const rows = useMemo(
     () =>
@@ -85,7 +87,7 @@ export function useImportDraft(vehicle: Vehicle, source: Source): ImportDraft {
     modList,
     rows,
     lookup: {
-      isDone: matching.progress === 1 && logSync.data !== undefined,
+      isDone: loggedIndexes !== null && logSync.data !== undefined,
       progress: matching.progress,
       error: matching.error ?? logSync.error,
       retry: () => Promise.all([matching.error && matching.refetch(), logSync.refetch()]),
