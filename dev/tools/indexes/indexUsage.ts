@@ -6,12 +6,19 @@ import type { Stack } from "../stack/layout";
 import { Problem } from "../stack/lifetime";
 import type { Index } from "./indexConfig";
 
+interface ReportedIndex extends Omit<Index, "collectionGroup"> {
+  /** projects/ID/databases/ID/collectionGroups/ID/indexes/_ */
+  name: string;
+}
+
 function getUsageFile(stack: Stack): string {
   return join(stack.folder, "index-usage.json");
 }
 
-/** Removes the trailing `__name__` field where it is implicit: in the direction of the field before it. */
-function normalizeIndex({ collectionGroup, queryScope, fields }: Index): Index {
+export function parseReportedIndex({ name, queryScope, fields }: ReportedIndex): Index {
+  const [, collectionGroup] = /\/collectionGroups\/([^/]+)\//.exec(name) ?? [];
+  if (!collectionGroup) throw new Error(`Index name has no collection id: ${name}`);
+  // The index file omits a trailing `__name__` that has the direction of the field before it.
   const [previous, last] = [fields.at(-2), fields.at(-1)];
   const isImplicit =
     previous && last?.fieldPath === "__name__" && last.order === (previous.order ?? "ASCENDING");
@@ -29,8 +36,8 @@ export async function saveIndexUsage(stack: Stack): Promise<void> {
     `http://${LOOPBACK}:${stack.ports.firestore}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
   );
   if (!response.ok) throw new Problem(`The emulator's indexUsage endpoint returned ${response.status}.`);
-  const { reports = [] } = (await response.json()) as { reports?: { index: Index }[] };
-  await writeFile(getUsageFile(stack), JSON.stringify(reports.map(({ index }) => normalizeIndex(index))));
+  const { reports = [] } = (await response.json()) as { reports?: { index: ReportedIndex }[] };
+  await writeFile(getUsageFile(stack), JSON.stringify(reports.map(({ index }) => parseReportedIndex(index))));
 }
 
 export async function readIndexUsage(stack: Stack): Promise<Index[]> {
