@@ -15,8 +15,10 @@ export async function sessionOf(login: Login): Promise<BrowserContextOptions["st
   return { cookies: [], origins: [{ origin: stack.appUrl, localStorage: [session] }] };
 }
 
-/** Airplane mode. The app's own files still load, as on a phone, so `page.reload()` is a cold start offline. */
+/** Simulates airplane mode. The app's own files still load, as on a phone, so `page.reload()` is an offline cold start. */
 export async function goOffline(page: Page) {
+  // Chromium treats a document fulfilled by a route as public, so it needs this permission to reconnect to the stack.
+  await page.context().grantPermissions(["local-network-access"], { origin: stack.appUrl });
   await page.context().route(APP_FILES, async (route) => {
     const response = await fetch(route.request().url());
     await route.fulfill({
