@@ -28,6 +28,8 @@ const SIZES = {
   inline: { minHeight: 28 },
 };
 
+const MAX_ICON_SIZE = 28;
+
 function useSurface(kind: Kind): ViewStyle {
   const colors = useColors();
   const { fill, outline } = KINDS[kind];
@@ -105,7 +107,7 @@ export function IconButton({
       style={[square(size, RADIUS.full), useSurface(kind), style]}
       {...props}
     >
-      <Icon name={icon} size={Math.round(size * 0.58)} tone={KINDS[kind].ink} />
+      <Icon name={icon} size={Math.min(Math.round(size * 0.58), MAX_ICON_SIZE)} tone={KINDS[kind].ink} />
     </Tap>
   );
 }
