@@ -1,18 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { Profile } from "@domain/accounts/profile";
 import type { Comment } from "@domain/comments/comment";
-import type { Notification } from "@domain/notifications/notification";
 import { paths } from "@domain/store/paths";
 import { handleCommentChange } from "@functions/comments/handleCommentChange";
 import { recountFollowers, sendFollowNotification, syncFollowActivity } from "@functions/discovery/follows";
-import { collectionAt, docAt, readDoc, readDocs } from "@functions/shared/firestore";
+import { docAt, readDoc } from "@functions/shared/firestore";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import type { Demo } from "./Demo";
 import { COMMENT_THREADS, type DemoComment } from "./comments";
 import { FOLLOW_AGES } from "./follows";
-
-/** Notifications older than this are seeded as read. */
-const MAX_UNREAD_AGE_DAYS = 1;
 
 async function seedFollows(demo: Demo): Promise<void> {
   const batch = getFirestore().batch();
@@ -67,23 +63,7 @@ async function seedComments(demo: Demo): Promise<void> {
   );
 }
 
-/** Gives each notification the `created_at` of the follow or comment at its `cause` path. */
-async function backdateNotifications(demo: Demo): Promise<void> {
-  const notifications = await readDocs<Notification>(
-    collectionAt(paths.notifications).where("kind", "in", ["follow", "comment", "reply"]),
-  );
-  const causes = await getFirestore().getAll(...notifications.map(({ cause }) => docAt(cause)));
-  const batch = getFirestore().batch();
-  notifications.forEach(({ id }, index) => {
-    const created_at = causes[index]?.get("created_at") as Timestamp;
-    const read = created_at.toMillis() < demo.daysAgo(MAX_UNREAD_AGE_DAYS);
-    batch.update(docAt(paths.notification(id)), { created_at, read });
-  });
-  await batch.commit();
-}
-
 /** Must run after the build logs, which set each vehicle's `activity_at`. */
 export async function seedCommunity(demo: Demo): Promise<void> {
   await Promise.all([seedFollows(demo), seedComments(demo)]);
-  await backdateNotifications(demo);
 }

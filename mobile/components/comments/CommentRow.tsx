@@ -24,13 +24,15 @@ export function RemovedCommentRow(): ReactElement {
 
 interface Props {
   comment: Comment;
+  /** The text of the comment that this one replies to. Empty or undefined if it is removed or not loaded. */
+  parentBody: string | undefined;
   isByOwner: boolean;
   /** Omitted while commenting is disabled. */
   onReply?(): void;
   onOpenActions(): void;
 }
 
-export function CommentRow({ comment, isByOwner, onReply, onOpenActions }: Props): ReactElement {
+export function CommentRow({ comment, parentBody, isByOwner, onReply, onOpenActions }: Props): ReactElement {
   const author = `@${comment.author_handle}`;
   return (
     <Row gap={10} align="flex-start" style={styles.row}>
@@ -59,6 +61,12 @@ export function CommentRow({ comment, isByOwner, onReply, onOpenActions }: Props
             <Icon name="dots-horizontal" size={CONTROL_SIZE} tone="text3" />
           </Tap>
         </Row>
+        {Boolean(parentBody) && (
+          <Row gap={4}>
+            <Icon name="reply" size={14} tone="text3" />
+            <Text variant="detail" tone="text3" numberOfLines={1}>{`“${parentBody}”`}</Text>
+          </Row>
+        )}
         <Text>
           {comment.reply_to_handle !== null && (
             <Text variant="strong" tone="blue">{`@${comment.reply_to_handle} `}</Text>

@@ -17,6 +17,7 @@ export function useCommentsSection(vehicle: Vehicle, isActive: boolean): Vehicle
   const [selectedComment, setSelectedComment] = useState<Comment | null>(null);
   const isOwner = me.id === vehicle.owner_id;
   const canComment = !isOwner || me.garage_public;
+  const bodiesById = new Map<string | null, string>(comments.data?.map(({ id, body }) => [id, body]));
 
   const buildRow = (comment: Comment): SectionRow => {
     const { id, author_handle } = comment;
@@ -25,6 +26,7 @@ export function useCommentsSection(vehicle: Vehicle, isActive: boolean): Vehicle
     const element = (
       <CommentRow
         comment={comment}
+        parentBody={bodiesById.get(comment.reply_to_id)}
         isByOwner={comment.author_id === vehicle.owner_id}
         onReply={canComment ? startReply : undefined}
         onOpenActions={() => setSelectedComment(comment)}

@@ -20,7 +20,7 @@ import { FollowButton } from "./FollowButton";
 export const FEED_PHOTO_ASPECT_RATIO = 356 / 212;
 
 /** A longer title uses the smaller text variant, so that it fits beside the Follow button. */
-const MAX_HEADING_LENGTH = 18;
+const MAX_HEADING_LENGTH = 17;
 
 function buildAccessibilityLabel(build: FollowableBuild): string {
   const { label, title } = describeActivity(build.activity);

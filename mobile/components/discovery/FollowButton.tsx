@@ -6,7 +6,11 @@ import { useAction } from "@lib/data/useAction";
 import { setFollowed } from "@lib/discovery/follows";
 import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
-import { Button } from "../ui/Button";
+import { useWindowDimensions } from "react-native";
+import { Button, IconButton } from "../ui/Button";
+
+/** Below this window width, divided by the font scale, the label would leave no room for the build's name. */
+const MIN_LABELED_WIDTH = 340;
 
 interface Props {
   build: BuildSummary;
@@ -18,6 +22,7 @@ interface Props {
 /** Renders nothing for the user's own build. */
 export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElement | null {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const uid = useMe().id;
   const follow = useAction((shouldFollow: boolean) => setFollowed(uid, build.id, shouldFollow));
   if (build.owner_id === uid) return null;
@@ -28,18 +33,19 @@ export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElem
     void selectionAsync();
     follow.mutate(!isFollowed);
   };
-  return (
-    <Button
-      size="pill"
-      kind={isFollowed ? followedKind : "primary"}
-      icon={isFollowed ? "check" : "plus"}
-      label={label}
-      aria-label={`${label} ${vehicleName(build)}`}
-      accessibilityHint={isFollowed ? "Unfollows this build" : undefined}
-      disabled={isFollowed === undefined}
-      style={isFollowed && isOnPhoto && styles.outlined}
-      onPress={toggleFollow}
-    />
+  const accessibilityLabel = `${label} ${vehicleName(build)}`;
+  const buttonProps = {
+    kind: isFollowed ? followedKind : "primary",
+    icon: isFollowed ? "check" : "plus",
+    accessibilityHint: isFollowed ? "Unfollows this build" : undefined,
+    disabled: isFollowed === undefined,
+    style: isFollowed && isOnPhoto && styles.outlined,
+    onPress: toggleFollow,
+  } as const;
+  return width / fontScale < MIN_LABELED_WIDTH ? (
+    <IconButton label={accessibilityLabel} {...buttonProps} />
+  ) : (
+    <Button size="pill" label={label} aria-label={accessibilityLabel} {...buttonProps} />
   );
 }
 

@@ -23,7 +23,7 @@ export function OwnerRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Column grow>
           <Text variant="strong" numberOfLines={1}>{`@${owner_handle}`}</Text>
           <Text variant="detail" tone="text2" numberOfLines={1}>
-            {countOf(follower_count, "follower")}
+            {`${countOf(follower_count, "follower")} on this build`}
           </Text>
         </Column>
       </Tap>
