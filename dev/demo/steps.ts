@@ -1,4 +1,5 @@
 import type { Demo } from "./Demo";
+import { backdateNotifications } from "./backdateNotifications";
 import { seedBuildLogs } from "./build-log/seedBuildLogs";
 import { seedCatalog } from "./catalog/seedCatalog";
 import { seedSubmissions } from "./catalog/seedSubmissions";
@@ -19,4 +20,5 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   "build logs": seedBuildLogs,
   community: seedCommunity,
   events: seedEvents,
+  notifications: backdateNotifications,
 };
