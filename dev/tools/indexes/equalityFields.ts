@@ -6,7 +6,7 @@ import type { EqualityFields } from "./indexConfig";
  * by last, aggregates or filters by range.
  */
 export const EQUALITY_FIELDS: EqualityFields = {
-  attendances: ["event_id", "user_id"],
+  attendances: ["event_id", "search_keys", "user_id"],
   follows: ["follower_id", "vehicle_id"],
   installedParts: ["part_id", "state", "status"],
   notifications: ["cause", "kind", "read", "target_id", "user_id"],

@@ -35,7 +35,8 @@ export async function requestEmailCode(mail: MailSender, email: string): Promise
     logger.error("Failed to send an email code", error);
     // Retries during a mail outage must not exhaust the address's rate limit.
     await refundAllowances(email);
-    throw new HttpsError("unavailable", "We can't send email right now. Try again.");
+    // The app reports the code "unavailable" as a problem with the user's connection.
+    throw new HttpsError("aborted", "We can't send email right now. Try again.");
   }
   // Stored after sending, so that a failed resend leaves the previous code valid.
   await storeCode(email, code);

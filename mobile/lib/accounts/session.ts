@@ -39,10 +39,12 @@ function getAccount({ email, emailVerified, providerData }: User): Account {
 }
 
 /** Keeps the screens mounted under a sign-in prompt, so that unsaved input survives. */
-function suspendSession(): void {
+async function suspendSession(): Promise<void> {
   useAccountState.setState({ prompt: "sessionExpired" });
   // Without a token the rules would reject, and so terminate, every snapshot listener.
   void disableNetwork(services().firebase.db);
+  // The next start must not show this user's cached data.
+  await services().sessionStorage.removeItem(LAST_UID_KEY);
 }
 
 function resumeSession(): void {
