@@ -36,11 +36,20 @@ service cloud.firestore {
 
     function isModerator() {
       return signedIn() && request.auth.token.get('moderator', false) == true
-        && profileOf(request.auth.uid).is_moderator;
+        && profileOf(request.auth.uid).is_moderator && !profileOf(request.auth.uid).suspended;
+    }
+
+    // The server stores a block under both users, so one lookup checks both directions.
+    function hasBlockWith(uid) {
+      return exists(/databases/$(database)/documents/profiles/$(request.auth.uid)/blocks/$(uid));
+    }
+
+    function isGarageVisible(profile) {
+      return profile.garage_public && !profile.suspended;
     }
 
     function canSee(vehicle) {
-      return signedIn() && (isUser(vehicle.owner_id) || profileOf(vehicle.owner_id).garage_public);
+      return signedIn() && (isUser(vehicle.owner_id) || isGarageVisible(profileOf(vehicle.owner_id)));
     }
 
     function isStanding(vehicle) {
@@ -51,8 +60,8 @@ service cloud.firestore {
       return writesAs(vehicle.owner_id) && isStanding(vehicle);
     }
 
-    function welcomesVisitors(vehicle) {
-      return isStanding(vehicle) && profileOf(vehicle.owner_id).garage_public;
+    function canInteractWith(vehicle) {
+      return isStanding(vehicle) && isGarageVisible(profileOf(vehicle.owner_id)) && !hasBlockWith(vehicle.owner_id);
     }
 
     // What is being written
@@ -132,6 +141,10 @@ service cloud.firestore {
       }
 
       match /totals/{vehicleId} {
+        allow read: if isUser(uid);
+      }
+
+      match /blocks/{otherId} {
         allow read: if isUser(uid);
       }
     }
@@ -247,8 +260,9 @@ service cloud.firestore {
       }
 
       match /comments/{commentId} {
-        function authorOf(id) {
-          return get(/databases/$(database)/documents/vehicles/$(vehicleId)/comments/$(id)).data.author_handle;
+        function isValidReply(c) {
+          let parent = get(/databases/$(database)/documents/vehicles/$(vehicleId)/comments/$(c.reply_to_id)).data;
+          return c.reply_to_handle == parent.author_handle && !hasBlockWith(parent.author_id);
         }
 
         function isNewComment(c) {
@@ -257,12 +271,12 @@ service cloud.firestore {
               'reply_to_id', 'reply_to_handle', 'created_at', 'deleted'])
             && isId(commentId) && c.id == commentId && c.vehicle_id == vehicleId
             && c.author_handle == author.handle && c.author_avatar_url == author.avatar_url
-            && c.reply_to_handle == (c.reply_to_id == null ? null : authorOf(c.reply_to_id))
+            && (c.reply_to_id == null ? c.reply_to_handle == null : isValidReply(c))
             && isText(c.body, 1000) && c.deleted == false && c.created_at == request.time;
         }
 
         function isRetry() {
-          return changed().hasOnly(['created_at']) && welcomesVisitors(vehicleOf(vehicleId)) && isNewComment(incoming());
+          return changed().hasOnly(['created_at']) && canInteractWith(vehicleOf(vehicleId)) && isNewComment(incoming());
         }
 
         function isRemoval() {
@@ -270,7 +284,7 @@ service cloud.firestore {
         }
 
         allow read: if canSee(vehicleOf(vehicleId));
-        allow create: if writesAs(incoming().author_id) && welcomesVisitors(vehicleOf(vehicleId))
+        allow create: if writesAs(incoming().author_id) && canInteractWith(vehicleOf(vehicleId))
           && isNewComment(incoming());
         allow update: if writesAs(resource.data.author_id) && (isRemoval() || isRetry());
       }
@@ -308,7 +322,7 @@ service cloud.firestore {
         return hasExactly(['follower_id', 'vehicle_id', 'created_at', 'activity_at'])
           && followId == f.follower_id + '_' + f.vehicle_id
           && f.created_at == request.time && f.activity_at == request.time
-          && vehicle.owner_id != f.follower_id && welcomesVisitors(vehicle);
+          && vehicle.owner_id != f.follower_id && canInteractWith(vehicle);
       }
 
       allow get: if isUser(follower());
@@ -321,6 +335,17 @@ service cloud.firestore {
       allow read: if isUser(resource.data.user_id);
       allow update: if writesAs(resource.data.user_id) && changed().hasOnly(['read']) && incoming().read is bool;
       allow delete: if writesAs(resource.data.user_id);
+    }
+
+    // Safety
+
+    match /reports/{reportId} {
+      allow read: if isModerator();
+    }
+
+    match /suspensions/{uid} {
+      allow get: if isUser(uid);
+      allow read: if isModerator();
     }
 
     // Events

@@ -1,5 +1,6 @@
 import { createAccountFunctions } from "./accounts";
 import { createCredentialFunctions } from "./accounts/credentials";
+import { createAccountDeletionFunctions } from "./accounts/deletion";
 import { createBuildLogFunctions } from "./build-log";
 import { createCatalogFunctions } from "./catalog";
 import { createCommentFunctions } from "./comments";
@@ -7,6 +8,7 @@ import { createDiscoveryFunctions } from "./discovery";
 import { createEventFunctions } from "./events";
 import { createModerationFunctions } from "./moderation";
 import { createNotificationFunctions } from "./notifications";
+import { createSafetyFunctions } from "./safety";
 import type { ServerServices } from "./services";
 import type { FunctionSet } from "./shared/serve";
 import { createTransferFunctions } from "./transfer";
@@ -16,6 +18,7 @@ import { createVehicleFunctions } from "./vehicles";
 export function createFunctions(services: ServerServices): FunctionSet {
   return {
     ...createAccountFunctions(services),
+    ...createAccountDeletionFunctions(services),
     ...createCatalogFunctions(),
     ...createModerationFunctions(services),
     ...createCredentialFunctions(services.mail),
@@ -26,5 +29,6 @@ export function createFunctions(services: ServerServices): FunctionSet {
     ...createBuildLogFunctions(services),
     ...createTransferFunctions(),
     ...createEventFunctions(services),
+    ...createSafetyFunctions(services),
   };
 }

@@ -6,6 +6,7 @@ import { seedSubmissions } from "./catalog/seedSubmissions";
 import { seedBuilders } from "./seedBuilders";
 import { seedCommunity } from "./seedCommunity";
 import { seedEvents } from "./seedEvents";
+import { seedReports } from "./seedReports";
 import { seedVehicles } from "./seedVehicles";
 
 /**
@@ -20,5 +21,6 @@ export const STEPS: Record<string, (demo: Demo) => Promise<void>> = {
   "build logs": seedBuildLogs,
   community: seedCommunity,
   events: seedEvents,
+  reports: seedReports,
   notifications: backdateNotifications,
 };

@@ -15,6 +15,11 @@ export interface Profile {
   created_at: Instant;
 }
 
+/** A suspension hides the garage without changing `garage_public`, so lifting it restores the owner's choice. */
+export function isGarageVisible(profile: Profile | null): boolean {
+  return profile !== null && profile.garage_public && !profile.suspended;
+}
+
 export const HANDLE_LENGTH = { min: 3, max: 20 } as const;
 export const MAX_BIO = 160;
 export const HANDLE_TAKEN = "That handle is taken";
@@ -30,5 +35,6 @@ export const handleSchema = z
 export const newProfileSchema = z.object({
   handle: handleSchema,
   garage_public: z.boolean("Choose who can see your garage"),
+  accepted_guidelines: z.literal(true, "Agree to the guidelines to continue"),
 });
 export type NewProfile = z.infer<typeof newProfileSchema>;

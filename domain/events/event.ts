@@ -40,8 +40,9 @@ export type EventFields = z.infer<typeof eventFieldsSchema>;
 
 export interface CarEvent extends EventFields {
   id: string;
-  host_id: string;
-  host_handle: string;
+  /** The host fields are null once the host's account is deleted. */
+  host_id: string | null;
+  host_handle: string | null;
   host_avatar_url: string | null;
   status: "scheduled" | "cancelled" | "ended";
   attendee_count: number;

@@ -27,6 +27,7 @@ export function buildMessage({ kind, subject, detail, actor_handle }: MessageFie
     event_changed: { headline: [subject, "has changed"], details },
     event_cancelled: { headline: [subject, "was cancelled"], details },
     event_removed: { headline: [actor, "removed you from", subject], details },
+    content_removed: { headline: ["A moderator", "removed", subject], details },
   };
   return messages[kind];
 }

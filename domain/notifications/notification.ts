@@ -10,7 +10,8 @@ export type NotificationKind =
   | "event_new"
   | "event_changed"
   | "event_cancelled"
-  | "event_removed";
+  | "event_removed"
+  | "content_removed";
 
 export interface Notification {
   id: string;
@@ -18,7 +19,7 @@ export interface Notification {
   kind: NotificationKind;
   /** The idempotency key of the source change: a comment's path, or an event's path and revision. */
   cause: string;
-  target_type: "vehicle" | "part" | "event";
+  target_type: "vehicle" | "part" | "event" | "policy";
   target_id: string;
   /** The display name of the target. */
   subject: string;

@@ -6,6 +6,7 @@ const ROUTE_PREFIXES: Record<Notification["target_type"], string> = {
   vehicle: "/vehicles",
   part: "/parts",
   event: "/events",
+  policy: "/about",
 };
 
 /** Returns the app route that a notification opens. */

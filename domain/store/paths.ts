@@ -4,13 +4,17 @@ export const paths = {
   profile: (uid: string): string => `profiles/${uid}`,
   settings: (uid: string): string => `profiles/${uid}/private/settings`,
   revocation: (uid: string): string => `profiles/${uid}/private/revocation`,
+  consent: (uid: string): string => `profiles/${uid}/private/consent`,
   allowance: (uid: string, action: string): string => `profiles/${uid}/allowances/${action}`,
   upload: (uid: string, id: string): string => `profiles/${uid}/uploads/${id}`,
   garageTotals: (uid: string): string => `profiles/${uid}/totals`,
   totals: (uid: string, vehicleId: string): string => `profiles/${uid}/totals/${vehicleId}`,
+  handles: "handles",
   handle: (handle: string): string => `handles/${handle.toLowerCase()}`,
   emailCode: (emailHash: string): string => `emailCodes/${emailHash}`,
   anonymousAllowance: (keyHash: string, action: string): string => `allowances/${action}_${keyHash}`,
+  accountDeletions: "accountDeletions",
+  accountDeletion: (uid: string): string => `accountDeletions/${uid}`,
 
   vehicles: "vehicles",
   vehicle: (id: string): string => `vehicles/${id}`,
@@ -28,6 +32,7 @@ export const paths = {
   parts: "parts",
   part: (id: string): string => `parts/${id}`,
   partIdentity: (hash: string): string => `partIdentities/${hash}`,
+  reviewOutboxEntries: "reviewOutbox",
   reviewOutbox: (id: string): string => `reviewOutbox/${id}`,
   vocabulary: "catalogIndex/vocabulary",
 
@@ -43,4 +48,14 @@ export const paths = {
   removal: (eventId: string, uid: string): string => `events/${eventId}/removals/${uid}`,
   attendances: "attendances",
   attendance: (eventId: string, uid: string): string => `attendances/${eventId}_${uid}`,
+
+  blocks: (uid: string): string => `profiles/${uid}/blocks`,
+  block: (uid: string, otherId: string): string => `profiles/${uid}/blocks/${otherId}`,
+  reports: "reports",
+  report: (id: string): string => `reports/${id}`,
+  suspensions: "suspensions",
+  suspension: (uid: string): string => `suspensions/${uid}`,
+  withheldComments: (uid: string): string => `profiles/${uid}/withheldComments`,
+  withheldComment: (uid: string, vehicleId: string, id: string): string =>
+    `profiles/${uid}/withheldComments/${vehicleId}_${id}`,
 } as const;

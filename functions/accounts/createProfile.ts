@@ -4,10 +4,10 @@ import { Timestamp } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { docAt, readDoc, transact } from "../shared/firestore";
 
-/** Claims a handle and makes the profile in one step. Repeating it returns the profile already made. */
+/** Claims `handle` and creates the profile in one transaction. Returns the existing profile on a retry. */
 export function createProfile(
   { id }: { id: string },
-  { handle, garage_public }: NewProfile,
+  { handle, garage_public }: Pick<NewProfile, "handle" | "garage_public">,
 ): Promise<Profile> {
   return transact(async (transaction) => {
     const existing = await readDoc<Profile>(paths.profile(id), transaction);
@@ -27,10 +27,9 @@ export function createProfile(
       created_at: Date.now(),
     };
     transaction.create(docAt(paths.handle(handle)), { uid: id });
-    transaction.create(docAt(paths.profile(id)), {
-      ...profile,
-      created_at: Timestamp.fromMillis(profile.created_at),
-    });
+    const createdAt = Timestamp.fromMillis(profile.created_at);
+    transaction.create(docAt(paths.profile(id)), { ...profile, created_at: createdAt });
+    transaction.set(docAt(paths.consent(id)), { guidelines_accepted_at: createdAt });
     return profile;
   });
 }

@@ -1,4 +1,4 @@
-import type { Profile } from "@domain/accounts/profile";
+import { isGarageVisible, type Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
 import { collectionAt, docAt, readDoc, transact } from "../shared/firestore";
 import type { Change } from "../shared/onChange";
@@ -8,7 +8,7 @@ const SWEEP_SIZE = 200;
 /** Brings some vehicles in line with the profile, which it re-reads so that a later change always wins. */
 function sweepOnce(uid: string): Promise<number> {
   return transact(async (transaction) => {
-    const isPublic = (await readDoc<Profile>(paths.profile(uid), transaction))?.garage_public ?? false;
+    const isPublic = isGarageVisible(await readDoc<Profile>(paths.profile(uid), transaction));
     const differing = await transaction.get(
       collectionAt(paths.vehicles)
         .where("owner_id", "==", uid)
@@ -21,7 +21,8 @@ function sweepOnce(uid: string): Promise<number> {
   });
 }
 
-async function sweepGarage(uid: string): Promise<void> {
+/** Sets `is_public` on every vehicle of `uid` to the current visibility of its garage. */
+export async function sweepGarage(uid: string): Promise<void> {
   while ((await sweepOnce(uid)) > 0);
 }
 
@@ -37,7 +38,7 @@ export async function setGarageVisibility(
   await sweepGarage(id);
 }
 
-/** Completes the sweep of a call that was interrupted. */
+/** Sweeps after a suspension starts or ends, and completes the sweep of an interrupted `setGarageVisibility`. */
 export async function finishVisibilityChange({ before, after }: Change<Profile>): Promise<void> {
-  if (before && after && before.garage_public !== after.garage_public) await sweepGarage(after.id);
+  if (before && after && isGarageVisible(before) !== isGarageVisible(after)) await sweepGarage(after.id);
 }

@@ -1,7 +1,8 @@
 import type { Profile } from "@domain/accounts/profile";
 import { photoFolders } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
-import { getFirestore, type Query, type Transaction } from "firebase-admin/firestore";
+import type { Query, Transaction } from "firebase-admin/firestore";
+import { queryCommentsByAuthor } from "../comments/queryCommentsByAuthor";
 import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
 import { collectionAt, readDoc } from "../shared/firestore";
@@ -12,7 +13,7 @@ import { syncField } from "../shared/syncField";
 function queryAvatarCopies(uid: string): Record<string, Query> {
   return {
     owner_avatar_url: collectionAt(paths.vehicles).where("owner_id", "==", uid),
-    author_avatar_url: getFirestore().collectionGroup("comments").where("author_id", "==", uid),
+    author_avatar_url: queryCommentsByAuthor(uid),
     actor_avatar_url: collectionAt(paths.notifications).where("actor_id", "==", uid),
     host_avatar_url: collectionAt(paths.events).where("host_id", "==", uid),
     user_avatar_url: collectionAt(paths.attendances).where("user_id", "==", uid),

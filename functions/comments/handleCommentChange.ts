@@ -70,7 +70,8 @@ export async function handleCommentChange(
   const commentPath = paths.comment(comment.vehicle_id, comment.id);
 
   const vehicle = await recountComments(comment.vehicle_id);
-  if (vehicle) await sendNotifications(services, await buildDrafts(vehicle, commentPath));
+  // A comment that is restored after a suspension is not announced again.
+  if (vehicle && !before) await sendNotifications(services, await buildDrafts(vehicle, commentPath));
 
   // Notifications quote the body. This check runs last, so it also covers a removal that raced the send.
   if (!isVisible(await readDoc<Comment>(commentPath))) {

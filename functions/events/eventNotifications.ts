@@ -1,4 +1,4 @@
-import type { Profile } from "@domain/accounts/profile";
+import { isGarageVisible, type Profile } from "@domain/accounts/profile";
 import { formatLocation, getEventPlace, type CarEvent } from "@domain/events/event";
 import { hasPlaceChanged, hasTimeChanged } from "@domain/events/eventRules";
 import { formatPlace } from "@domain/events/place";
@@ -67,9 +67,9 @@ export function announceCancellation(services: NotificationServices, event: CarE
 /** Notifies the followers of the host's public vehicles, if the event is still public and scheduled. */
 export async function announcePublicEvent(services: NotificationServices, eventId: string): Promise<void> {
   const event = await readDoc<CarEvent>(paths.event(eventId));
-  if (!event?.is_public || event.status !== "scheduled") return;
+  if (!event?.is_public || event.status !== "scheduled" || !event.host_id) return;
   const host = await readDoc<Profile>(paths.profile(event.host_id));
-  if (!host?.garage_public) return;
+  if (!host || !isGarageVisible(host)) return;
 
   const message: Message = {
     kind: "event_new",

@@ -19,6 +19,9 @@ async function assertMayJoin(transaction: Transaction, event: CarEvent, uid: str
   if (await readDoc(paths.removal(event.id, uid), transaction)) {
     throw new HttpsError("permission-denied", REMOVED_MESSAGE);
   }
+  if (event.host_id && (await readDoc(paths.block(uid, event.host_id), transaction))) {
+    throw new HttpsError("permission-denied", "You can't join this event.");
+  }
   if (isFull(event)) throw new HttpsError("failed-precondition", "This event is full.");
 }
 

@@ -1,10 +1,10 @@
 import { createHash } from "node:crypto";
 import type { Profile } from "@domain/accounts/profile";
-import { buildPushPayload } from "@domain/notifications/push";
 import type { Notification } from "@domain/notifications/notification";
+import { buildPushPayload } from "@domain/notifications/push";
 import { paths } from "@domain/store/paths";
-import { chunk, uniqBy } from "es-toolkit";
-import { FieldValue } from "firebase-admin/firestore";
+import { chunk, compact, uniqBy } from "es-toolkit";
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 import type { ServerServices } from "../services";
 import { docAt, transact } from "../shared/firestore";
@@ -36,11 +36,32 @@ function buildNotification({ actor, ...draft }: NotificationDraft): NewNotificat
   };
 }
 
-/** Creates the `notifications` whose ids do not exist yet, and returns those. */
+function getBlockPath({ user_id, actor_id }: NewNotification): string | null {
+  return actor_id && paths.block(user_id, actor_id);
+}
+
+/** Returns the `notifications` that have no block between their recipient and their actor. */
+async function excludeBlocked(
+  transaction: Transaction,
+  notifications: NewNotification[],
+): Promise<NewNotification[]> {
+  const blockPaths = compact(notifications.map(getBlockPath));
+  if (blockPaths.length === 0) return notifications;
+  const blocks = await transaction.getAll(...blockPaths.map((path) => docAt(path)));
+  const existingPaths = new Set<string | null>(
+    blocks.filter(({ exists }) => exists).map(({ ref }) => ref.path),
+  );
+  return notifications.filter((notification) => !existingPaths.has(getBlockPath(notification)));
+}
+
+/** Creates the `notifications` that do not exist yet and are not blocked, and returns those. */
 function createMissingNotifications(notifications: NewNotification[]): Promise<NewNotification[]> {
   return transact(async (transaction) => {
     const stored = await transaction.getAll(...notifications.map(({ id }) => docAt(paths.notification(id))));
-    const missing = notifications.filter((_, index) => !stored[index]?.exists);
+    const missing = await excludeBlocked(
+      transaction,
+      notifications.filter((_, index) => !stored[index]?.exists),
+    );
     for (const notification of missing) {
       transaction.create(docAt(paths.notification(notification.id)), {
         ...notification,
@@ -62,7 +83,7 @@ async function sendPush({ push }: NotificationServices, notification: NewNotific
 
 /**
  * Stores and pushes `drafts`. Idempotent per recipient, kind, target and cause.
- * Drafts whose recipient is their actor are dropped.
+ * A draft is dropped if its recipient is its actor, or if a block exists between the two.
  */
 export async function sendNotifications(
   services: NotificationServices,

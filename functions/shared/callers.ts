@@ -1,9 +1,11 @@
+import { ACCOUNT_DELETED } from "@domain/accounts/deletion";
 import type { Profile } from "@domain/accounts/profile";
 import type { Instant } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
-import type { DecodedIdToken } from "firebase-admin/auth";
+import { getAuth, type DecodedIdToken } from "firebase-admin/auth";
 import { HttpsError } from "firebase-functions/https";
 import { readDoc } from "./firestore";
+import { ignoreMissingUser } from "./ignoreMissingUser";
 
 /** Decides from a verified token whether its bearer may go on, and says who they are. */
 export type Guard<Caller extends { id: string }> = (token: DecodedIdToken | undefined) => Promise<Caller>;
@@ -14,8 +16,11 @@ export interface Account {
   profile: Profile | null;
 }
 
-/** A token outlives a suspension or a revocation by up to an hour, so both are checked live. */
-export const asAccount: Guard<Account> = async (token) => {
+/**
+ * Accepts any live session, also of a suspended account. A token outlives a revocation or its account's deletion
+ * by up to an hour, so both are checked live.
+ */
+export const requireSession: Guard<Account> = async (token) => {
   if (!token) throw new HttpsError("unauthenticated", "Sign in to do that.");
   const [profile, revocation] = await Promise.all([
     readDoc<Profile>(paths.profile(token.uid)),
@@ -24,8 +29,16 @@ export const asAccount: Guard<Account> = async (token) => {
   if (revocation && token.auth_time * 1000 < revocation.revoked_at) {
     throw new HttpsError("unauthenticated", "Your session has ended. Sign in again.");
   }
-  if (profile?.suspended) throw new HttpsError("permission-denied", "This account is suspended.");
+  if (!profile && !(await getAuth().getUser(token.uid).catch(ignoreMissingUser))) {
+    throw new HttpsError("unauthenticated", "This account has been deleted.", ACCOUNT_DELETED);
+  }
   return { id: token.uid, profile };
+};
+
+export const asAccount: Guard<Account> = async (token) => {
+  const account = await requireSession(token);
+  if (account.profile?.suspended) throw new HttpsError("permission-denied", "This account is suspended.");
+  return account;
 };
 
 export const asMember: Guard<Profile> = async (token) => {

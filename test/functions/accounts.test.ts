@@ -17,7 +17,28 @@ async function readPublicFlags(ownerId: string) {
 }
 
 describe("createProfile", () => {
-  const buildInput = (handle: string) => ({ handle, garage_public: false });
+  const buildInput = (handle: string) =>
+    ({ handle, garage_public: false, accepted_guidelines: true }) as const;
+
+  test("records when the guidelines were accepted", async () => {
+    const client = await clientOf(await makeLogin());
+    const { id, created_at } = await client.call(createProfileCall, buildInput(unique()));
+    expect(await readDoc(paths.consent(id))).toEqual({ guidelines_accepted_at: created_at });
+  });
+
+  test("requires accepting the guidelines", async () => {
+    const client = await clientOf(await makeLogin());
+    const input = { ...buildInput(unique()), accepted_guidelines: false as true };
+    await expect(client.call(createProfileCall, input)).rejects.toThrow("Agree to the guidelines");
+  });
+
+  test.each([
+    ["sh1t_driver", "against our guidelines"],
+    ["wrenchfolio_help", "Wrenchfolio staff"],
+  ])("applies the handle policy to %s", async (handle, expectedMessage) => {
+    const client = await clientOf(await makeLogin());
+    await expect(client.call(createProfileCall, buildInput(handle))).rejects.toThrow(expectedMessage);
+  });
 
   test("stores the handle and the garage visibility", async () => {
     const login = await makeLogin();

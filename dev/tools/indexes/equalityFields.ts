@@ -7,9 +7,11 @@ import type { EqualityFields } from "./indexConfig";
  */
 export const EQUALITY_FIELDS: EqualityFields = {
   attendances: ["event_id", "search_keys", "user_id"],
+  comments: ["author_id", "vehicle_id"],
+  events: ["host_id", "status"],
   follows: ["follower_id", "vehicle_id"],
   installedParts: ["part_id", "state", "status"],
-  notifications: ["cause", "kind", "read", "target_id", "user_id"],
+  notifications: ["actor_id", "cause", "kind", "read", "target_id", "user_id"],
   parts: ["brand_id", "category", "id", "keys", "name_key", "number_key", "status", "submitted_by"],
   vehicles: ["id", "is_public", "owner_id", "part_ids", "search_keys"],
 };

@@ -1,10 +1,6 @@
-import { FirebaseAuthError, getAuth, type UserRecord } from "firebase-admin/auth";
+import { getAuth, type UserRecord } from "firebase-admin/auth";
+import { ignoreMissingUser } from "../../shared/ignoreMissingUser";
 
-export async function findUserByEmail(email: string): Promise<UserRecord | null> {
-  try {
-    return await getAuth().getUserByEmail(email);
-  } catch (error) {
-    if (error instanceof FirebaseAuthError && error.code === "auth/user-not-found") return null;
-    throw error;
-  }
+export function findUserByEmail(email: string): Promise<UserRecord | null> {
+  return getAuth().getUserByEmail(email).catch(ignoreMissingUser);
 }

@@ -1,7 +1,7 @@
-import type { Profile } from "@domain/accounts/profile";
+import { isGarageVisible, type Profile } from "@domain/accounts/profile";
 import type { PhotoLocation } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
-import { asMember } from "@functions/shared/callers";
+import { asMember, requireSession } from "@functions/shared/callers";
 import { readDoc } from "@functions/shared/firestore";
 import type { Request } from "express";
 import { getAuth, type DecodedIdToken } from "firebase-admin/auth";
@@ -17,11 +17,13 @@ async function tokenOf(request: Request): Promise<DecodedIdToken | undefined> {
 }
 
 export async function requireOwner(request: Request, { ownerId }: PhotoLocation): Promise<void> {
-  const caller = await asMember(await tokenOf(request));
+  // A suspended owner may still read, for the account export.
+  const guard = request.method === "GET" ? requireSession : asMember;
+  const caller = await guard(await tokenOf(request));
   if (caller.id !== ownerId) throw new HttpsError("permission-denied", "That photo belongs to someone else.");
 }
 
 export async function isPublic({ kind, ownerId }: PhotoLocation): Promise<boolean> {
   if (kind !== "vehicle") return kind === "avatar";
-  return (await readDoc<Profile>(paths.profile(ownerId)))?.garage_public ?? false;
+  return isGarageVisible(await readDoc<Profile>(paths.profile(ownerId)));
 }
