@@ -2,6 +2,7 @@ import { createApp } from "@wrenchfolio/mobile/createApp";
 import { authPersistence, createNativeServices } from "@wrenchfolio/release-app/nativeServices";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
+import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
 import { emulatorClients } from "../stand-ins/emulatorClients";
 import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { offsetOf, portsAt } from "../stand-ins/ports";
@@ -13,7 +14,7 @@ const ports = portsAt(offsetOf(Number(port)));
 const firebase = emulatorClients({ host, ports, persistence: authPersistence });
 
 const App = createApp({
-  ...createNativeServices(firebase, `http://${host}:${ports.photos}`),
+  ...createNativeServices(firebase, `http://${host}:${ports.photos}`, DEMO_OPERATOR),
   push: createOutboxPushReceiver(firebase),
 });
 

@@ -5,6 +5,7 @@ import { createApp } from "@wrenchfolio/mobile/createApp";
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
 import { httpMediaStore } from "../../release/app/services/httpMediaStore";
+import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
 import { emulatorClients } from "../stand-ins/emulatorClients";
 import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { LOOPBACK, offsetOf, portsAt, STACK_OFFSETS } from "../stand-ins/ports";
@@ -24,6 +25,7 @@ const ports = portsAt(offset);
 const firebase = emulatorClients({ host: LOOPBACK, ports, persistence: browserLocalPersistence });
 
 const App = createApp({
+  operator: DEMO_OPERATOR,
   firebase,
   media: httpMediaStore(`http://${LOOPBACK}:${ports.photos}`, firebase.auth, putFile),
   push: createOutboxPushReceiver(firebase),

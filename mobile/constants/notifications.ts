@@ -14,4 +14,5 @@ export const NOTIFICATION_LOOKS: Record<NotificationKind, { icon: IconName; hue?
   event_changed: { icon: "clock-edit-outline", hue: "amber" },
   event_cancelled: { icon: "calendar-remove", hue: "red" },
   event_removed: { icon: "account-remove", hue: "red" },
+  content_removed: { icon: "shield-alert-outline", hue: "red" },
 };

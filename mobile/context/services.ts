@@ -71,8 +71,16 @@ export interface DeviceNotifications {
   onOpened(listener: (route: string) => void): () => void;
 }
 
+/** The organization that runs this deployment. */
+export interface Operator {
+  name: string;
+  /** The address for support requests, appeals and privacy questions. */
+  email: string;
+}
+
 /** What an entry hands to `createApp`. */
 export interface Services {
+  operator: Operator;
   firebase: FirebaseClients;
   media: MediaStore;
   push?: Pick<PushSender, "register">;

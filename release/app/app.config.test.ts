@@ -7,6 +7,8 @@ const SETTINGS = {
   FIREBASE_APP_ID: "app-id",
   GOOGLE_MAPS_IOS_KEY: "ios-key",
   GOOGLE_MAPS_ANDROID_KEY: "android-key",
+  OPERATOR_NAME: "Example Motors",
+  OPERATOR_EMAIL: "help@example.com",
 };
 
 async function loadConfig() {
@@ -31,6 +33,10 @@ test("the identifiers come from the settings", async () => {
     android: { package: SETTINGS.APP_ID },
     extra: { firebase: { projectId: "project-id", apiKey: "api-key", appId: "app-id" } },
   });
+});
+
+test("the operator comes from the settings", async () => {
+  expect((await loadConfig()).extra.operator).toEqual({ name: "Example Motors", email: "help@example.com" });
 });
 
 test("the Maps keys are passed to the react-native-maps plugin", async () => {

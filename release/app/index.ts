@@ -1,3 +1,4 @@
+import type { Operator } from "@context/services";
 import { createApp } from "@wrenchfolio/mobile/createApp";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
@@ -14,5 +15,6 @@ const firebase = {
   functions: getFunctions(app),
 };
 const photosUrl = `https://${firebase.functions.region}-${app.options.projectId}.cloudfunctions.net/photos`;
+const operator = Constants.expoConfig?.extra?.operator as Operator;
 
-registerRootComponent(createApp(createNativeServices(firebase, photosUrl)));
+registerRootComponent(createApp(createNativeServices(firebase, photosUrl, operator)));

@@ -1,4 +1,4 @@
-import type { FirebaseClients, Services } from "@context/services";
+import type { FirebaseClients, Operator, Services } from "@context/services";
 import { getReactNativePersistence } from "firebase/auth";
 import { Linking } from "react-native";
 import { DatePicker } from "./services/DatePicker";
@@ -14,8 +14,13 @@ import { sharing } from "./services/sharing";
 export const authPersistence = getReactNativePersistence(sessionStorage);
 
 /** Combines the native modules with a backend. Shared by the release entry and the development build. */
-export function createNativeServices(firebase: FirebaseClients, photosUrl: string): Services {
+export function createNativeServices(
+  firebase: FirebaseClients,
+  photosUrl: string,
+  operator: Operator,
+): Services {
   return {
+    operator,
     firebase,
     media: httpMediaStore(photosUrl, firebase.auth, putFile),
     sessionStorage,

@@ -18,6 +18,7 @@ test("sign-up creates a profile and a session that survives a restart", async ({
   await submitCredentials(page, ` ${unique("New")}@Example.com `, unique("secret"));
   await page.getByLabel("Handle").fill(unique());
   await page.getByRole("radio", { name: "Private" }).click();
+  await page.getByRole("checkbox", { name: "I agree to the community guidelines" }).click();
   await getButton(page, "Open my garage").click();
   await expect(page.getByRole("tab", { name: "Feed", selected: true })).toBeVisible();
 

@@ -5,6 +5,7 @@ import { provideServices, type FirebaseClients } from "@context/services";
 import { useSession } from "@context/session";
 import { queryClient } from "@lib/data/queryClient";
 import { act, renderRouter, screen } from "expo-router/testing-library";
+import { DEMO_OPERATOR } from "../../dev/stand-ins/demoOperator";
 import { createNativeServices } from "../../release/app/nativeServices";
 import { SAMPLE_DAY, SAMPLE_ID, VISITOR_ID } from "./documents";
 
@@ -53,7 +54,9 @@ const authPaths = listRoutePaths("(auth)");
 const consoleError = jest.spyOn(console, "error");
 
 beforeAll(() =>
-  provideServices(createNativeServices({ auth: {} } as FirebaseClients, "https://photos.example.com")),
+  provideServices(
+    createNativeServices({ auth: {} } as FirebaseClients, "https://photos.example.com", DEMO_OPERATOR),
+  ),
 );
 beforeEach(() => consoleError.mockClear());
 afterEach(() => expect(consoleError).not.toHaveBeenCalled());

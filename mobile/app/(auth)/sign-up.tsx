@@ -1,3 +1,4 @@
+import { PolicyLinks } from "@components/about/PolicyLinks";
 import { EmailField, PasswordField } from "@components/accounts/CredentialFields";
 import { FormIntro } from "@components/accounts/FormIntro";
 import { Button } from "@components/ui/Button";
@@ -28,6 +29,7 @@ export default function SignUpRoute(): ReactElement {
         label="Have an account? Sign in"
         onPress={() => router.replace("/sign-in")}
       />
+      <PolicyLinks />
     </FormScreen>
   );
 }

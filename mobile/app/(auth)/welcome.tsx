@@ -1,3 +1,4 @@
+import { PolicyLinks } from "@components/about/PolicyLinks";
 import { WelcomePitch } from "@components/accounts/WelcomePitch";
 import { Button } from "@components/ui/Button";
 import { router } from "expo-router";
@@ -14,6 +15,7 @@ export default function WelcomeRoute(): ReactElement {
         label="Email me a sign-in code"
         onPress={() => router.navigate("/email-code")}
       />
+      <PolicyLinks />
     </WelcomePitch>
   );
 }

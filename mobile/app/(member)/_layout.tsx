@@ -1,4 +1,5 @@
 import { LogSync } from "@components/build-log/LogSync";
+import { HiddenAuthorsProvider } from "@components/safety/HiddenAuthorsProvider";
 import { MeContext } from "@context/session";
 import { useOwnProfile } from "@lib/accounts/ownProfile";
 import { Stack } from "expo-router";
@@ -12,7 +13,9 @@ export default function MemberLayout(): ReactElement | null {
   return (
     <MeContext value={me}>
       <LogSync />
-      <Stack screenOptions={{ headerShown: false }} />
+      <HiddenAuthorsProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </HiddenAuthorsProvider>
     </MeContext>
   );
 }

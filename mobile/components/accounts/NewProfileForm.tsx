@@ -1,11 +1,15 @@
 import { HANDLE_TAKEN, newProfileSchema } from "@domain/accounts/profile";
-import { createProfile, useHandleIsFree } from "@lib/accounts/ownProfile";
+import { createProfile, isHandleRejection, useHandleIsFree } from "@lib/accounts/ownProfile";
 import { signOut } from "@lib/accounts/session";
+import { describeProblem } from "@lib/data/problems";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
+import { PolicyLinks } from "../about/PolicyLinks";
 import { Button } from "../ui/Button";
-import { Column } from "../ui/Layout";
+import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
+import { CheckboxField } from "../ui/form/CheckboxField";
 import { FormScreen } from "../ui/form/FormScreen";
 import { TextField } from "../ui/form/TextField";
 import { TilesField } from "../ui/form/TilesField";
@@ -18,18 +22,27 @@ const VISIBILITIES = [
 ] as const;
 
 export function NewProfileForm(): ReactElement {
-  const { control, submit, saving, problem } = useForm(newProfileSchema, { handle: "" });
-  const free = useHandleIsFree(useWatch({ control, name: "handle" }));
-  const verdict = free ? (
+  const { control, formState, setError, submit, saving, problem } = useForm(newProfileSchema, { handle: "" });
+  const isHandleFree = useHandleIsFree(useWatch({ control, name: "handle" }));
+  const hasHandleError = formState.errors.handle !== undefined;
+  const availabilityTag = isHandleFree ? (
     <Tag hue="green" icon="check" label="Available" />
   ) : (
     <Tag hue="red" icon="close" label="Taken" />
   );
+  const saveProfile = submit(async (input) => {
+    try {
+      await createProfile(input);
+    } catch (error) {
+      if (!isHandleRejection(error)) throw error;
+      setError("handle", { message: describeProblem(error) }, { shouldFocus: true });
+    }
+  });
   return (
     <FormScreen
       header={<Column style={{ height: 24 }} />}
       problem={problem}
-      footer={<Button label="Open my garage" busy={saving} onPress={submit(createProfile)} />}
+      footer={<Button label="Open my garage" busy={saving} onPress={saveProfile} />}
     >
       <FormIntro
         title="Pick your handle"
@@ -41,8 +54,8 @@ export function NewProfileForm(): ReactElement {
         label="Handle"
         prefix="@"
         placeholder="boosted_ben"
-        hint={free === false ? HANDLE_TAKEN : "Letters, digits and underscores"}
-        suffix={free !== undefined && verdict}
+        hint={isHandleFree === false ? HANDLE_TAKEN : "Letters, digits and underscores"}
+        suffix={isHandleFree !== undefined && !hasHandleError && availabilityTag}
         autoCapitalize="none"
         autoCorrect={false}
       />
@@ -53,7 +66,22 @@ export function NewProfileForm(): ReactElement {
         hint="You can change this any time"
         options={VISIBILITIES}
       />
-      <Button kind="link" size="small" label="Sign out" onPress={() => void signOut()} />
+      <CheckboxField
+        control={control}
+        name="accepted_guidelines"
+        label="I agree to the community guidelines"
+      />
+      <PolicyLinks />
+      <Row>
+        <Button grow kind="link" size="small" label="Sign out" onPress={() => void signOut()} />
+        <Button
+          grow
+          kind="link"
+          size="small"
+          label="Delete account"
+          onPress={() => router.navigate("/delete-account")}
+        />
+      </Row>
     </FormScreen>
   );
 }

@@ -60,7 +60,7 @@ export function OwnProfile({ menu }: { menu: ReactNode }): ReactElement {
   const stats = garage.data ? [...buildProfileStats(garage.data), followingStat] : [];
 
   return (
-    <ProfileScreen handle={me.handle}>
+    <ProfileScreen profile={me}>
       {(onScroll) => (
         <ScrollView onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={styles.content}>
           <ProfileHeader profile={me} builds={publicVehicles} stats={stats} />

@@ -1,9 +1,11 @@
 import { GUTTER } from "@constants/layout";
 import { themedStyles } from "@context/theme";
+import type { Profile } from "@domain/accounts/profile";
 import { goBack } from "@utils/navigation";
 import { useState, type ReactElement } from "react";
 import type { ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafetyButton } from "../safety/SafetyButton";
 import { IconButton } from "../ui/Button";
 import { Column, Row } from "../ui/Layout";
 import { LightStatusBar } from "../ui/LightStatusBar";
@@ -15,14 +17,15 @@ import { PROFILE_COVER_HEIGHT } from "./ProfileHeader";
 const BAR_HEIGHT = 64;
 
 interface Props {
-  handle: string;
+  profile: Profile;
   hasBackButton?: boolean;
   /** Renders the scrolling content, which must report its offset to `onScroll`. */
   children(onScroll: ScrollViewProps["onScroll"]): ReactElement;
 }
 
 /** A profile's frame. Its top bar is transparent over the cover and opaque after the cover scrolls away. */
-export function ProfileScreen({ handle, hasBackButton, children }: Props): ReactElement {
+export function ProfileScreen({ profile, hasBackButton, children }: Props): ReactElement {
+  const { id, handle } = profile;
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top;
   const height = paddingTop + BAR_HEIGHT;
@@ -41,6 +44,12 @@ export function ProfileScreen({ handle, hasBackButton, children }: Props): React
         {hasBackButton && <IconButton kind={buttonKind} icon="chevron-left" label="Back" onPress={goBack} />}
         <Column grow>{isOpaque && <Text variant="heading" numberOfLines={1}>{`@${handle}`}</Text>}</Column>
         <ShareButton kind={buttonKind} title={`@${handle}`} route={`/users/${handle}`} />
+        <SafetyButton
+          kind={buttonKind}
+          title={`@${handle}`}
+          target={{ type: "profile", id }}
+          owner={profile}
+        />
       </Row>
     </Screen>
   );

@@ -43,7 +43,7 @@ export function PublicProfile({ profile }: { profile: Profile }): ReactElement {
     </EmptyState>
   );
   return (
-    <ProfileScreen hasBackButton handle={profile.handle}>
+    <ProfileScreen hasBackButton profile={profile}>
       {(onScroll) => (
         <BuildGrid hidesOwner source={builds} header={header} empty={empty} onScroll={onScroll} />
       )}

@@ -6,6 +6,7 @@ import { toastDone } from "@utils/toast";
 import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { SafetyMenu } from "../safety/SafetyMenu";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { Column } from "../ui/Layout";
 import { Menu, MenuRow } from "../ui/MenuRow";
@@ -65,6 +66,13 @@ export function CommentActionsSheet({ comment, vehicleOwnerId, onClose }: Props)
           />
         )}
       </Column>
+      {uid !== comment.author_id && (
+        <SafetyMenu
+          target={{ type: "comment", id: comment.id, vehicle_id: comment.vehicle_id }}
+          owner={{ id: comment.author_id, handle: comment.author_handle }}
+          onBlocked={onClose}
+        />
+      )}
     </Sheet>
   );
 }

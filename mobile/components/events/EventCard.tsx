@@ -110,7 +110,9 @@ export function EventCard({ event }: { event: ListedEvent }): ReactElement {
           </Column>
           <Row spread wrap gap={4}>
             <Row gap={6}>
-              <Avatar handle={event.host_handle} url={event.host_avatar_url} size={24} />
+              {event.host_handle !== null && (
+                <Avatar handle={event.host_handle} url={event.host_avatar_url} size={24} />
+              )}
               <Text variant="detail" tone="text2">
                 {event.capacity === null ? formatAttendeeCount(event) : formatOccupancy(event)}
               </Text>

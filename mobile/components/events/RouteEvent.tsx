@@ -2,6 +2,7 @@ import type { Loadable } from "@lib/data/loadable";
 import { useEventDetail, type EventDetail } from "@lib/events/eventDetail";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { BlockGate } from "../safety/BlockGate";
 import { LoadedScreen, MissingScreen } from "../ui/LoadedScreen";
 
 const MISSING = { title: "No event here", message: "Check the link or invite code with whoever sent it." };
@@ -21,7 +22,7 @@ export function RouteEvent({ hostOnly, skeleton, children }: Props): ReactElemen
         hostOnly && detail.role !== "host" ? (
           <MissingScreen title="This isn't your event" message="Only its host can change it." />
         ) : (
-          children(detail, source)
+          <BlockGate ownerId={detail.event.host_id}>{children(detail, source)}</BlockGate>
         )
       }
     </LoadedScreen>

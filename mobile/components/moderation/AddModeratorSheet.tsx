@@ -30,7 +30,7 @@ export function AddModeratorSheet({ onClose }: { onClose(): void }): ReactElemen
         name="handle"
         label="Handle"
         prefix="@"
-        hint="They can review parts, and add or remove moderators"
+        hint="They can review parts and reports, suspend accounts, and add or remove moderators"
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

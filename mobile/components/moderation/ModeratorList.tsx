@@ -1,30 +1,24 @@
-import { CARD_GAP, CARD_PADDING } from "@constants/layout";
+import { CARD_GAP } from "@constants/layout";
 import { useMe } from "@context/session";
 import type { Profile } from "@domain/accounts/profile";
 import { setModeratorRole, useModerators } from "@lib/moderation/moderators";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { PersonRow } from "../accounts/PersonRow";
 import { Button } from "../ui/Button";
 import { CardSlice } from "../ui/Card";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { EmptyState } from "../ui/EmptyState";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
 import { ConnectionBanner } from "../ui/Notice";
-import { Avatar } from "../ui/Photo";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 
 function ModeratorRow({ profile, onRemove }: { profile: Profile; onRemove(): void }): ReactElement {
   const isCurrentUser = useMe().id === profile.id;
   return (
-    <Row gap={12} style={styles.row}>
-      <Avatar handle={profile.handle} url={profile.avatar_url} />
-      <Column grow>
-        <Text variant="strong" numberOfLines={1}>
-          @{profile.handle}
-        </Text>
-      </Column>
+    <PersonRow handle={profile.handle} avatarUrl={profile.avatar_url}>
       {isCurrentUser ? (
         <Tag hue="violet" label="You" />
       ) : (
@@ -36,7 +30,7 @@ function ModeratorRow({ profile, onRemove }: { profile: Profile; onRemove(): voi
           onPress={onRemove}
         />
       )}
-    </Row>
+    </PersonRow>
   );
 }
 
@@ -76,7 +70,4 @@ export function ModeratorList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingBottom: CARD_GAP },
-  row: { paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: CARD_GAP } });

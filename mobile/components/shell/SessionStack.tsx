@@ -5,14 +5,16 @@ import { Stack } from "expo-router";
 import { hide } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement } from "react";
 
-type Stage = "signedOut" | "firstRun" | "member";
+const PUSHED_SCREEN_OPTIONS = { animation: "default" } as const;
+
+type Stage = "signedOut" | "firstRun" | "member" | "suspended";
 
 /** Undefined while it is not known yet. */
 function useStage(): Stage | undefined {
   const uid = useSession((session) => session.uid);
   const profile = useOwnProfile();
   if (uid === null) return "signedOut";
-  if (profile.data) return "member";
+  if (profile.data) return profile.data.suspended ? "suspended" : "member";
   return profile.data === null || profile.error ? "firstRun" : undefined;
 }
 
@@ -40,6 +42,16 @@ export function SessionStack(): ReactElement | null {
       <Stack.Protected guard={stage === "signedOut"}>
         <Stack.Screen name="(auth)" />
       </Stack.Protected>
+      <Stack.Protected guard={stage === "suspended"}>
+        <Stack.Screen name="suspended" />
+      </Stack.Protected>
+      {/* A redirect goes to the first available screen, so those that several stages share come last. */}
+      <Stack.Protected guard={stage !== "signedOut"}>
+        <Stack.Screen name="delete-account" options={PUSHED_SCREEN_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Screen name="about/guidelines" options={PUSHED_SCREEN_OPTIONS} />
+      <Stack.Screen name="about/privacy" options={PUSHED_SCREEN_OPTIONS} />
+      <Stack.Screen name="about/credits" options={PUSHED_SCREEN_OPTIONS} />
     </Stack>
   );
 }

@@ -1,19 +1,16 @@
-import type { IconName } from "@constants/icons";
 import { countOf } from "@domain/values/numbers";
 import { describeProblem } from "@lib/data/problems";
 import type { ExportSummary } from "@lib/transfer/exportAccount";
 import { useAccountExport } from "@lib/transfer/useAccountExport";
 import type { ReactElement } from "react";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/Icon";
-import { Column, Row } from "../ui/Layout";
+import { IconList, type IconListItem } from "../ui/IconList";
 import { Notice, Problem } from "../ui/Notice";
 import { ProgressBar } from "../ui/ProgressBar";
 import { ScrollScreen } from "../ui/ScrollScreen";
 import { Text } from "../ui/Text";
 
-const CONTENTS: { icon: IconName; title: string; detail: string }[] = [
+const CONTENTS: IconListItem[] = [
   { icon: "garage-variant", title: "Every vehicle", detail: "Parts and milestones, as CSV and JSON" },
   { icon: "image-multiple-outline", title: "Photos and receipts", detail: "At the largest size we keep" },
   { icon: "account-circle-outline", title: "Your activity", detail: "Profile, follows, comments and events" },
@@ -46,19 +43,7 @@ export function AccountExportScreen(): ReactElement {
       <Text variant="lead" tone="text2">
         Your build history is yours. Take all of it as one file, whenever you like.
       </Text>
-      <Card gap={16}>
-        {CONTENTS.map(({ icon, title, detail }) => (
-          <Row key={title} accessible gap={12}>
-            <IconTile name={icon} />
-            <Column grow>
-              <Text variant="strong">{title}</Text>
-              <Text variant="detail" tone="text2">
-                {detail}
-              </Text>
-            </Column>
-          </Row>
-        ))}
-      </Card>
+      <IconList items={CONTENTS} />
       <Notice
         hue="neutral"
         icon="lock"

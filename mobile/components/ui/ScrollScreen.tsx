@@ -4,16 +4,19 @@ import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomBar, PushedHeader, Screen, type HeaderProps } from "./Screen";
 
+interface Props extends HeaderProps {
+  /** Replaces the default header with its back button. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** A pushed screen of fixed content: no list and no form. */
-export function ScrollScreen({
-  footer,
-  children,
-  ...header
-}: HeaderProps & { footer?: ReactNode; children: ReactNode }): ReactElement {
+export function ScrollScreen({ header, footer, children, ...headerProps }: Props): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + 24;
   return (
     <Screen>
-      <PushedHeader {...header} />
+      {header ?? <PushedHeader {...headerProps} />}
       <ScrollView
         contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
       >

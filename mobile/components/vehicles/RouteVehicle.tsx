@@ -3,6 +3,7 @@ import type { Vehicle } from "@domain/vehicles/vehicle";
 import { useVehicle } from "@lib/vehicles/vehicle";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { BlockGate } from "../safety/BlockGate";
 import { LoadedScreen, MissingScreen } from "../ui/LoadedScreen";
 
 const MISSING = { title: "This build isn't available", message: "It was deleted, or its garage is private." };
@@ -23,7 +24,7 @@ export function RouteVehicle({ ownerOnly, skeleton, children }: Props): ReactEle
         ownerOnly && vehicle.owner_id !== me.id ? (
           <MissingScreen title="This isn't your build" message="Only its owner can change it." />
         ) : (
-          children(vehicle)
+          <BlockGate ownerId={vehicle.owner_id}>{children(vehicle)}</BlockGate>
         )
       }
     </LoadedScreen>

@@ -7,6 +7,7 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafetyButton } from "../safety/SafetyButton";
 import { IconButton } from "../ui/Button";
 import { Column, Row } from "../ui/Layout";
 import { LightStatusBar } from "../ui/LightStatusBar";
@@ -77,6 +78,12 @@ export function VehicleBar({ vehicle, isSolid, children }: Props): ReactElement 
             onPress={() => router.navigate(`${route}/edit`)}
           />
         )}
+        <SafetyButton
+          kind={kind}
+          title={vehicleName(vehicle)}
+          target={{ type: "vehicle", id: vehicle.id }}
+          owner={{ id: vehicle.owner_id, handle: vehicle.owner_handle }}
+        />
       </Row>
       {children && <View style={styles.pinned}>{children}</View>}
     </View>

@@ -3,6 +3,7 @@ import { createProfileCall, setGarageVisibilityCall } from "@domain/accounts/cal
 import { handleSchema, type NewProfile, type Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
 import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
+import { FirebaseError } from "firebase/app";
 import { useDebounce } from "use-debounce";
 import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
@@ -20,7 +21,13 @@ export function useOwnProfile(): Loadable<Profile | null> {
   return useQuery({
     queryKey: ownProfileKey(uid),
     queryFn: uid ? () => readDoc<Profile>(paths.profile(uid)) : skipToken,
+    // A denied request can mean that the account has been suspended.
+    meta: { refetchOnDenial: true },
   });
+}
+
+export function invalidateOwnProfile(uid: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ownProfileKey(uid) });
 }
 
 /** Shows a change that the server has accepted. */
@@ -32,13 +39,18 @@ export async function createProfile(choices: NewProfile): Promise<void> {
   rememberOwnProfile(await call(createProfileCall, choices));
 }
 
+/** The form validates every other input of `createProfile`, so this error is the server's handle policy. */
+export function isHandleRejection(error: unknown): boolean {
+  return error instanceof FirebaseError && error.code === "functions/invalid-argument";
+}
+
 export async function setGarageVisibility(me: Profile, garage_public: boolean): Promise<void> {
   try {
     await call(setGarageVisibilityCall, { garage_public });
     rememberOwnProfile({ ...me, garage_public });
   } catch (error) {
     // A call that timed out may have landed, and the switch must not say private of a public garage.
-    void queryClient.invalidateQueries({ queryKey: ownProfileKey(me.id) });
+    void invalidateOwnProfile(me.id);
     throw error;
   }
 }

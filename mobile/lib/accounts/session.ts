@@ -97,9 +97,14 @@ export async function signIn({ email, password }: Credentials): Promise<void> {
   await read(() => signInWithEmailAndPassword(services().firebase.auth, email, password));
 }
 
-export async function signOut(): Promise<void> {
-  await clearPushToken();
+/** Signs out on this device and wipes its offline copy, without any request. */
+export async function endLocalSession(): Promise<void> {
   // Cleared first, so that `handleSignedOut` does not treat this as an expired session.
   useAccountState.setState({ account: null });
   await Promise.all([clearSession(), services().firebase.auth.signOut()]);
+}
+
+export async function signOut(): Promise<void> {
+  await clearPushToken();
+  await endLocalSession();
 }

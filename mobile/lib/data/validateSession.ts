@@ -2,19 +2,36 @@ import { services } from "@context/services";
 import { Refusal } from "@utils/Refusal";
 import { noop } from "es-toolkit";
 import { FirebaseError } from "firebase/app";
+import { queryClient } from "./queryClient";
 
-/** How the rules and the callables reject a revoked session. */
-const AUTHORIZATION_ERROR_CODES = ["permission-denied", "unauthenticated", "functions/unauthenticated"];
+/** How the rules and the callables reject a revoked session or a suspended account. */
+const AUTHORIZATION_ERROR_CODES = [
+  "permission-denied",
+  "unauthenticated",
+  "functions/permission-denied",
+  "functions/unauthenticated",
+];
 
 /** Reloads the Auth user. The SDK signs out if the session was revoked or the account deleted or disabled. */
 export async function validateSession(): Promise<void> {
   await services().firebase.auth.currentUser?.reload().catch(noop);
 }
 
+/** Refetches the queries marked with `meta.refetchOnDenial`, which hold the user's permissions. */
+function refetchPermissions(): void {
+  void queryClient.refetchQueries(
+    { predicate: ({ meta }) => meta?.refetchOnDenial === true },
+    { cancelRefetch: false },
+  );
+}
+
 /** Rethrows `error`, replaced by a clearer one if it was caused by an ended session. */
 export async function rethrowWithSessionCheck(error: unknown): Promise<never> {
   if (!(error instanceof FirebaseError && AUTHORIZATION_ERROR_CODES.includes(error.code))) throw error;
   await validateSession();
-  if (services().firebase.auth.currentUser) throw error;
-  throw new Refusal("You were signed out before that went through. Try again.", { cause: error });
+  if (!services().firebase.auth.currentUser) {
+    throw new Refusal("You were signed out before that went through. Try again.", { cause: error });
+  }
+  refetchPermissions();
+  throw error;
 }

@@ -5,10 +5,11 @@ import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { serverTimestamp } from "firebase/firestore";
 import { commit, docAt, readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
-import { amendQuery } from "../data/queryClient";
+import { amendQuery, queryClient } from "../data/queryClient";
 import { requireOnline } from "../data/request";
 import { updateVisitedVehicle } from "../vehicles/visitedVehicle";
 import {
+  BUILD_LIST_KEY,
   FEED_KEY,
   findCachedFollowState,
   FOLLOWED_LIST_KEY,
@@ -38,6 +39,13 @@ export function useIsFollowed(vehicleId: string): Loadable<boolean> {
 export function useFollowCount(): Loadable<number> {
   const uid = useMe().id;
   return useQuery({ queryKey: FOLLOW_COUNT_KEY, queryFn: () => countFollows(uid) });
+}
+
+/** Marks every cached follow state as stale, after the server has removed follows. */
+export function invalidateFollows(): void {
+  void queryClient.invalidateQueries({ queryKey: FOLLOW_COUNT_KEY });
+  invalidateBuildList(FEED_KEY);
+  invalidateBuildList(BUILD_LIST_KEY);
 }
 
 function cacheFollowState(vehicleId: string, isFollowed: boolean): void {

@@ -1,3 +1,4 @@
+import { useVisibleItems } from "@context/hiddenAuthors";
 import { useMe } from "@context/session";
 import type { Attendee } from "@domain/events/attendance";
 import { hasSearchKey, toSearchKey } from "@domain/events/attendeeSearch";
@@ -28,7 +29,7 @@ export function canSeePlates({ event, role }: EventDetail): boolean {
  * Returns the attendees in pages, or those that match `searchText`.
  * A fully loaded list is searched on the device, which also works without a connection.
  */
-export function useAttendees(detail: EventDetail, searchText: string): Paged<Attendee> {
+function useMatchingAttendees(detail: EventDetail, searchText: string): Paged<Attendee> {
   const scope = { eventId: detail.event.id, includesPlates: canSeePlates(detail) };
   const pages = usePages(getAttendeesKey(scope.eventId, "pages"), () => readAttendeePage(scope), {
     staleTime: 0,
@@ -49,6 +50,12 @@ export function useAttendees(detail: EventDetail, searchText: string): Paged<Att
   return { data, error, refetch };
 }
 
+/** Returns the result of `useMatchingAttendees` without hidden users. */
+export function useAttendees(detail: EventDetail, searchText: string): Paged<Attendee> {
+  const attendees = useMatchingAttendees(detail, searchText);
+  return { ...attendees, data: useVisibleItems(attendees.data, "user_id") };
+}
+
 /** Returns the first few attendees, or none for a member who may not see the list. */
 export function useAttendeePreview({ event, role }: EventDetail): Attendee[] {
   const isVisible = isParticipant(role) && event.attendee_count > 0;
@@ -57,7 +64,7 @@ export function useAttendeePreview({ event, role }: EventDetail): Attendee[] {
     queryFn: () => readAttendeePage({ eventId: event.id, includesPlates: false }, PREVIEW_SIZE),
     enabled: isVisible,
   });
-  return isVisible && data ? data.items : [];
+  return useVisibleItems(isVisible ? data?.items : undefined, "user_id") ?? [];
 }
 
 /** Returns the plate that the member gave for the event, once it has loaded. */

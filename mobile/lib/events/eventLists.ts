@@ -1,3 +1,4 @@
+import { useVisibleItems } from "@context/hiddenAuthors";
 import {
   findEventsCall,
   listOwnEventsCall,
@@ -69,16 +70,17 @@ export function useEventResults(filter: EventFilter, circle: SearchCircle | null
   }, [filter, events]);
 
   const savedEvents = isEqual(lastSearch?.filter, filter) ? lastSearch?.events : undefined;
-  return { ...results, data: events ?? savedEvents };
+  return { ...results, data: useVisibleItems(events ?? savedEvents, "host_id") };
 }
 
 /** Returns the events that the member attends or hosts, private ones included. */
 export function useOwnEvents(query: OwnEventsQuery): Paged<ListedEvent> {
-  return usePages([...OWN_EVENTS_KEY, query.role, query.period], async () => {
+  const events = usePages([...OWN_EVENTS_KEY, query.role, query.period], async () => {
     const page = await readEventPage(listOwnEventsCall, query);
     void syncReminders(page.items);
     return page;
   });
+  return { ...events, data: useVisibleItems(events.data, "host_id") };
 }
 
 function getCachedEvents(queryKey: readonly unknown[]): ListedEvent[] {

@@ -2,9 +2,8 @@ import type { SubmittedPart } from "@domain/catalog/part";
 import { reviewPartCall, type ReviewDecision } from "@domain/moderation/calls";
 import { findSimilarParts, type SimilarParts } from "@domain/moderation/similarParts";
 import { paths } from "@domain/store/paths";
-import { useQuery, type InfiniteData } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { toastDone, toastProblem } from "@utils/toast";
-import { FirebaseError } from "firebase/app";
 import { getCountFromServer, orderBy, query, where, type Query } from "firebase/firestore";
 import { CATALOG_KEY, invalidateCatalog } from "../catalog/cache";
 import { readParts } from "../catalog/searchCatalog";
@@ -12,9 +11,11 @@ import { fetchVocabulary } from "../catalog/vocabulary";
 import { collectionAt, readPage, type Page } from "../data/firestore";
 import { usePages, type Loadable, type Paged } from "../data/loadable";
 import { describeProblem } from "../data/problems";
-import { amendQuery, queryClient } from "../data/queryClient";
+import { queryClient } from "../data/queryClient";
+import { removeCachedItems } from "../data/removeCachedItems";
 import { call, read } from "../data/request";
 import { refreshModeratorClaim } from "./access";
+import { isReviewConflict } from "./isReviewConflict";
 
 const QUEUE_KEY = ["moderation", "parts"];
 const COUNT_KEY = ["moderation", "part-count"];
@@ -62,22 +63,11 @@ export function useSimilarParts(part: SubmittedPart): Loadable<SimilarParts> {
   });
 }
 
-function removeFromQueue(partId: string): void {
-  amendQuery<InfiniteData<Page<SubmittedPart>>>(QUEUE_KEY, (queue) => ({
-    ...queue,
-    pages: queue.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => id !== partId) })),
-  }));
-}
-
-function isReviewConflict(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === "functions/aborted";
-}
-
 /** If another moderator or the submitter changed the part first, this reports it and reloads the queue instead of throwing. */
 export async function reviewPart(part: SubmittedPart, decision: ReviewDecision): Promise<void> {
   try {
     await call(reviewPartCall, { part_id: part.id, submitted_at: part.submitted_at, decision });
-    removeFromQueue(part.id);
+    removeCachedItems<SubmittedPart>(QUEUE_KEY, ({ id }) => id === part.id);
     toastDone(CONFIRMATIONS[decision.action]);
   } catch (error) {
     if (!isReviewConflict(error)) throw error;

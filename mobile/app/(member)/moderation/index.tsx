@@ -1,4 +1,4 @@
-import { PartQueue } from "@components/moderation/parts/PartQueue";
+import { ModerationSegments } from "@components/moderation/ModerationSegments";
 import { IconButton } from "@components/ui/Button";
 import { PushedHeader, Screen } from "@components/ui/Screen";
 import { router } from "expo-router";
@@ -15,7 +15,7 @@ export default function ModerationRoute(): ReactElement {
   return (
     <Screen>
       <PushedHeader title="Moderation queue" action={moderatorsButton} />
-      <PartQueue />
+      <ModerationSegments />
     </Screen>
   );
 }

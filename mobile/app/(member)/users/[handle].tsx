@@ -1,4 +1,5 @@
 import { PublicProfile } from "@components/accounts/PublicProfile";
+import { BlockGate } from "@components/safety/BlockGate";
 import { LoadedScreen } from "@components/ui/LoadedScreen";
 import { PhotoCardsSkeleton } from "@components/ui/Skeleton";
 import { useMe } from "@context/session";
@@ -16,7 +17,11 @@ export default function UserRoute(): ReactElement {
   const source = useProfileByHandle(useLocalSearchParams<{ handle: string }>().handle);
   return (
     <LoadedScreen source={source} skeleton={<PhotoCardsSkeleton />} missing={MISSING}>
-      {(profile) => <PublicProfile profile={profile.id === me.id ? me : profile} />}
+      {(profile) => (
+        <BlockGate ownerId={profile.id}>
+          <PublicProfile profile={profile.id === me.id ? me : profile} />
+        </BlockGate>
+      )}
     </LoadedScreen>
   );
 }

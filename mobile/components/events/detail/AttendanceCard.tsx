@@ -72,13 +72,13 @@ function AttendeesRow({ detail }: { detail: EventDetail }): ReactElement {
   );
 }
 
-function HostRow({ event: { host_handle, host_avatar_url } }: { event: CarEvent }): ReactElement {
+function HostRow({ handle, avatarUrl }: { handle: string; avatarUrl: string | null }): ReactElement {
   return (
-    <Tap style={useStyles().row} onPress={() => router.navigate(`/users/${host_handle}`)}>
-      <Avatar handle={host_handle} url={host_avatar_url} size={28} />
+    <Tap style={useStyles().row} onPress={() => router.navigate(`/users/${handle}`)}>
+      <Avatar handle={handle} url={avatarUrl} size={28} />
       <Column grow>
         <Text tone="text2" numberOfLines={1}>
-          Hosted by <Text variant="strong">@{host_handle}</Text>
+          Hosted by <Text variant="strong">@{handle}</Text>
         </Text>
       </Column>
       <Icon name="chevron-right" tone="text3" />
@@ -87,11 +87,12 @@ function HostRow({ event: { host_handle, host_avatar_url } }: { event: CarEvent 
 }
 
 export function AttendanceCard({ detail, phase }: { detail: EventDetail; phase: EventPhase }): ReactElement {
+  const { host_handle, host_avatar_url } = detail.event;
   return (
     <Menu>
       <CapacityMeter event={detail.event} phase={phase} />
       {isParticipant(detail.role) && <AttendeesRow detail={detail} />}
-      <HostRow event={detail.event} />
+      {host_handle !== null && <HostRow handle={host_handle} avatarUrl={host_avatar_url} />}
     </Menu>
   );
 }

@@ -7,6 +7,7 @@ import { goBack } from "@utils/navigation";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafetyButton } from "../../safety/SafetyButton";
 import { Button, IconButton } from "../../ui/Button";
 import { Row } from "../../ui/Layout";
 import { ShareButton } from "../../ui/ShareButton";
@@ -54,7 +55,16 @@ export function EventTopBar({ event, isOpaque }: { event: CarEvent; isOpaque: bo
           {event.title}
         </Text>
       )}
-      <ShareButton title={event.title} route={`/events/${event.id}`} />
+      <Row>
+        <ShareButton title={event.title} route={`/events/${event.id}`} />
+        {event.host_id !== null && event.host_handle !== null && (
+          <SafetyButton
+            title={event.title}
+            target={{ type: "event", id: event.id }}
+            owner={{ id: event.host_id, handle: event.host_handle }}
+          />
+        )}
+      </Row>
     </Row>
   );
 }

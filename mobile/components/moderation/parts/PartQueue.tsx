@@ -9,7 +9,6 @@ import { Column } from "../../ui/Layout";
 import { List } from "../../ui/List";
 import { ConnectionBanner } from "../../ui/Notice";
 import { SectionTitle } from "../../ui/SectionTitle";
-import { PendingCountTag } from "../PendingCountTag";
 import { EditPartSheet } from "./EditPartSheet";
 import { MergeSheet } from "./MergeSheet";
 import { RejectSheet } from "./RejectSheet";
@@ -28,9 +27,7 @@ export function PartQueue(): ReactElement {
         header={
           <Column gap={CARD_GAP} style={styles.header}>
             <ConnectionBanner source={queue} />
-            <SectionTitle minor title="Oldest first">
-              <PendingCountTag />
-            </SectionTitle>
+            <SectionTitle minor title="Oldest first" />
           </Column>
         }
         skeleton={<ReviewCardsSkeleton />}
