@@ -5,12 +5,14 @@ import { diskPhotoStorage } from "../stand-ins/diskPhotoStorage";
 import { createMailbox } from "../stand-ins/mailbox";
 import { outboxPushSender } from "../stand-ins/outboxPushSender";
 import type { Stack } from "../tools/stack/layout";
+import { disableKeepAlive } from "./disableKeepAlive";
 import { startSchedule } from "./schedule";
 
 /** Written in by the bundler: the emulator first loads this file without the environment it was started in. */
 declare const STACK: Stack;
 
 initializeApp();
+disableKeepAlive();
 
 const services: ServerServices = {
   mail: createMailbox(STACK.mailFile),
