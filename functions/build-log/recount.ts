@@ -63,6 +63,7 @@ export function acquireBulkLease(vehicleId: string): Promise<void> {
       ...(totals === null && { revision: 0, recent_changes: [] }),
       covered_until: Timestamp.fromMillis(Date.now() + BULK_LEASE_MS),
       is_recount_due: true,
+      deleted_id_prefix: null,
     },
   }));
 }
@@ -89,6 +90,8 @@ export async function recountChange(
   // Read outside the transaction, so that the skipped triggers of a bulk write take no locks.
   const lease = await readDoc<StoredTotals>(paths.totals(owner_id, id));
   if (change.committed_at < (lease?.covered_until ?? 0)) return;
+  // A deletion has no commit time, and its event time can be later than the recount that included it.
+  if (lease?.deleted_id_prefix && change.id.startsWith(lease.deleted_id_prefix)) return;
   // The lease has expired, so a bulk write crashed before its recount.
   if (lease?.is_recount_due) return recountVehicle(id);
 

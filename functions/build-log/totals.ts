@@ -5,12 +5,14 @@ import { paths } from "@domain/store/paths";
 import { AggregateField, FieldValue, type DocumentData, type Transaction } from "firebase-admin/firestore";
 import { collectionAt, countDocs } from "../shared/firestore";
 
-/** `BuildTotals` with the fields that only the server reads. Both are absent until the first full recount. */
+/** `BuildTotals` with the fields that only the server reads. They are absent until the first full recount. */
 export interface StoredTotals extends BuildTotals {
   /** Triggers skip changes committed before this time, because a full recount includes them. */
   covered_until?: Instant;
   /** True from the start of a bulk write until its full recount. */
   is_recount_due?: boolean;
+  /** Set if the latest bulk write deleted every entry whose id starts with this. Triggers skip those entries. */
+  deleted_id_prefix?: string | null;
 }
 
 async function sumSpentCents(vehicleId: string, transaction: Transaction): Promise<number> {
