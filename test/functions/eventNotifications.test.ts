@@ -80,21 +80,17 @@ describe("attendees", () => {
     });
   });
 
-  test(
-    "are each notified once when a change for 5,000 is delivered twice",
-    { timeout: 180_000 },
-    async () => {
-      const { event, attendeeIds } = await createAttendedEvent(850);
-      // The emulator scans a collection for every query, so these documents would slow down other tests.
-      onTestFinished(async () => {
-        await deleteEach(collectionAt(paths.attendances).where("event_id", "==", event.id));
-        await deleteEach(collectionAt(paths.notifications).where("target_id", "==", event.id));
-      });
-      await deliverChange(event, { ...event, status: "cancelled" });
-      await deliverChange(event, { ...event, status: "cancelled" });
-      expect(await readRecipientIds(event.id)).toEqual(attendeeIds);
-    },
-  );
+  test("are each notified once across several pages when a change is delivered twice", async () => {
+    const { event, attendeeIds } = await createAttendedEvent(850);
+    // The emulator scans a collection for every query, so these documents would slow down other tests.
+    onTestFinished(async () => {
+      await deleteEach(collectionAt(paths.attendances).where("event_id", "==", event.id));
+      await deleteEach(collectionAt(paths.notifications).where("target_id", "==", event.id));
+    });
+    await deliverChange(event, { ...event, status: "cancelled" });
+    await deliverChange(event, { ...event, status: "cancelled" });
+    expect(await readRecipientIds(event.id)).toEqual(attendeeIds);
+  });
 });
 
 describe("followers of the host's vehicles", () => {
