@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { describeProblem } from "@lib/data/problems";
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
@@ -24,7 +24,11 @@ export function useForm<Typed extends FieldValues, Value>(
   schema: z.ZodType<Value, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
 ): Form<Typed, Value> {
-  const form = useHookForm<Typed, unknown, Value>({ resolver: zodResolver(schema), defaultValues });
+  // zodResolver would bundle a second, CommonJS copy of zod.
+  const form = useHookForm<Typed, unknown, Value>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues,
+  });
   const [problem, setProblem] = useState<string | null>(null);
   const underWay = useRef(false);
 
