@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { LOOPBACK, PROJECT_ID } from "../../stand-ins/ports";
 import type { Stack } from "../stack/layout";
 import { Problem } from "../stack/lifetime";
-import type { Index } from "./indexConfig";
+import type { Index, IndexField } from "./indexConfig";
 
 interface ReportedIndex extends Omit<Index, "collectionGroup"> {
   /** projects/ID/databases/ID/collectionGroups/ID/indexes/_ */
@@ -15,17 +15,28 @@ function getUsageFile(stack: Stack): string {
   return join(stack.folder, "index-usage.json");
 }
 
-export function parseReportedIndex({ name, queryScope, fields }: ReportedIndex): Index {
-  const [, collectionGroup] = /\/collectionGroups\/([^/]+)\//.exec(name) ?? [];
-  if (!collectionGroup) throw new Error(`Index name has no collection id: ${name}`);
-  // The index file omits a trailing `__name__` that has the direction of the field before it.
+/** A field that is both filtered and sorted is reported twice. An index lists it once, at its sort position. */
+function removeDuplicateFields(fields: IndexField[]): IndexField[] {
+  return fields.filter(
+    (field) => field === fields.findLast(({ fieldPath }) => fieldPath === field.fieldPath),
+  );
+}
+
+/** The index file omits a trailing `__name__` that has the direction of the field before it. */
+function removeImplicitName(fields: IndexField[]): IndexField[] {
   const [previous, last] = [fields.at(-2), fields.at(-1)];
   const isImplicit =
     previous && last?.fieldPath === "__name__" && last.order === (previous.order ?? "ASCENDING");
+  return isImplicit ? fields.slice(0, -1) : fields;
+}
+
+export function parseReportedIndex({ name, queryScope, fields }: ReportedIndex): Index {
+  const [, collectionGroup] = /\/collectionGroups\/([^/]+)\//.exec(name) ?? [];
+  if (!collectionGroup) throw new Error(`Index name has no collection id: ${name}`);
   return {
     collectionGroup,
     queryScope,
-    fields: isImplicit ? (fields.slice(0, -1) as Index["fields"]) : fields,
+    fields: removeImplicitName(removeDuplicateFields(fields)) as Index["fields"],
   };
 }
 
