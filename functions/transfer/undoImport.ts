@@ -18,14 +18,18 @@ export async function undoImport(
     .orderBy(FieldPath.documentId())
     .startAt(prefix)
     .endAt(`${prefix}\uf8ff`)
-    .limit(CHUNK_SIZES.write)
+    .limit(CHUNK_SIZES.write + 1)
     .select()
     .get();
   if (docs.length === 0) return { has_more: false };
 
   await acquireBulkLease(vehicle_id);
   const batch = getFirestore().batch();
-  for (const { ref } of docs) batch.delete(ref).delete(docAt(paths.cost(vehicle_id, ref.id)));
+  for (const { ref } of docs.slice(0, CHUNK_SIZES.write)) {
+    batch.delete(ref).delete(docAt(paths.cost(vehicle_id, ref.id)));
+  }
+  const hasMore = docs.length > CHUNK_SIZES.write;
+  if (!hasMore) batch.update(docAt(paths.totals(caller.id, vehicle_id)), { deleted_id_prefix: prefix });
   await batch.commit();
-  return { has_more: docs.length === CHUNK_SIZES.write };
+  return { has_more: hasMore };
 }

@@ -11,6 +11,7 @@ import type { ImportEntry } from "@domain/transfer/import/entry";
 import type { MatchQuery } from "@domain/transfer/import/matchPart";
 import { CHUNK_SIZES } from "@domain/transfer/limits";
 import type { Vehicle } from "@domain/vehicles/vehicle";
+import { recountChange } from "@functions/build-log/recount";
 import type { StoredTotals } from "@functions/build-log/totals";
 import { finishAbandonedImports } from "@functions/transfer/finishImport";
 import { readVehicle } from "@functions/vehicles/readVehicle";
@@ -209,6 +210,19 @@ describe("undoImport", () => {
       activity: null,
       activity_at: vehicle.created_at,
     });
+  });
+
+  test("a deletion trigger that arrives after the recount does not recount again", async () => {
+    await sendEntries([buildEntry()]);
+    const [record] = await readRecords();
+    await undoImport();
+    await finishImport();
+    await recountChange(
+      vehicle,
+      { kind: "record", id: record?.id ?? "", committed_at: Date.now() + 60_000 },
+      null,
+    );
+    expect(await readTotals()).toMatchObject({ revision: 1 });
   });
 
   test("deletes a large import a chunk at a time", async () => {

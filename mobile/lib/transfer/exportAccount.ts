@@ -14,7 +14,7 @@ import { readAccountData, readOwnVehicles } from "./readAccountData";
 
 const README = `Your Wrenchfolio data
 
-account.json      Your profile, follows, comments, submitted parts and events
+account.json      Your profile, follows, blocks, comments, submitted parts and events
 photos/           Your profile photo
 vehicles/         A folder for each vehicle:
   vehicle.json    The vehicle, its parts and its milestones

@@ -31,8 +31,9 @@ async function readAttendances(uid: string): Promise<object[]> {
 export async function readAccountData(profile: Profile): Promise<object> {
   const { auth, db } = services().firebase;
   const uid = profile.id;
-  const [follows, comments, submittedParts, hosted_events, attendances] = await Promise.all([
+  const [follows, blocks, comments, submittedParts, hosted_events, attendances] = await Promise.all([
     readOwned(collectionAt(paths.follows), "follower_id", uid),
+    readAll(query(collectionAt(paths.blocks(uid)), where("is_blocker", "==", true))),
     readOwned(collectionGroup(db, "comments"), "author_id", uid),
     readOwned<StoredPart>(collectionAt(paths.parts), "submitted_by", uid),
     readOwned(collectionAt(paths.events), "host_id", uid),
@@ -42,6 +43,7 @@ export async function readAccountData(profile: Profile): Promise<object> {
     email: auth.currentUser?.email,
     profile,
     follows,
+    blocks,
     comments,
     submitted_parts: submittedParts.map((part) => omit(part, ["keys"])),
     hosted_events,
