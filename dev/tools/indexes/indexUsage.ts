@@ -17,9 +17,8 @@ function getUsageFile(stack: Stack): string {
 
 /** A field that is both filtered and sorted is reported twice. An index lists it once, at its sort position. */
 function removeDuplicateFields(fields: IndexField[]): IndexField[] {
-  return fields.filter(
-    (field) => field === fields.findLast(({ fieldPath }) => fieldPath === field.fieldPath),
-  );
+  const fieldPaths = fields.map(({ fieldPath }) => fieldPath);
+  return fields.filter(({ fieldPath }, index) => index === fieldPaths.lastIndexOf(fieldPath));
 }
 
 /** The index file omits a trailing `__name__` that has the direction of the field before it. */
