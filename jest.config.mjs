@@ -3,7 +3,7 @@ import preset from "jest-expo/jest-preset.js";
 
 const tsconfig = JSON.parse(readFileSync(new URL("tsconfig.base.json", import.meta.url), "utf8"));
 const [nodeModulesPattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
-const ES_MODULE_PACKAGES = ["firebase", "@firebase", "@shopify/flash-list", "d3-", "internmap"];
+const ES_MODULE_PACKAGES = ["firebase", "@firebase", "@exodus/bytes", "d3-", "internmap"];
 
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
 

@@ -44,3 +44,6 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Hermes has no Buffer. When it exists, @exodus/bytes mistakes Expo's UTF-8-only TextDecoder for Node's.
+Reflect.deleteProperty(globalThis, "Buffer");
