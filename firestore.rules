@@ -5,38 +5,38 @@ rules_version = '2';
 service cloud.firestore {
   match /databases/{database}/documents {
 
-    // Who is asking
+    // Authorization
 
-    function signedIn() {
+    function isSignedIn() {
       return request.auth != null;
     }
 
     function isUser(uid) {
-      return signedIn() && request.auth.uid == uid;
+      return isSignedIn() && request.auth.uid == uid;
     }
 
-    function profileOf(uid) {
+    function getProfile(uid) {
       return get(/databases/$(database)/documents/profiles/$(uid)).data;
     }
 
-    function vehicleOf(id) {
+    function getVehicle(id) {
       return get(/databases/$(database)/documents/vehicles/$(id)).data;
     }
 
-    function notRevoked() {
+    function isSessionValid() {
       let revocation = /databases/$(database)/documents/profiles/$(request.auth.uid)/private/revocation;
       return !exists(revocation)
         || request.auth.token.auth_time * 1000 >= get(revocation).data.revoked_at.toMillis();
     }
 
     // A token outlives a suspension, a revocation or a role by up to an hour, so each is checked live.
-    function writesAs(uid) {
-      return isUser(uid) && !profileOf(uid).suspended && notRevoked();
+    function canWriteAs(uid) {
+      return isUser(uid) && !getProfile(uid).suspended && isSessionValid();
     }
 
     function isModerator() {
-      return signedIn() && request.auth.token.get('moderator', false) == true
-        && profileOf(request.auth.uid).is_moderator && !profileOf(request.auth.uid).suspended;
+      return isSignedIn() && request.auth.token.get('moderator', false) == true
+        && getProfile(request.auth.uid).is_moderator && !getProfile(request.auth.uid).suspended;
     }
 
     // The server stores a block under both users, so one lookup checks both directions.
@@ -48,39 +48,39 @@ service cloud.firestore {
       return profile.garage_public && !profile.suspended;
     }
 
-    function canSee(vehicle) {
-      return signedIn() && (isUser(vehicle.owner_id) || isGarageVisible(profileOf(vehicle.owner_id)));
+    function canReadVehicle(vehicle) {
+      return isSignedIn() && (isUser(vehicle.owner_id) || isGarageVisible(getProfile(vehicle.owner_id)));
     }
 
-    function isStanding(vehicle) {
+    function isActive(vehicle) {
       return !('deleting' in vehicle);
     }
 
-    function canEdit(vehicle) {
-      return writesAs(vehicle.owner_id) && isStanding(vehicle);
+    function canEditVehicle(vehicle) {
+      return canWriteAs(vehicle.owner_id) && isActive(vehicle);
     }
 
     function canInteractWith(vehicle) {
-      return isStanding(vehicle) && isGarageVisible(profileOf(vehicle.owner_id)) && !hasBlockWith(vehicle.owner_id);
+      return isActive(vehicle) && isGarageVisible(getProfile(vehicle.owner_id)) && !hasBlockWith(vehicle.owner_id);
     }
 
-    // What is being written
+    // Validation
 
-    function incoming() {
+    function getNewData() {
       return request.resource.data;
     }
 
-    function changed() {
-      return incoming().diff(resource.data).affectedKeys();
+    function getChangedKeys() {
+      return getNewData().diff(resource.data).affectedKeys();
     }
 
-    function hasExactly(keys) {
-      return incoming().keys().toSet() == keys.toSet();
+    function hasExactKeys(keys) {
+      return getNewData().keys().toSet() == keys.toSet();
     }
 
     // A retried create arrives as an update that stamps the time again.
-    function stampedOrKept(key) {
-      return incoming()[key] == request.time || (resource != null && incoming()[key] == resource.data[key]);
+    function isValidTimestamp(key) {
+      return getNewData()[key] == request.time || (resource != null && getNewData()[key] == resource.data[key]);
     }
 
     function isId(value) {
@@ -99,12 +99,12 @@ service cloud.firestore {
       return value == null || (value is int && value >= 0 && value <= max);
     }
 
-    function dayPattern() {
+    function getDayPattern() {
       return '(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
     }
 
     function isDayOrNull(value) {
-      return value == null || value.matches(dayPattern());
+      return value == null || value.matches(getDayPattern());
     }
 
     // Rules have no loops, so a list is checked as its joined text.
@@ -114,30 +114,30 @@ service cloud.firestore {
           && (values.join(' ') + ' ').matches('(' + pattern + ' )+')));
     }
 
-    // The URL of a photo in one of the writer's own folders.
-    function photoPattern(folder) {
-      return 'https?://[^ ]{1,200}/' + request.auth.uid + '/' + folder + '/[A-Za-z0-9-]{1,64}';
+    // Matches the URL of a photo in `directory` under the caller's uid.
+    function getPhotoPattern(directory) {
+      return 'https?://[^ ]{1,200}/' + request.auth.uid + '/' + directory + '/[A-Za-z0-9-]{1,64}';
     }
 
-    function isPhotoOrNull(value, folder) {
-      return value == null || value.matches(photoPattern(folder));
+    function isPhotoOrNull(value, directory) {
+      return value == null || value.matches(getPhotoPattern(directory));
     }
 
     // Accounts
 
     match /handles/{handle} {
-      allow get: if signedIn();
+      allow get: if isSignedIn();
     }
 
     match /profiles/{uid} {
-      allow read: if signedIn();
-      allow update: if writesAs(uid) && changed().hasOnly(['bio', 'avatar_url'])
-        && isTextOrNull(incoming().bio, 160) && isPhotoOrNull(incoming().avatar_url, 'avatar');
+      allow read: if isSignedIn();
+      allow update: if canWriteAs(uid) && getChangedKeys().hasOnly(['bio', 'avatar_url'])
+        && isTextOrNull(getNewData().bio, 160) && isPhotoOrNull(getNewData().avatar_url, 'avatar');
 
       match /private/{name} {
         allow read: if isUser(uid);
-        allow create, update: if name == 'settings' && writesAs(uid)
-          && hasExactly(['push_token']) && isTextOrNull(incoming().push_token, 4096);
+        allow create, update: if name == 'settings' && canWriteAs(uid)
+          && hasExactKeys(['push_token']) && isTextOrNull(getNewData().push_token, 4096);
       }
 
       match /totals/{vehicleId} {
@@ -152,7 +152,7 @@ service cloud.firestore {
     // Vehicles and their logs
 
     match /vehicles/{vehicleId} {
-      function formFields() {
+      function getFormFields() {
         return ['year', 'make', 'model', 'trim', 'nickname', 'description', 'photo_urls',
           'odometer_unit', 'previously_owned', 'created_at', 'updated_at'];
       }
@@ -162,26 +162,26 @@ service cloud.firestore {
         return v.year is int && v.year >= 1900 && v.year <= (request.time + duration.value(14, 'h')).year() + 1
           && isText(v.make, 40) && isText(v.model, 60) && isTextOrNull(v.trim, 60)
           && isTextOrNull(v.nickname, 40) && isTextOrNull(v.description, 2000)
-          && isListOf(v.photo_urls, photoPattern('vehicle/' + vehicleId), 10)
+          && isListOf(v.photo_urls, getPhotoPattern('vehicle/' + vehicleId), 10)
           && v.odometer_unit in ['mi', 'km'] && v.previously_owned is bool
-          && stampedOrKept('created_at') && v.updated_at == request.time;
+          && isValidTimestamp('created_at') && v.updated_at == request.time;
       }
 
-      allow get: if signedIn() && (resource == null || canSee(resource.data));
+      allow get: if isSignedIn() && (resource == null || canReadVehicle(resource.data));
       // A list across owners cannot look up each profile, so it relies on the copy that the server keeps.
-      allow list: if signedIn() && (resource.data.is_public == true || isUser(resource.data.owner_id));
-      allow create: if writesAs(incoming().owner_id) && isId(vehicleId) && incoming().id == vehicleId
-        && hasExactly(formFields().concat(['id', 'owner_id', 'is_public'])) && isVehicle(incoming())
-        && incoming().is_public == profileOf(request.auth.uid).garage_public;
-      allow update: if canEdit(resource.data) && changed().hasOnly(formFields()) && isVehicle(incoming());
+      allow list: if isSignedIn() && (resource.data.is_public == true || isUser(resource.data.owner_id));
+      allow create: if canWriteAs(getNewData().owner_id) && isId(vehicleId) && getNewData().id == vehicleId
+        && hasExactKeys(getFormFields().concat(['id', 'owner_id', 'is_public'])) && isVehicle(getNewData())
+        && getNewData().is_public == getProfile(request.auth.uid).garage_public;
+      allow update: if canEditVehicle(resource.data) && getChangedKeys().hasOnly(getFormFields()) && isVehicle(getNewData());
 
       match /installedParts/{recordId} {
-        function categories() {
+        function getCategories() {
           return ['engine', 'intake', 'exhaust', 'suspension', 'wheels', 'tires', 'brakes',
             'exterior', 'interior', 'electronics', 'other'];
         }
 
-        function partFields() {
+        function getPartFields() {
           return ['brand', 'name', 'part_number', 'category', 'status', 'reject_reason'];
         }
 
@@ -190,73 +190,73 @@ service cloud.firestore {
             && isText(r.name, 240) && isTextOrNull(r.brand, 80) && isTextOrNull(r.part_number, 80);
         }
 
-        function copiesItsPart(r) {
+        function matchesCatalogPart(r) {
           let part = get(/databases/$(database)/documents/parts/$(r.part_id)).data;
           return (part.status == 'verified' || isUser(part.submitted_by))
-            && r.diff(part).unchangedKeys().hasAll(partFields());
+            && r.diff(part).unchangedKeys().hasAll(getPartFields());
         }
 
-        function keepsItsPart() {
-          return resource != null && !changed().hasAny(partFields().concat(['part_id']));
+        function isPartUnchanged() {
+          return resource != null && !getChangedKeys().hasAny(getPartFields().concat(['part_id']));
         }
 
-        function hasSoundHistory(r) {
+        function hasValidHistory(r) {
           return r.state in ['planned', 'ordered', 'installed', 'removed']
             && isDayOrNull(r.installed_on) && isDayOrNull(r.removed_on)
             && (r.installed_on == null || r.state in ['installed', 'removed'])
             && (r.removed_on == null
               || (r.state == 'removed' && (r.installed_on == null || r.removed_on >= r.installed_on)))
-            && isListOf(r.earlier_periods, '(' + dayPattern() + ')?/(' + dayPattern() + ')?', 50);
+            && isListOf(r.earlier_periods, '(' + getDayPattern() + ')?/(' + getDayPattern() + ')?', 50);
         }
 
         function isRecord(r) {
-          return hasExactly(partFields().concat(['id', 'vehicle_id', 'part_id', 'category_order', 'state',
+          return hasExactKeys(getPartFields().concat(['id', 'vehicle_id', 'part_id', 'category_order', 'state',
               'quantity', 'installed_on', 'removed_on', 'earlier_periods', 'notes', 'photo_urls',
               'created_at', 'state_changed_at']))
             && isId(recordId) && r.id == recordId && r.vehicle_id == vehicleId
-            && (r.status == 'one_off' ? isOneOff(r) : keepsItsPart() || copiesItsPart(r))
-            && r.category == categories()[r.category_order] && hasSoundHistory(r)
+            && (r.status == 'one_off' ? isOneOff(r) : isPartUnchanged() || matchesCatalogPart(r))
+            && r.category == getCategories()[r.category_order] && hasValidHistory(r)
             && r.quantity is int && r.quantity >= 1 && r.quantity <= 999 && isTextOrNull(r.notes, 2000)
-            && isListOf(r.photo_urls, photoPattern('vehicle/' + vehicleId), 6)
-            && stampedOrKept('created_at') && stampedOrKept('state_changed_at');
+            && isListOf(r.photo_urls, getPhotoPattern('vehicle/' + vehicleId), 6)
+            && isValidTimestamp('created_at') && isValidTimestamp('state_changed_at');
         }
 
-        allow read: if isUser(vehicleOf(vehicleId).owner_id)
-          || (canSee(vehicleOf(vehicleId)) && resource.data.status in ['verified', 'one_off']
+        allow read: if isUser(getVehicle(vehicleId).owner_id)
+          || (canReadVehicle(getVehicle(vehicleId)) && resource.data.status in ['verified', 'one_off']
             && resource.data.state in ['installed', 'removed']);
-        allow create, update: if canEdit(vehicleOf(vehicleId)) && isRecord(incoming());
-        allow delete: if canEdit(vehicleOf(vehicleId));
+        allow create, update: if canEditVehicle(getVehicle(vehicleId)) && isRecord(getNewData());
+        allow delete: if canEditVehicle(getVehicle(vehicleId));
       }
 
       match /costs/{recordId} {
         function isCost(c) {
           let record = getAfter(/databases/$(database)/documents/vehicles/$(vehicleId)/installedParts/$(recordId));
-          return hasExactly(['id', 'state', 'cost_cents', 'receipt_url', 'private_note'])
+          return hasExactKeys(['id', 'state', 'cost_cents', 'receipt_url', 'private_note'])
             && c.id == recordId && c.state == record.data.state && isCountOrNull(c.cost_cents, 999999999)
             && isPhotoOrNull(c.receipt_url, 'receipt/' + vehicleId) && isTextOrNull(c.private_note, 2000);
         }
 
-        allow read: if isUser(vehicleOf(vehicleId).owner_id);
-        allow create, update: if canEdit(vehicleOf(vehicleId)) && isCost(incoming());
-        allow delete: if canEdit(vehicleOf(vehicleId));
+        allow read: if isUser(getVehicle(vehicleId).owner_id);
+        allow create, update: if canEditVehicle(getVehicle(vehicleId)) && isCost(getNewData());
+        allow delete: if canEditVehicle(getVehicle(vehicleId));
       }
 
       match /milestones/{milestoneId} {
         function isMilestone(m) {
-          return hasExactly(['id', 'vehicle_id', 'title', 'type', 'happened_on', 'odometer', 'note', 'photo_url',
+          return hasExactKeys(['id', 'vehicle_id', 'title', 'type', 'happened_on', 'odometer', 'note', 'photo_url',
               'power_hp', 'torque_lbft', 'time_kind', 'time_ms', 'created_at'])
             && isId(milestoneId) && m.id == milestoneId && m.vehicle_id == vehicleId
             && isText(m.title, 80) && m.type in ['purchase', 'install', 'dyno', 'show', 'track', 'other']
-            && m.happened_on.matches(dayPattern()) && isCountOrNull(m.odometer, 9999999)
+            && m.happened_on.matches(getDayPattern()) && isCountOrNull(m.odometer, 9999999)
             && isTextOrNull(m.note, 2000) && isPhotoOrNull(m.photo_url, 'vehicle/' + vehicleId)
             && isCountOrNull(m.power_hp, 20000) && isCountOrNull(m.torque_lbft, 20000)
             && m.time_kind in [null, 'lap', 'quarter_mile'] && isCountOrNull(m.time_ms, 3600000)
-            && stampedOrKept('created_at');
+            && isValidTimestamp('created_at');
         }
 
-        allow read: if canSee(vehicleOf(vehicleId));
-        allow create, update: if canEdit(vehicleOf(vehicleId)) && isMilestone(incoming());
-        allow delete: if canEdit(vehicleOf(vehicleId));
+        allow read: if canReadVehicle(getVehicle(vehicleId));
+        allow create, update: if canEditVehicle(getVehicle(vehicleId)) && isMilestone(getNewData());
+        allow delete: if canEditVehicle(getVehicle(vehicleId));
       }
 
       match /comments/{commentId} {
@@ -266,8 +266,8 @@ service cloud.firestore {
         }
 
         function isNewComment(c) {
-          let author = profileOf(c.author_id);
-          return hasExactly(['id', 'vehicle_id', 'author_id', 'author_handle', 'author_avatar_url', 'body',
+          let author = getProfile(c.author_id);
+          return hasExactKeys(['id', 'vehicle_id', 'author_id', 'author_handle', 'author_avatar_url', 'body',
               'reply_to_id', 'reply_to_handle', 'created_at', 'deleted'])
             && isId(commentId) && c.id == commentId && c.vehicle_id == vehicleId
             && c.author_handle == author.handle && c.author_avatar_url == author.avatar_url
@@ -276,17 +276,17 @@ service cloud.firestore {
         }
 
         function isRetry() {
-          return changed().hasOnly(['created_at']) && canInteractWith(vehicleOf(vehicleId)) && isNewComment(incoming());
+          return getChangedKeys().hasOnly(['created_at']) && canInteractWith(getVehicle(vehicleId)) && isNewComment(getNewData());
         }
 
         function isRemoval() {
-          return changed().hasOnly(['deleted', 'body']) && incoming().deleted == true && incoming().body == '';
+          return getChangedKeys().hasOnly(['deleted', 'body']) && getNewData().deleted == true && getNewData().body == '';
         }
 
-        allow read: if canSee(vehicleOf(vehicleId));
-        allow create: if writesAs(incoming().author_id) && canInteractWith(vehicleOf(vehicleId))
-          && isNewComment(incoming());
-        allow update: if writesAs(resource.data.author_id) && (isRemoval() || isRetry());
+        allow read: if canReadVehicle(getVehicle(vehicleId));
+        allow create: if canWriteAs(getNewData().author_id) && canInteractWith(getVehicle(vehicleId))
+          && isNewComment(getNewData());
+        allow update: if canWriteAs(resource.data.author_id) && (isRemoval() || isRetry());
       }
     }
 
@@ -298,43 +298,43 @@ service cloud.firestore {
     // Catalog
 
     match /brands/{brandId} {
-      allow read: if signedIn();
+      allow read: if isSignedIn();
     }
 
     match /catalogIndex/{name} {
-      allow read: if signedIn();
+      allow read: if isSignedIn();
     }
 
     match /parts/{partId} {
-      allow read: if signedIn()
+      allow read: if isSignedIn()
         && (resource.data.status == 'verified' || isUser(resource.data.submitted_by) || isModerator());
     }
 
     // Community
 
     match /follows/{followId} {
-      function follower() {
+      function getFollowerId() {
         return followId.split('_')[0];
       }
 
       function isFollow(f) {
-        let vehicle = vehicleOf(f.vehicle_id);
-        return hasExactly(['follower_id', 'vehicle_id', 'created_at', 'activity_at'])
+        let vehicle = getVehicle(f.vehicle_id);
+        return hasExactKeys(['follower_id', 'vehicle_id', 'created_at', 'activity_at'])
           && followId == f.follower_id + '_' + f.vehicle_id
           && f.created_at == request.time && f.activity_at == request.time
           && vehicle.owner_id != f.follower_id && canInteractWith(vehicle);
       }
 
-      allow get: if isUser(follower());
+      allow get: if isUser(getFollowerId());
       allow list: if isUser(resource.data.follower_id);
-      allow create, update: if writesAs(incoming().follower_id) && isFollow(incoming());
-      allow delete: if writesAs(follower());
+      allow create, update: if canWriteAs(getNewData().follower_id) && isFollow(getNewData());
+      allow delete: if canWriteAs(getFollowerId());
     }
 
     match /notifications/{notificationId} {
       allow read: if isUser(resource.data.user_id);
-      allow update: if writesAs(resource.data.user_id) && changed().hasOnly(['read']) && incoming().read is bool;
-      allow delete: if writesAs(resource.data.user_id);
+      allow update: if canWriteAs(resource.data.user_id) && getChangedKeys().hasOnly(['read']) && getNewData().read is bool;
+      allow delete: if canWriteAs(resource.data.user_id);
     }
 
     // Safety
@@ -350,21 +350,21 @@ service cloud.firestore {
 
     // Events
 
-    function hosts(eventId) {
+    function isHost(eventId) {
       return isUser(get(/databases/$(database)/documents/events/$(eventId)).data.host_id);
     }
 
-    function attends(eventId) {
-      return signedIn() && exists(/databases/$(database)/documents/attendances/$(eventId + '_' + request.auth.uid));
+    function isAttendee(eventId) {
+      return isSignedIn() && exists(/databases/$(database)/documents/attendances/$(eventId + '_' + request.auth.uid));
     }
 
     match /events/{eventId} {
       // Knowing a private event's id is the invitation.
-      allow get: if signedIn();
-      allow list: if signedIn() && (resource.data.is_public == true || isUser(resource.data.host_id));
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && (resource.data.is_public == true || isUser(resource.data.host_id));
 
       match /plates/{uid} {
-        allow read: if isUser(uid) || hosts(eventId);
+        allow read: if isUser(uid) || isHost(eventId);
       }
 
       match /removals/{uid} {
@@ -374,8 +374,8 @@ service cloud.firestore {
 
     match /attendances/{attendanceId} {
       allow get: if isUser(attendanceId.split('_')[1]);
-      allow read: if isUser(resource.data.user_id) || attends(resource.data.event_id)
-        || hosts(resource.data.event_id);
+      allow read: if isUser(resource.data.user_id) || isAttendee(resource.data.event_id)
+        || isHost(resource.data.event_id);
     }
   }
 }

@@ -10,7 +10,7 @@ import { createModerationFunctions } from "./moderation";
 import { createNotificationFunctions } from "./notifications";
 import { createSafetyFunctions } from "./safety";
 import type { ServerServices } from "./services";
-import type { FunctionSet } from "./shared/serve";
+import type { FunctionSet } from "./shared/callables";
 import { createTransferFunctions } from "./transfer";
 import { createVehicleFunctions } from "./vehicles";
 

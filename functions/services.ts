@@ -5,8 +5,8 @@ import type { MailSender } from "./shared/MailSender";
 export interface MediaCleaner {
   /** Removes every rendition of the photo at a path. */
   remove(path: string): Promise<void>;
-  /** Removes every photo beneath a folder. */
-  removeFolder(folder: string): Promise<void>;
+  /** Removes every photo under `directory`. */
+  removeDirectory(directory: string): Promise<void>;
 }
 
 /** What an entry hands to `createFunctions`. */

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { VEHICLE_LIMITS } from "@domain/vehicles/vehicle";
 import { memoize } from "es-toolkit";
 import sharp, { type Sharp } from "sharp";
@@ -23,7 +23,7 @@ export interface DemoPhotos {
   /** One of those pictures again, for a milestone or a part. `index` wraps around. */
   snapshot(vehicle: DemoVehicle, index: number): Promise<string>;
   avatar(vehicle: DemoVehicle): Promise<string>;
-  /** Any picture that sharp reads, SVG included, in one of `photoFolders`. */
+  /** Any picture that sharp reads, SVG included, in one of `photoDirectories`. */
   add(folder: string, picture: Buffer): Promise<string>;
 }
 
@@ -39,7 +39,7 @@ function readPhoto(file: string): Promise<Renditions> {
 
 /** Takes a vehicle's pictures from `sourceFolder` where a file's name matches it, and draws the rest. */
 export function demoPhotos(stack: Stack, sourceFolder = ""): DemoPhotos {
-  const storage = diskPhotoStorage(stack.photoFolder);
+  const storage = diskPhotoStorage(stack.photoDirectory);
   const matched = matchPhotos(sourceFolder ? readdirSync(sourceFolder) : [], VEHICLES);
 
   const picturesOf = memoize(
@@ -64,7 +64,7 @@ export function demoPhotos(stack: Stack, sourceFolder = ""): DemoPhotos {
     return `${stack.photosUrl}/${path}`;
   }
 
-  const folderOf = ({ owner_id, id }: DemoVehicle): string => photoFolders.vehicle(owner_id, id);
+  const folderOf = ({ owner_id, id }: DemoVehicle): string => photoDirectories.vehicle(owner_id, id);
 
   return {
     gallery: async (vehicle) =>
@@ -72,7 +72,7 @@ export function demoPhotos(stack: Stack, sourceFolder = ""): DemoPhotos {
     snapshot: async (vehicle, index) => store(folderOf(vehicle), await pictureOf(vehicle, index)),
     async avatar(vehicle) {
       const square = sharp((await pictureOf(vehicle, 0)).card).resize(AVATAR_EDGE, AVATAR_EDGE);
-      return store(photoFolders.avatar(vehicle.owner_id), await render(square));
+      return store(photoDirectories.avatar(vehicle.owner_id), await render(square));
     },
     add: async (folder, picture) => store(folder, await render(sharp(picture))),
   };

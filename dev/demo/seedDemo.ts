@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import { withoutTriggers } from "../tools/stack/emulators";
+import { runWithoutTriggers } from "../tools/stack/emulators";
 import type { Stack } from "../tools/stack/layout";
 import type { Demo } from "./Demo";
 import { demoPhotos } from "./photos";
@@ -12,7 +12,7 @@ export async function seedDemo(stack: Stack, folders: { catalog?: string; photos
     photos: demoPhotos(stack, folders.photos),
     catalogFolder: folders.catalog,
   };
-  await withoutTriggers(stack, async () => {
+  await runWithoutTriggers(stack, async () => {
     for (const [name, step] of Object.entries(STEPS)) {
       console.log(`Seeding ${name}…`);
       await step(demo);

@@ -1,7 +1,7 @@
 import { paths } from "@domain/store/paths";
 import type { StoredVehicle } from "@domain/vehicles/vehicle";
 import { docAt } from "@functions/shared/firestore";
-import { listVehicle } from "@functions/vehicles/listVehicle";
+import { updateVehicleListing } from "@functions/vehicles/updateVehicleListing";
 import { omit } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
 import type { Demo } from "./Demo";
@@ -18,7 +18,7 @@ async function seedVehicle(demo: Demo, vehicle: DemoVehicle): Promise<void> {
   };
   const added = Timestamp.fromMillis(demo.daysAgo(vehicle.addedDaysAgo));
   await docAt(paths.vehicle(vehicle.id)).create({ ...fields, created_at: added, updated_at: added });
-  await listVehicle(vehicle.id);
+  await updateVehicleListing(vehicle.id);
 }
 
 export async function seedVehicles(demo: Demo): Promise<void> {

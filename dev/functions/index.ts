@@ -16,7 +16,7 @@ disableKeepAlive();
 
 const services: ServerServices = {
   mail: createMailbox(STACK.mailFile),
-  media: diskPhotoStorage(STACK.photoFolder),
+  media: diskPhotoStorage(STACK.photoDirectory),
   push: outboxPushSender,
 };
 

@@ -5,12 +5,12 @@ import Constants from "expo-constants";
 import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
 import { emulatorClients } from "../stand-ins/emulatorClients";
 import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
-import { offsetOf, portsAt } from "../stand-ins/ports";
+import { getPortOffset, getPorts } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 
 // The emulators run on the same host as the Metro server.
 const { hostname: host, port } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-const ports = portsAt(offsetOf(Number(port)));
+const ports = getPorts(getPortOffset(Number(port)));
 const firebase = emulatorClients({ host, ports, persistence: authPersistence });
 
 const App = createApp({

@@ -20,6 +20,6 @@ export function diskPhotoStorage(root: string): PhotoStorage {
         throw error;
       }),
     remove,
-    removeFolder: remove,
+    removeDirectory: remove,
   };
 }

@@ -23,12 +23,12 @@ export type Ports = typeof DEFAULT_PORTS;
 export const STACK_OFFSETS = { dev: 0, test: 10_000, bench: 20_000 } as const;
 export type StackName = keyof typeof STACK_OFFSETS;
 
-export function portsAt(offset: number): Ports {
+export function getPorts(offset: number): Ports {
   const shifted = Object.entries(DEFAULT_PORTS).map(([name, port]) => [name, port + offset]);
   return Object.fromEntries(shifted) as Ports;
 }
 
 /** An app finds its stack from the port that served it, so one build runs against any of them. */
-export function offsetOf(appPort: number): number {
+export function getPortOffset(appPort: number): number {
   return appPort - DEFAULT_PORTS.app;
 }

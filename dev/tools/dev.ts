@@ -5,7 +5,7 @@ import { readDevOptions, type DevOptions } from "./devOptions";
 import { serveWebFromSource, startMetro } from "./stack/app";
 import { prepareStack, startBackend } from "./stack/backend";
 import { saveSnapshot } from "./stack/emulators";
-import { stackNamed, type Stack } from "./stack/layout";
+import { getStack, type Stack } from "./stack/layout";
 import { lifetime, onShutdown, Problem, runTool, untilInterrupted } from "./stack/lifetime";
 
 function serveApp(stack: Stack, { forPhone, lan }: DevOptions): Promise<void> {
@@ -14,7 +14,7 @@ function serveApp(stack: Stack, { forPhone, lan }: DevOptions): Promise<void> {
 }
 
 /** Only a complete demo is ever saved, so a stack with a snapshot needs no seeding. */
-const isSeeded = (stack: Stack): boolean => existsSync(stack.snapshotFolder);
+const isSeeded = (stack: Stack): boolean => existsSync(stack.snapshotDirectory);
 
 async function serveData(stack: Stack, options: DevOptions): Promise<void> {
   const backend = await startBackend(stack, { host: options.lan ? "0.0.0.0" : LOOPBACK });
@@ -27,7 +27,7 @@ async function serveData(stack: Stack, options: DevOptions): Promise<void> {
 
 runTool(async () => {
   const options = readDevOptions();
-  const keepData = !options.reset && isSeeded(stackNamed("dev"));
+  const keepData = !options.reset && isSeeded(getStack("dev"));
   if (keepData && (options.catalog ?? options.photos)) {
     throw new Problem("--catalog and --photos shape a new demo. Add --reset to replace the data you have.");
   }

@@ -7,14 +7,14 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 import { BUILDERS, DEMO_PASSWORD } from "../demo/builders";
 import { emulatorClients } from "../stand-ins/emulatorClients";
 import { LOOPBACK } from "../stand-ins/ports";
-import { stackNamed } from "./stack/layout";
+import { getStack } from "./stack/layout";
 import { Problem, runTool } from "./stack/lifetime";
 
 /** Signs in as an ordinary demo member, so that every search is subject to the rules. */
 async function connectAsMember(): Promise<void> {
   const firebase = emulatorClients({
     host: LOOPBACK,
-    ports: stackNamed("dev").ports,
+    ports: getStack("dev").ports,
     persistence: inMemoryPersistence,
   });
   const email = BUILDERS.find((builder) => !builder.is_moderator)?.email ?? "";

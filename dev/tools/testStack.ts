@@ -6,7 +6,7 @@ import { prepareStack, startBackend } from "./stack/backend";
 import { chromiumOptions } from "./stack/chromium";
 import type { Stack } from "./stack/layout";
 import { onShutdown, runTool, untilInterrupted } from "./stack/lifetime";
-import { run } from "./stack/processes";
+import { runCommand } from "./stack/processes";
 
 async function serveStack(stack: Stack, includeApp: boolean): Promise<void> {
   const [backend] = await Promise.all([startBackend(stack), includeApp && serveWebFromSource(stack)]);
@@ -26,8 +26,8 @@ async function runTests(stack: Stack, paths: string[]): Promise<void> {
   await Promise.all([startBackend(stack), hasBrowserTests && serveWebExport(stack)]);
   try {
     if (hasServerTests)
-      await run(["vitest", "run", "--project=rules", "--project=functions", ...serverPaths]);
-    if (hasBrowserTests) await run(["playwright", "test", ...browserPaths]);
+      await runCommand(["vitest", "run", "--project=rules", "--project=functions", ...serverPaths]);
+    if (hasBrowserTests) await runCommand(["playwright", "test", ...browserPaths]);
   } finally {
     await saveIndexUsage(stack);
   }

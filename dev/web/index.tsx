@@ -8,7 +8,7 @@ import { httpMediaStore } from "../../release/app/services/httpMediaStore";
 import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
 import { emulatorClients } from "../stand-ins/emulatorClients";
 import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
-import { LOOPBACK, offsetOf, portsAt, STACK_OFFSETS } from "../stand-ins/ports";
+import { LOOPBACK, getPortOffset, getPorts, STACK_OFFSETS } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
 import { DatePicker } from "./services/DatePicker";
 import { files } from "./services/files";
@@ -20,8 +20,8 @@ import { putFile } from "./services/putFile";
 import { sessionStorage } from "./services/sessionStorage";
 import { sharing } from "./services/sharing";
 
-const offset = offsetOf(Number(location.port));
-const ports = portsAt(offset);
+const offset = getPortOffset(Number(location.port));
+const ports = getPorts(offset);
 const firebase = emulatorClients({ host: LOOPBACK, ports, persistence: browserLocalPersistence });
 
 const App = createApp({

@@ -6,7 +6,7 @@ export const PHOTO_EDGES = { full: 2048, card: 800 } as const;
 export type PhotoSize = keyof typeof PHOTO_EDGES;
 
 /** Every folder starts with its owner's uid. The kind decides who may see what is in it. */
-export const photoFolders = {
+export const photoDirectories = {
   /** Anyone. */
   avatar: (uid: string): string => `${uid}/avatar`,
   /** Anyone while the garage is public: a vehicle's photos and those of its parts and milestones. */
@@ -19,7 +19,7 @@ export interface PhotoLocation {
   /** A folder and a random id. */
   path: string;
   ownerId: string;
-  kind: keyof typeof photoFolders;
+  kind: keyof typeof photoDirectories;
 }
 
 const ID = "[A-Za-z0-9-]{1,64}";

@@ -1,29 +1,29 @@
 import { isGarageVisible, type Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
 import { collectionAt, docAt, readDoc, transact } from "../shared/firestore";
-import type { Change } from "../shared/onChange";
+import type { Change } from "../shared/triggers";
 
-const SWEEP_SIZE = 200;
+const BATCH_SIZE = 200;
 
 /** Brings some vehicles in line with the profile, which it re-reads so that a later change always wins. */
-function sweepOnce(uid: string): Promise<number> {
+function syncVisibilityBatch(uid: string): Promise<number> {
   return transact(async (transaction) => {
     const isPublic = isGarageVisible(await readDoc<Profile>(paths.profile(uid), transaction));
-    const differing = await transaction.get(
+    const staleVehicles = await transaction.get(
       collectionAt(paths.vehicles)
         .where("owner_id", "==", uid)
         .where("is_public", "==", !isPublic)
         .select()
-        .limit(SWEEP_SIZE),
+        .limit(BATCH_SIZE),
     );
-    for (const { ref } of differing.docs) transaction.update(ref, { is_public: isPublic });
-    return differing.size;
+    for (const { ref } of staleVehicles.docs) transaction.update(ref, { is_public: isPublic });
+    return staleVehicles.size;
   });
 }
 
 /** Sets `is_public` on every vehicle of `uid` to the current visibility of its garage. */
-export async function sweepGarage(uid: string): Promise<void> {
-  while ((await sweepOnce(uid)) > 0);
+export async function syncVehicleVisibility(uid: string): Promise<void> {
+  while ((await syncVisibilityBatch(uid)) > 0);
 }
 
 /**
@@ -35,10 +35,11 @@ export async function setGarageVisibility(
   { garage_public }: Pick<Profile, "garage_public">,
 ): Promise<void> {
   await docAt(paths.profile(id)).update({ garage_public });
-  await sweepGarage(id);
+  await syncVehicleVisibility(id);
 }
 
 /** Sweeps after a suspension starts or ends, and completes the sweep of an interrupted `setGarageVisibility`. */
 export async function finishVisibilityChange({ before, after }: Change<Profile>): Promise<void> {
-  if (before && after && isGarageVisible(before) !== isGarageVisible(after)) await sweepGarage(after.id);
+  if (before && after && isGarageVisible(before) !== isGarageVisible(after))
+    await syncVehicleVisibility(after.id);
 }

@@ -1,9 +1,9 @@
 import { createProfileCall, setGarageVisibilityCall } from "@domain/accounts/calls";
 import type { Profile } from "@domain/accounts/profile";
 import type { ServerServices } from "../services";
-import { asAccount, asMember } from "../shared/callers";
-import { onChange, type Change } from "../shared/onChange";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireAccount, requireMember } from "../shared/callers";
+import { createWriteTrigger, type Change } from "../shared/triggers";
 import { createProfile } from "./createProfile";
 import { finishVisibilityChange, setGarageVisibility } from "./garageVisibility";
 import { assertHandleAllowed } from "./handlePolicy";
@@ -11,12 +11,14 @@ import { syncAvatar } from "./syncAvatar";
 
 export function createAccountFunctions(services: ServerServices): FunctionSet {
   return {
-    ...serve(createProfileCall, asAccount, (account, input) => {
+    ...createCallable(createProfileCall, requireAccount, (account, input) => {
       assertHandleAllowed(input.handle);
       return createProfile(account, input);
     }),
-    ...serve(setGarageVisibilityCall, asMember, setGarageVisibility),
-    finishVisibilityChange: onChange("profiles/{uid}", finishVisibilityChange),
-    syncAvatar: onChange("profiles/{uid}", (change: Change<Profile>) => syncAvatar(services.media, change)),
+    ...createCallable(setGarageVisibilityCall, requireMember, setGarageVisibility),
+    finishVisibilityChange: createWriteTrigger("profiles/{uid}", finishVisibilityChange),
+    syncAvatar: createWriteTrigger("profiles/{uid}", (change: Change<Profile>) =>
+      syncAvatar(services.media, change),
+    ),
   };
 }

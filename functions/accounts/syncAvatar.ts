@@ -1,13 +1,13 @@
 import type { Profile } from "@domain/accounts/profile";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import type { Query, Transaction } from "firebase-admin/firestore";
 import { queryCommentsByAuthor } from "../comments/queryCommentsByAuthor";
 import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
 import { collectionAt, readDoc } from "../shared/firestore";
-import type { Change } from "../shared/onChange";
 import { syncField } from "../shared/syncField";
+import type { Change } from "../shared/triggers";
 
 /** Maps each field that copies a profile's `avatar_url` to the documents that hold it. */
 function queryAvatarCopies(uid: string): Record<string, Query> {
@@ -33,7 +33,7 @@ export async function syncAvatar(media: MediaCleaner, { before, after }: Change<
   );
   await removeDroppedPhotos(
     media,
-    photoFolders.avatar(after.id),
+    photoDirectories.avatar(after.id),
     [before.avatar_url],
     [await readAvatarUrl()],
   );

@@ -1,6 +1,6 @@
 import type { MediaCleaner, ServerServices } from "../services";
-import { onChange, type Change } from "../shared/onChange";
-import type { FunctionSet } from "../shared/serve";
+import type { FunctionSet } from "../shared/callables";
+import { createWriteTrigger, type Change } from "../shared/triggers";
 import { handleCostChange, handleMilestoneChange, handleRecordChange, type EntryEvent } from "./triggers";
 
 export function createBuildLogFunctions({ media }: ServerServices): FunctionSet {
@@ -8,7 +8,7 @@ export function createBuildLogFunctions({ media }: ServerServices): FunctionSet 
     collection: "installedParts" | "costs" | "milestones",
     handleEvent: (media: MediaCleaner, event: EntryEvent<Document>) => Promise<void>,
   ): object {
-    return onChange(
+    return createWriteTrigger(
       `vehicles/{vehicleId}/${collection}/{id}`,
       (change: Change<Document>, { vehicleId, id }, committedAt) =>
         handleEvent(media, { ...change, vehicleId, id, committedAt }),

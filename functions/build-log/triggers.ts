@@ -1,11 +1,11 @@
 import type { Milestone } from "@domain/build-log/milestone";
 import { isPubliclyInstalled, type PartRecord, type RecordCost } from "@domain/build-log/record";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import type { Instant } from "@domain/store/documents";
 import { compact, uniq } from "es-toolkit";
 import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
-import type { Change } from "../shared/onChange";
+import type { Change } from "../shared/triggers";
 import { readVehicle } from "../vehicles/readVehicle";
 import { recountChange } from "./recount";
 
@@ -27,7 +27,7 @@ export async function handleRecordChange(
   const publicEffect = publicVersions.length > 0 ? { partIds } : null;
   await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, publicEffect);
 
-  const directory = photoFolders.vehicle(vehicle.owner_id, vehicleId);
+  const directory = photoDirectories.vehicle(vehicle.owner_id, vehicleId);
   await removeDroppedPhotos(media, directory, before?.photo_urls, after?.photo_urls);
 }
 
@@ -40,7 +40,7 @@ export async function handleCostChange(
   // A cost is created and deleted together with its record, whose trigger recounts.
   if (before && after) await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, null);
 
-  const directory = photoFolders.receipt(vehicle.owner_id, vehicleId);
+  const directory = photoDirectories.receipt(vehicle.owner_id, vehicleId);
   await removeDroppedPhotos(media, directory, [before?.receipt_url], [after?.receipt_url]);
 }
 
@@ -52,6 +52,6 @@ export async function handleMilestoneChange(
   if (!vehicle) return;
   await recountChange(vehicle, { kind: "milestone", id, committed_at: committedAt }, { partIds: [] });
 
-  const directory = photoFolders.vehicle(vehicle.owner_id, vehicleId);
+  const directory = photoDirectories.vehicle(vehicle.owner_id, vehicleId);
   await removeDroppedPhotos(media, directory, [before?.photo_url], [after?.photo_url]);
 }

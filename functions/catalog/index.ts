@@ -1,12 +1,12 @@
 import { findDuplicatePartsCall, submitPartCall } from "@domain/catalog/calls";
-import { asMember } from "../shared/callers";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireMember } from "../shared/callers";
 import { findDuplicateParts } from "./findDuplicateParts";
 import { submitPart } from "./submitPart";
 
 export function createCatalogFunctions(): FunctionSet {
   return {
-    ...serve(findDuplicatePartsCall, asMember, findDuplicateParts),
-    ...serve(submitPartCall, asMember, submitPart),
+    ...createCallable(findDuplicatePartsCall, requireMember, findDuplicateParts),
+    ...createCallable(submitPartCall, requireMember, submitPart),
   };
 }

@@ -8,8 +8,8 @@ import { paths } from "@domain/store/paths";
 import { compact } from "es-toolkit";
 import { FieldValue, Timestamp, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
-import { spendAllowance } from "../shared/allowance";
 import { docAt, readDoc, transact } from "../shared/firestore";
+import { enforceRateLimit } from "../shared/rateLimit";
 import { readVehicle } from "../vehicles/readVehicle";
 import { buildVerifiedPart, generateSubmittedPartId } from "./documents";
 import { findDuplicateParts } from "./findDuplicateParts";
@@ -83,6 +83,6 @@ export async function submitPart(submitter: Submitter, submission: Submission): 
   });
   if (duplicates.some(({ part }) => !submission.dismissed_part_ids.includes(part.id))) return { duplicates };
 
-  await spendAllowance(paths.allowance(submitter.id, "partSubmissions"), SUBMISSION_LIMIT);
+  await enforceRateLimit(paths.rateLimit(submitter.id, "partSubmissions"), SUBMISSION_LIMIT);
   return { part_id: await transact((transaction) => storeSubmission(transaction, submitter, submission)) };
 }

@@ -9,7 +9,7 @@ import {
 } from "../notifications/sendNotifications";
 import { deleteEach } from "../shared/eachPage";
 import { collectionAt, countDocs, docAt, readDoc, transact } from "../shared/firestore";
-import type { Change } from "../shared/onChange";
+import type { Change } from "../shared/triggers";
 import { readVehicle } from "../vehicles/readVehicle";
 
 function isVisible(comment: Comment | null): boolean {

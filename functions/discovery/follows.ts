@@ -5,8 +5,8 @@ import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { Timestamp, type Query } from "firebase-admin/firestore";
 import { sendNotifications, type NotificationServices } from "../notifications/sendNotifications";
 import { collectionAt, countDocs, docAt, readDoc, transact } from "../shared/firestore";
-import type { Change } from "../shared/onChange";
 import { syncField } from "../shared/syncField";
+import type { Change } from "../shared/triggers";
 import { readVehicle } from "../vehicles/readVehicle";
 
 function queryFollows(vehicleId: string): Query {

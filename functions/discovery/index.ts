@@ -1,12 +1,12 @@
 import type { Follow } from "@domain/discovery/follow";
 import type { ServerServices } from "../services";
-import { onChange, type Change } from "../shared/onChange";
-import type { FunctionSet } from "../shared/serve";
+import type { FunctionSet } from "../shared/callables";
+import { createWriteTrigger, type Change } from "../shared/triggers";
 import { handleFollowChange } from "./follows";
 
 export function createDiscoveryFunctions(services: ServerServices): FunctionSet {
   return {
-    handleFollowChange: onChange("follows/{followId}", (change: Change<Follow>) =>
+    handleFollowChange: createWriteTrigger("follows/{followId}", (change: Change<Follow>) =>
       handleFollowChange(services, change),
     ),
   };

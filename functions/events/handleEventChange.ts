@@ -2,8 +2,8 @@ import type { CarEvent } from "@domain/events/event";
 import { paths } from "@domain/store/paths";
 import type { NotificationServices } from "../notifications/sendNotifications";
 import { collectionAt, docAt } from "../shared/firestore";
-import type { Change } from "../shared/onChange";
 import { syncField } from "../shared/syncField";
+import type { Change } from "../shared/triggers";
 import { announceCancellation, announcePublicEvent, announceRevision } from "./eventNotifications";
 
 function syncAttendanceEndTimes(eventId: string): Promise<void> {

@@ -12,9 +12,9 @@ import {
 import type { CarEvent } from "@domain/events/event";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { ServerServices } from "../services";
-import { asMember } from "../shared/callers";
-import { onChange, type Change } from "../shared/onChange";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireMember } from "../shared/callers";
+import { createWriteTrigger, type Change } from "../shared/triggers";
 import { cancelHostedEvent } from "./cancelEvent";
 import { expireEvents } from "./expireEvents";
 import { findEvents } from "./findEvents";
@@ -27,16 +27,22 @@ import { searchPlaces } from "./searchPlaces";
 
 export function createEventFunctions(services: ServerServices): FunctionSet {
   return {
-    ...serve(findEventsCall, asMember, findEvents),
-    ...serve(listOwnEventsCall, asMember, listOwnEvents),
-    ...serve(searchPlacesCall, asMember, (_, { query }) => searchPlaces(query), { memory: "512MiB" }),
-    ...serve(createEventCall, asMember, createEvent),
-    ...serve(updateEventCall, asMember, updateEvent),
-    ...serve(cancelEventCall, asMember, cancelHostedEvent),
-    ...serve(joinEventCall, asMember, joinEvent),
-    ...serve(leaveEventCall, asMember, ({ id }, { event_id }) => removeAttendance({ event_id, user_id: id })),
-    ...serve(removeAttendeeCall, asMember, (host, attendee) => removeAttendee(services, host, attendee)),
-    handleEventChange: onChange("events/{eventId}", (change: Change<CarEvent>) =>
+    ...createCallable(findEventsCall, requireMember, findEvents),
+    ...createCallable(listOwnEventsCall, requireMember, listOwnEvents),
+    ...createCallable(searchPlacesCall, requireMember, (_, { query }) => searchPlaces(query), {
+      memory: "512MiB",
+    }),
+    ...createCallable(createEventCall, requireMember, createEvent),
+    ...createCallable(updateEventCall, requireMember, updateEvent),
+    ...createCallable(cancelEventCall, requireMember, cancelHostedEvent),
+    ...createCallable(joinEventCall, requireMember, joinEvent),
+    ...createCallable(leaveEventCall, requireMember, ({ id }, { event_id }) =>
+      removeAttendance({ event_id, user_id: id }),
+    ),
+    ...createCallable(removeAttendeeCall, requireMember, (host, attendee) =>
+      removeAttendee(services, host, attendee),
+    ),
+    handleEventChange: createWriteTrigger("events/{eventId}", (change: Change<CarEvent>) =>
       handleEventChange(services, change),
     ),
     expireEvents: onSchedule({ schedule: "every 15 minutes", timeoutSeconds: 540 }, expireEvents),

@@ -2,7 +2,7 @@ import type { PushSettings } from "@domain/notifications/push";
 import { orderBy } from "es-toolkit";
 import { getFirestore } from "firebase-admin/firestore";
 import { transact } from "../shared/firestore";
-import type { Change } from "../shared/onChange";
+import type { Change } from "../shared/triggers";
 
 /**
  * Keeps a `push_token` only on the account that registered it last. An offline sign-out cannot clear the

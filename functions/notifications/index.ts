@@ -1,13 +1,13 @@
 import { markAllNotificationsReadCall } from "@domain/notifications/calls";
-import { asMember } from "../shared/callers";
-import { onChange } from "../shared/onChange";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireMember } from "../shared/callers";
+import { createWriteTrigger } from "../shared/triggers";
 import { deduplicatePushToken } from "./deduplicatePushToken";
 import { markAllNotificationsRead } from "./markAllNotificationsRead";
 
 export function createNotificationFunctions(): FunctionSet {
   return {
-    ...serve(markAllNotificationsReadCall, asMember, markAllNotificationsRead),
-    deduplicatePushToken: onChange("profiles/{uid}/private/settings", deduplicatePushToken),
+    ...createCallable(markAllNotificationsReadCall, requireMember, markAllNotificationsRead),
+    deduplicatePushToken: createWriteTrigger("profiles/{uid}/private/settings", deduplicatePushToken),
   };
 }

@@ -7,9 +7,9 @@ import {
   upholdReportCall,
 } from "@domain/safety/calls";
 import type { ServerServices } from "../services";
-import { asMember, asModerator } from "../shared/callers";
-import { onChange } from "../shared/onChange";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireMember, requireModerator } from "../shared/callers";
+import { createWriteTrigger } from "../shared/triggers";
 import { blockUser, finishBlock, unblockUser } from "./blocks";
 import { dismissReports, upholdReport } from "./resolveReports";
 import { submitReport } from "./submitReport";
@@ -17,17 +17,22 @@ import { liftSuspension, syncSuspension } from "./suspensions";
 
 export function createSafetyFunctions(services: ServerServices): FunctionSet {
   return {
-    ...serve(blockUserCall, asMember, blockUser),
-    ...serve(unblockUserCall, asMember, unblockUser),
-    ...serve(submitReportCall, asMember, submitReport),
-    ...serve(dismissReportsCall, asModerator, dismissReports),
-    ...serve(upholdReportCall, asModerator, (moderator, input) => upholdReport(services, moderator, input), {
-      timeoutSeconds: 540,
-    }),
-    ...serve(liftSuspensionCall, asModerator, liftSuspension),
-    finishBlock: onChange("profiles/{uid}/blocks/{otherId}", (_, { uid, otherId }) =>
+    ...createCallable(blockUserCall, requireMember, blockUser),
+    ...createCallable(unblockUserCall, requireMember, unblockUser),
+    ...createCallable(submitReportCall, requireMember, submitReport),
+    ...createCallable(dismissReportsCall, requireModerator, dismissReports),
+    ...createCallable(
+      upholdReportCall,
+      requireModerator,
+      (moderator, input) => upholdReport(services, moderator, input),
+      {
+        timeoutSeconds: 540,
+      },
+    ),
+    ...createCallable(liftSuspensionCall, requireModerator, liftSuspension),
+    finishBlock: createWriteTrigger("profiles/{uid}/blocks/{otherId}", (_, { uid, otherId }) =>
       finishBlock(uid, otherId),
     ),
-    syncSuspension: onChange("suspensions/{uid}", (_, { uid }) => syncSuspension(uid)),
+    syncSuspension: createWriteTrigger("suspensions/{uid}", (_, { uid }) => syncSuspension(uid)),
   };
 }

@@ -7,7 +7,7 @@ import { HttpsError } from "firebase-functions/https";
 import { readDoc } from "./firestore";
 import { ignoreMissingUser } from "./ignoreMissingUser";
 
-/** Decides from a verified token whether its bearer may go on, and says who they are. */
+/** Returns the caller identified by the verified `token`, or throws if the caller is not authorized. */
 export type Guard<Caller extends { id: string }> = (token: DecodedIdToken | undefined) => Promise<Caller>;
 
 export interface Account {
@@ -35,20 +35,20 @@ export const requireSession: Guard<Account> = async (token) => {
   return { id: token.uid, profile };
 };
 
-export const asAccount: Guard<Account> = async (token) => {
+export const requireAccount: Guard<Account> = async (token) => {
   const account = await requireSession(token);
   if (account.profile?.suspended) throw new HttpsError("permission-denied", "This account is suspended.");
   return account;
 };
 
-export const asMember: Guard<Profile> = async (token) => {
-  const { profile } = await asAccount(token);
+export const requireMember: Guard<Profile> = async (token) => {
+  const { profile } = await requireAccount(token);
   if (!profile) throw new HttpsError("failed-precondition", "Choose your handle first.");
   return profile;
 };
 
-export const asModerator: Guard<Profile> = async (token) => {
-  const profile = await asMember(token);
+export const requireModerator: Guard<Profile> = async (token) => {
+  const profile = await requireMember(token);
   if (token?.moderator !== true || !profile.is_moderator) {
     throw new HttpsError("permission-denied", "Only moderators can do that.");
   }

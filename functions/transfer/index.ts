@@ -5,8 +5,8 @@ import {
   undoImportCall,
 } from "@domain/transfer/import/calls";
 import { onSchedule } from "firebase-functions/scheduler";
-import { asMember } from "../shared/callers";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireMember } from "../shared/callers";
 import { finishAbandonedImports, finishImport } from "./finishImport";
 import { importParts } from "./importParts";
 import { matchImportRows } from "./matchImportRows";
@@ -14,10 +14,10 @@ import { undoImport } from "./undoImport";
 
 export function createTransferFunctions(): FunctionSet {
   return {
-    ...serve(matchImportRowsCall, asMember, matchImportRows),
-    ...serve(importPartsCall, asMember, importParts),
-    ...serve(undoImportCall, asMember, undoImport),
-    ...serve(finishImportCall, asMember, finishImport),
+    ...createCallable(matchImportRowsCall, requireMember, matchImportRows),
+    ...createCallable(importPartsCall, requireMember, importParts),
+    ...createCallable(undoImportCall, requireMember, undoImport),
+    ...createCallable(finishImportCall, requireMember, finishImport),
     finishAbandonedImports: onSchedule(
       { schedule: "every 10 minutes", timeoutSeconds: 540 },
       finishAbandonedImports,

@@ -1,4 +1,4 @@
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import type { StoredVehicle } from "@domain/vehicles/vehicle";
 import { getFirestore } from "firebase-admin/firestore";
@@ -13,8 +13,8 @@ export async function eraseVehicle(media: MediaCleaner, { id, owner_id }: Stored
   await Promise.all([
     ...beneath.map((path) => deleteEach(collectionAt(path(id)).select())),
     deleteEach(collectionAt(paths.follows).where("vehicle_id", "==", id).select()),
-    media.removeFolder(photoFolders.vehicle(owner_id, id)),
-    media.removeFolder(photoFolders.receipt(owner_id, id)),
+    media.removeDirectory(photoDirectories.vehicle(owner_id, id)),
+    media.removeDirectory(photoDirectories.receipt(owner_id, id)),
   ]);
   await getFirestore()
     .batch()

@@ -1,19 +1,24 @@
 import { deleteVehicleCall } from "@domain/vehicles/calls";
 import type { StoredVehicle } from "@domain/vehicles/vehicle";
 import type { ServerServices } from "../services";
-import { asMember } from "../shared/callers";
-import { onChange, type Change } from "../shared/onChange";
-import { serve, type FunctionSet } from "../shared/serve";
+import { createCallable, type FunctionSet } from "../shared/callables";
+import { requireMember } from "../shared/callers";
+import { createWriteTrigger, type Change } from "../shared/triggers";
 import { deleteVehicle } from "./deleteVehicle";
-import { vehicleChanged } from "./vehicleChanged";
+import { handleVehicleChange } from "./handleVehicleChange";
 
 export function createVehicleFunctions({ media }: ServerServices): FunctionSet {
   return {
-    ...serve(deleteVehicleCall, asMember, (caller, { id }) => deleteVehicle(media, caller.id, id), {
-      timeoutSeconds: 540,
-    }),
-    vehicleChanged: onChange("vehicles/{vehicleId}", (change: Change<StoredVehicle>) =>
-      vehicleChanged(media, change),
+    ...createCallable(
+      deleteVehicleCall,
+      requireMember,
+      (caller, { id }) => deleteVehicle(media, caller.id, id),
+      {
+        timeoutSeconds: 540,
+      },
+    ),
+    vehicleChanged: createWriteTrigger("vehicles/{vehicleId}", (change: Change<StoredVehicle>) =>
+      handleVehicleChange(media, change),
     ),
   };
 }

@@ -1,7 +1,7 @@
 import type { Category } from "@domain/catalog/categories";
 import type { IconName } from "./icons";
 
-export const CATEGORY_LOOKS: Record<Category, { label: string; icon: IconName }> = {
+export const CATEGORY_STYLES: Record<Category, { label: string; icon: IconName }> = {
   engine: { label: "Engine", icon: "engine" },
   intake: { label: "Intake", icon: "air-filter" },
   exhaust: { label: "Exhaust", icon: "pipe" },

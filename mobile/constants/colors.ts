@@ -1,5 +1,5 @@
 /** The same in both themes. */
-const fixed = {
+const sharedColors = {
   /** A fill only, under white text. */
   accent: "#1F62F5",
   badge: "#D42A3C",
@@ -17,7 +17,7 @@ const fixed = {
 };
 
 const dark = {
-  ...fixed,
+  ...sharedColors,
   canvas: "#080A0F",
   card: "#12161E",
   raised: "#1C222D",
@@ -47,7 +47,7 @@ export type Palette = typeof dark;
 export type Tone = keyof Palette;
 
 const light: Palette = {
-  ...fixed,
+  ...sharedColors,
   canvas: "#F3F5F9",
   card: "#FFFFFF",
   raised: "#E9EDF4",
@@ -79,6 +79,8 @@ export type Scheme = keyof typeof PALETTES;
 /** A text colour with the tint that it reads well on. */
 export type Hue = "blue" | "green" | "amber" | "red" | "violet" | "teal" | "neutral";
 
-export function tonesOf(hue: Hue): { ink: Tone; fill: Tone } {
-  return hue === "neutral" ? { ink: "text2", fill: "raised" } : { ink: hue, fill: `${hue}Tint` };
+export function getHueTones(hue: Hue): { foreground: Tone; background: Tone } {
+  return hue === "neutral"
+    ? { foreground: "text2", background: "raised" }
+    : { foreground: hue, background: `${hue}Tint` };
 }

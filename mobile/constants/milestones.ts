@@ -2,7 +2,7 @@ import type { MilestoneType, TimeKind } from "@domain/build-log/milestone";
 import type { Hue } from "./colors";
 import type { IconName } from "./icons";
 
-export const MILESTONE_LOOKS: Record<MilestoneType, { label: string; icon: IconName; hue: Hue }> = {
+export const MILESTONE_STYLES: Record<MilestoneType, { label: string; icon: IconName; hue: Hue }> = {
   purchase: { label: "Purchase", icon: "key-variant", hue: "green" },
   install: { label: "Install", icon: "wrench", hue: "blue" },
   dyno: { label: "Dyno", icon: "gauge", hue: "violet" },

@@ -6,7 +6,7 @@ export const FONTS = {
   heavy: "Barlow-ExtraBold",
 } as const;
 
-function face(
+function createTextStyle(
   weight: keyof typeof FONTS,
   fontSize: number,
   lineHeight: number,
@@ -16,19 +16,19 @@ function face(
 }
 
 export const TYPE = {
-  display: face("heavy", 40, 42, -0.5),
-  title: face("heavy", 32, 39, -0.4),
-  heading: face("heavy", 22, 27),
-  cardTitle: face("heavy", 18, 22),
-  button: face("semibold", 17, 22),
-  lead: face("regular", 17, 24),
-  strong: face("semibold", 15, 20),
-  body: face("regular", 15, 21),
-  detailStrong: face("semibold", 13, 18),
-  detail: face("regular", 13, 18),
-  label: face("semibold", 12, 16),
-  overline: { ...face("semibold", 12, 16, 1), textTransform: "uppercase" },
-  micro: face("semibold", 11, 14),
+  display: createTextStyle("heavy", 40, 42, -0.5),
+  title: createTextStyle("heavy", 32, 39, -0.4),
+  heading: createTextStyle("heavy", 22, 27),
+  cardTitle: createTextStyle("heavy", 18, 22),
+  button: createTextStyle("semibold", 17, 22),
+  lead: createTextStyle("regular", 17, 24),
+  strong: createTextStyle("semibold", 15, 20),
+  body: createTextStyle("regular", 15, 21),
+  detailStrong: createTextStyle("semibold", 13, 18),
+  detail: createTextStyle("regular", 13, 18),
+  label: createTextStyle("semibold", 12, 16),
+  overline: { ...createTextStyle("semibold", 12, 16, 1), textTransform: "uppercase" },
+  micro: createTextStyle("semibold", 11, 14),
 } satisfies Record<string, TextStyle>;
 
 export type TypeVariant = keyof typeof TYPE;

@@ -20,7 +20,7 @@ export interface PhotoFile {
 }
 
 export interface MediaStore {
-  /** Stores a photo at a path from `photoFolders` and returns its URL. Repeating it replaces the photo. */
+  /** Stores a photo at a path from `photoDirectories` and returns its URL. Repeating it replaces the photo. */
   upload(file: PhotoFile, path: string, onProgress?: (fraction: number) => void): Promise<string>;
   remove(url: string): Promise<void>;
   /** Where this store serves one rendition, or null for a URL that names no photo. Never another host. */
@@ -61,9 +61,9 @@ export interface Reminder {
 }
 
 export interface DeviceNotifications {
-  permission(): Promise<Permission>;
+  getPermission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  reminders(): Promise<Reminder[]>;
+  listReminders(): Promise<Reminder[]>;
   /** Replaces any reminder with the same id. */
   setReminder(reminder: Reminder): Promise<void>;
   cancelReminder(id: string): Promise<void>;
@@ -95,13 +95,13 @@ export interface Services {
   openSettings(): Promise<void>;
 }
 
-let provided: Services | undefined;
+let providedServices: Services | undefined;
 
-export function provideServices(handedIn: Services): void {
-  provided = handedIn;
+export function provideServices(services: Services): void {
+  providedServices = services;
 }
 
-export function services(): Services {
-  if (!provided) throw new Error("The entry has not handed in its services.");
-  return provided;
+export function getServices(): Services {
+  if (!providedServices) throw new Error("getServices was called before provideServices.");
+  return providedServices;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { getPartFields } from "@domain/build-log/createRecord";
 import type { PartRecord, RecordCost } from "@domain/build-log/record";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import type { Page } from "@playwright/test";
@@ -27,7 +27,7 @@ test.beforeEach(async () => {
   const id = randomUUID();
   vehicle = await makeVehicle(owner, {
     id,
-    photo_urls: [await createPhoto(photoFolders.vehicle(owner.id, id))],
+    photo_urls: [await createPhoto(photoDirectories.vehicle(owner.id, id))],
   });
 });
 
@@ -244,7 +244,7 @@ test("the build sheet has the cover photo, and costs only once they are switched
 });
 
 test("the account ZIP holds the data, photos, receipts and private notes", async ({ signIn }) => {
-  const receipt_url = await createPhoto(photoFolders.receipt(owner.id, vehicle.id));
+  const receipt_url = await createPhoto(photoDirectories.receipt(owner.id, vehicle.id));
   await createRecord(vehicle, {}, { receipt_url, private_note: "Order 5512" });
   const page = await signIn(owner, "/settings");
   await getButton(page, "Export your data").click();

@@ -4,7 +4,7 @@ import { RECENT_SIGN_IN_MS } from "@domain/accounts/credentialCalls";
 import { ACCOUNT_DELETED, deleteAccountCall } from "@domain/accounts/deletion";
 import { CODES_PER_ADDRESS } from "@domain/accounts/emailCode";
 import { paths } from "@domain/store/paths";
-import { getAddressAllowancePath, requestEmailCode } from "@functions/accounts/credentials/requestEmailCode";
+import { getAddressRateLimitPath, requestEmailCode } from "@functions/accounts/credentials/requestEmailCode";
 import { createAccountDeletionFunctions } from "@functions/accounts/deletion";
 import { finishAccountDeletions } from "@functions/accounts/deletion/deleteAccount";
 import { eraseUserData } from "@functions/accounts/deletion/eraseUserData";
@@ -62,7 +62,7 @@ describe("deleteAccount", () => {
     await getAuth().updateUser(login.id, { emailVerified });
     await requestEmailCode(mailbox, login.email);
     await (await clientOf(login)).call(deleteAccountCall, null);
-    const counter = await readDoc(getAddressAllowancePath(login.email, CODES_PER_ADDRESS[0]));
+    const counter = await readDoc(getAddressRateLimitPath(login.email, CODES_PER_ADDRESS[0]));
     expect(counter === null).toBe(emailVerified);
   });
 });
@@ -100,7 +100,7 @@ describe("recovery", () => {
     const user = await makeMember();
     await makeVehicle(user);
     await docAt(paths.profile(user.id)).delete();
-    const failingMedia = { ...media, removeFolder: () => Promise.reject(new Error("store unavailable")) };
+    const failingMedia = { ...media, removeDirectory: () => Promise.reject(new Error("store unavailable")) };
     await expect(eraseUserData(failingMedia, user.id, user.handle)).rejects.toThrow("store unavailable");
     await eraseUserData(media, user.id, user.handle);
     expect(await findDocumentsContaining(user.id, user.handle)).toEqual([]);

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { locatePhoto, photoFolders, type PhotoLocation } from "@domain/media/photos";
+import { locatePhoto, photoDirectories, type PhotoLocation } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import { recountVehicle } from "@functions/build-log/recount";
 import { handleRecordChange } from "@functions/build-log/triggers";
@@ -10,7 +10,7 @@ import { removeAttendee } from "@functions/events/removeAttendance";
 import { reviewPart } from "@functions/moderation/reviewPart";
 import { blockUser, finishBlock } from "@functions/safety/blocks";
 import { syncSuspension } from "@functions/safety/suspensions";
-import { vehicleChanged } from "@functions/vehicles/vehicleChanged";
+import { handleVehicleChange } from "@functions/vehicles/handleVehicleChange";
 import { uniq } from "es-toolkit";
 import { getAuth } from "firebase-admin/auth";
 import { beforeAll, expect, test, vi } from "vitest";
@@ -31,11 +31,11 @@ import { makeVehicle } from "../support/vehicles";
 async function createGarage(user: Member) {
   const vehicle = await makeVehicle(user);
   const [avatarUrl, photoUrl, receiptUrl] = await Promise.all([
-    createPhoto(photoFolders.avatar(user.id)),
-    createPhoto(photoFolders.vehicle(user.id, vehicle.id)),
-    createPhoto(photoFolders.receipt(user.id, vehicle.id)),
+    createPhoto(photoDirectories.avatar(user.id)),
+    createPhoto(photoDirectories.vehicle(user.id, vehicle.id)),
+    createPhoto(photoDirectories.receipt(user.id, vehicle.id)),
   ]);
-  const unsavedUrl = await createPhoto(photoFolders.vehicle(user.id, randomUUID()));
+  const unsavedUrl = await createPhoto(photoDirectories.vehicle(user.id, randomUUID()));
   await recordUpload(locatePhoto(unsavedUrl) as PhotoLocation);
   await docAt(paths.profile(user.id)).update({ avatar_url: avatarUrl });
   await createMilestone(vehicle, { photo_url: photoUrl });
@@ -133,7 +133,7 @@ beforeAll(async () => {
 test("the scan finds the account in every collection before the deletion", () => {
   const collectionIds = uniq(pathsBeforeDeletion.map((path) => docAt(path).parent.id)).sort();
   expect(collectionIds.join(" ")).toBe(
-    "allowances attendances blocks comments costs events follows handles installedParts milestones notifications " +
+    "rateLimits attendances blocks comments costs events follows handles installedParts milestones notifications " +
       "parts plates private profiles removals reports totals uploads vehicles",
   );
 });
@@ -201,7 +201,7 @@ test("a report by the user stays open", async () => {
 test("late triggers recreate nothing", async () => {
   const { user, friend, vehicle, record, follows, comments, hostedEvent } = fixture;
   const recordEvent = { vehicleId: vehicle.id, id: record.id, committedAt: Date.now() };
-  await vehicleChanged(media, { before: null, after: vehicle });
+  await handleVehicleChange(media, { before: null, after: vehicle });
   await handleRecordChange(media, { ...recordEvent, before: null, after: record });
   await recountVehicle(vehicle.id);
   for (const after of follows) await handleFollowChange({}, { before: null, after });

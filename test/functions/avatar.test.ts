@@ -1,4 +1,4 @@
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import { syncAvatar } from "@functions/accounts/syncAvatar";
 import { sendNotifications } from "@functions/notifications/sendNotifications";
@@ -12,7 +12,7 @@ import { makeVehicle } from "../support/vehicles";
 let member: Member;
 
 async function changeAvatar() {
-  const avatar_url = await createPhoto(photoFolders.avatar(member.id));
+  const avatar_url = await createPhoto(photoDirectories.avatar(member.id));
   await docAt(paths.profile(member.id)).update({ avatar_url });
   return avatar_url;
 }

@@ -2,7 +2,7 @@ import { getPartFields } from "@domain/build-log/createRecord";
 import { getMilestoneFigures } from "@domain/build-log/milestone";
 import type { PartRecord } from "@domain/build-log/record";
 import { MAX_RECENT_CHANGES } from "@domain/build-log/totals";
-import { locatePhoto, photoFolders } from "@domain/media/photos";
+import { locatePhoto, photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { BULK_LEASE_MS, recountVehicle, runBulkWrite } from "@functions/build-log/recount";
@@ -243,7 +243,7 @@ describe("runBulkWrite", () => {
 
 describe("photo cleanup", () => {
   test("only the photo dropped from a record is removed", async () => {
-    const directory = photoFolders.vehicle(owner.id, vehicle.id);
+    const directory = photoDirectories.vehicle(owner.id, vehicle.id);
     const [keptUrl, droppedUrl] = [await createPhoto(directory), await createPhoto(directory)];
     const { id } = await createRecord(vehicle, { photo_urls: [keptUrl, droppedUrl] });
     await docAt(paths.record(vehicle.id, id)).update({ photo_urls: [keptUrl] });
@@ -252,13 +252,13 @@ describe("photo cleanup", () => {
   });
 
   test("the receipt of a deleted record is removed", async () => {
-    const receipt_url = await createPhoto(photoFolders.receipt(owner.id, vehicle.id));
+    const receipt_url = await createPhoto(photoDirectories.receipt(owner.id, vehicle.id));
     await deleteRecord(await createRecord(vehicle, {}, { receipt_url }));
     await expect.poll(() => isPhotoStored(receipt_url)).toBe(false);
   });
 
   test("the photo of a deleted milestone is removed", async () => {
-    const photo_url = await createPhoto(photoFolders.vehicle(owner.id, vehicle.id));
+    const photo_url = await createPhoto(photoDirectories.vehicle(owner.id, vehicle.id));
     const { id } = await createMilestone(vehicle, { photo_url });
     await docAt(paths.milestone(vehicle.id, id)).delete();
     await expect.poll(() => isPhotoStored(photo_url)).toBe(false);

@@ -31,11 +31,11 @@ test("a revoked session is rejected while its token is valid", async () => {
 });
 
 test("a call past the rate limit is rejected", async () => {
-  await docAt(paths.allowance(uid, name)).set({ used: limit.calls, renews_at: getDateFromNow(60_000) });
+  await docAt(paths.rateLimit(uid, name)).set({ used: limit.calls, renews_at: getDateFromNow(60_000) });
   await expect(sendCall()).rejects.toThrow("The limit is 20 per minute");
 });
 
 test("the rate limit resets when its window expires", async () => {
-  await docAt(paths.allowance(uid, name)).set({ used: limit.calls, renews_at: getDateFromNow(-1) });
+  await docAt(paths.rateLimit(uid, name)).set({ used: limit.calls, renews_at: getDateFromNow(-1) });
   await expect(sendCall()).resolves.toBeNull();
 });

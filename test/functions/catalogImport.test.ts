@@ -15,7 +15,7 @@ import { stack } from "../support/stack";
 const readBrandParts = (brand: string) => readParts({ brand_id: buildBrandId(brand) }, 10);
 
 async function runImporter(rows: string[], option: string) {
-  const file = join(stack.dataFolder, `${unique()}.csv`);
+  const file = join(stack.dataDirectory, `${unique()}.csv`);
   await writeFile(file, ["brand,name,part_number", ...rows].join("\n"));
   return promisify(execFile)("node", ["--import=tsx", "release/scripts/importCatalog.ts", file, option]);
 }

@@ -2,7 +2,7 @@ import { requestEmailCodeCall, signInWithEmailCodeCall } from "@domain/accounts/
 import { CODES_PER_ADDRESS, MAX_CODE_ATTEMPTS } from "@domain/accounts/emailCode";
 import { createCredentialFunctions } from "@functions/accounts/credentials";
 import { consumeCode, getCodePath } from "@functions/accounts/credentials/emailCodes";
-import { getAddressAllowancePath, requestEmailCode } from "@functions/accounts/credentials/requestEmailCode";
+import { getAddressRateLimitPath, requestEmailCode } from "@functions/accounts/credentials/requestEmailCode";
 import { RecipientRejectedError, type MailSender } from "@functions/shared/MailSender";
 import { range } from "es-toolkit";
 import { signInWithCustomToken } from "firebase/auth";
@@ -104,7 +104,7 @@ describe("requestEmailCode", () => {
   });
 
   test("limits the codes per address per day", async () => {
-    await docAt(getAddressAllowancePath(email, DAILY_LIMIT)).set({
+    await docAt(getAddressRateLimitPath(email, DAILY_LIMIT)).set({
       used: DAILY_LIMIT.calls,
       renews_at: new Date(Date.now() + 60_000),
     });
@@ -148,7 +148,7 @@ describe("requestEmailCode", () => {
 
     test("does not count toward the address's limit", async () => {
       await failRequest();
-      expect(await readDoc(getAddressAllowancePath(email, HOURLY_LIMIT))).toMatchObject({ used: 0 });
+      expect(await readDoc(getAddressRateLimitPath(email, HOURLY_LIMIT))).toMatchObject({ used: 0 });
     });
   });
 });

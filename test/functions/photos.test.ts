@@ -1,13 +1,13 @@
 import { createHash } from "node:crypto";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
-import { MAX_PHOTO_BYTES, photoFolders } from "@domain/media/photos";
+import { MAX_PHOTO_BYTES, photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import sharp from "sharp";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { LOOPBACK } from "../../dev/stand-ins/ports";
 import { firestorePhotoStorage } from "../../release/functions/photos/firestorePhotoStorage";
-import { createPhotoApi, UPLOAD_ALLOWANCE, UPLOAD_LIMIT } from "../../release/functions/photos/photoApi";
+import { createPhotoApi, UPLOAD_RATE_LIMIT_KEY, UPLOAD_LIMIT } from "../../release/functions/photos/photoApi";
 import { MAX_RENDITION_BYTES } from "../../release/functions/photos/renditions";
 import { docAt, media } from "../support/admin";
 import { clientOf, signedOutClient } from "../support/clients";
@@ -40,8 +40,8 @@ describe.each([
   let owner: ReturnType<typeof createPhotoClient>;
 
   const uploadPhoto = (bytes: Uint8Array = JPEG, id?: string) =>
-    owner.upload(photoFolders.vehicle(uid, "car"), bytes, id);
-  const uploadReceipt = () => owner.upload(photoFolders.receipt(uid, "car"), JPEG);
+    owner.upload(photoDirectories.vehicle(uid, "car"), bytes, id);
+  const uploadReceipt = () => owner.upload(photoDirectories.receipt(uid, "car"), JPEG);
   const setGaragePrivate = () => docAt(paths.profile(uid)).update({ garage_public: false });
 
   beforeEach(async () => {
@@ -115,7 +115,7 @@ describe.each([
     });
 
     test("is rate-limited", async () => {
-      await docAt(paths.allowance(uid, UPLOAD_ALLOWANCE)).set({
+      await docAt(paths.rateLimit(uid, UPLOAD_RATE_LIMIT_KEY)).set({
         used: UPLOAD_LIMIT.calls - 1,
         renews_at: getFutureDate(),
       });
@@ -151,7 +151,9 @@ describe.each([
     });
 
     test("removes a missing photo without an error", async () => {
-      await expect(owner.remove(`${baseUrl}/${photoFolders.avatar(uid)}/missing`)).resolves.toBeUndefined();
+      await expect(
+        owner.remove(`${baseUrl}/${photoDirectories.avatar(uid)}/missing`),
+      ).resolves.toBeUndefined();
     });
   });
 
@@ -164,7 +166,7 @@ describe.each([
 
     test("reads the avatar of a private garage's owner", async () => {
       await setGaragePrivate();
-      expect(await other.getStatus(await owner.upload(photoFolders.avatar(uid), JPEG))).toBe(200);
+      expect(await other.getStatus(await owner.upload(photoDirectories.avatar(uid), JPEG))).toBe(200);
     });
 
     test("cannot read a photo after the garage becomes private", async () => {
@@ -178,7 +180,7 @@ describe.each([
     });
 
     test("cannot upload under the owner's uid", async () => {
-      await expect(other.upload(photoFolders.avatar(uid), JPEG)).rejects.toThrow(/someone else|Sign in/);
+      await expect(other.upload(photoDirectories.avatar(uid), JPEG)).rejects.toThrow(/someone else|Sign in/);
     });
 
     test("cannot remove the owner's photo", async () => {
@@ -188,21 +190,21 @@ describe.each([
     });
   });
 
-  test("removeFolder matches whole path segments only", async () => {
+  test("removeDirectory matches whole path segments only", async () => {
     const urls = await Promise.all(
-      ["car", "car-2", "cart"].map((id) => owner.upload(photoFolders.vehicle(uid, id), JPEG)),
+      ["car", "car-2", "cart"].map((id) => owner.upload(photoDirectories.vehicle(uid, id), JPEG)),
     );
-    await storage.removeFolder(photoFolders.vehicle(uid, "car"));
+    await storage.removeDirectory(photoDirectories.vehicle(uid, "car"));
     expect(await Promise.all(urls.map((url) => owner.getStatus(url)))).toEqual([404, 200, 200]);
   });
 
-  test("removeFolder with a uid removes every kind of photo", async () => {
+  test("removeDirectory with a uid removes every kind of photo", async () => {
     const urls = [
       await uploadPhoto(),
       await uploadReceipt(),
-      await owner.upload(photoFolders.avatar(uid), JPEG),
+      await owner.upload(photoDirectories.avatar(uid), JPEG),
     ];
-    await storage.removeFolder(uid);
+    await storage.removeDirectory(uid);
     expect(await Promise.all(urls.map((url) => owner.getStatus(url)))).toEqual([404, 404, 404]);
   });
 });

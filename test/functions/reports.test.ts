@@ -1,4 +1,4 @@
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import {
   dismissReportsCall,
   liftSuspensionCall,
@@ -151,7 +151,7 @@ describe("upholdReport", () => {
   });
 
   test("deletes a removed profile picture from the store", async () => {
-    const avatar_url = await createPhoto(photoFolders.avatar(owner.id));
+    const avatar_url = await createPhoto(photoDirectories.avatar(owner.id));
     await docAt(paths.profile(owner.id)).update({ avatar_url });
     await callUphold(await reportProfile());
     await expect.poll(async () => (await fetch(avatar_url)).status).toBe(404);

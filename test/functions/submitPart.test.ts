@@ -99,7 +99,7 @@ describe("submitPart", () => {
   test("rejects the submission after the daily limit", async () => {
     const member = await makeMember();
     const memberVehicle = await makeVehicle(member);
-    await docAt(paths.allowance(member.id, "partSubmissions")).set({
+    await docAt(paths.rateLimit(member.id, "partSubmissions")).set({
       used: SUBMISSION_LIMIT.calls - 1,
       renews_at: new Date(Date.now() + 3_600_000),
     });

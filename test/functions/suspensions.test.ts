@@ -1,8 +1,8 @@
 import type { Comment } from "@domain/comments/comment";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { liftSuspensionCall } from "@domain/safety/calls";
 import { paths } from "@domain/store/paths";
-import { sweepGarage } from "@functions/accounts/garageVisibility";
+import { syncVehicleVisibility } from "@functions/accounts/garageVisibility";
 import { handleCommentChange } from "@functions/comments/handleCommentChange";
 import { upholdReport } from "@functions/safety/resolveReports";
 import { suspendUser, syncSuspension } from "@functions/safety/suspensions";
@@ -45,7 +45,7 @@ describe("a suspension", () => {
   });
 
   test("restricts vehicle photos to their owner", async () => {
-    const url = await createPhoto(photoFolders.vehicle(user.id, "vehicle"));
+    const url = await createPhoto(photoDirectories.vehicle(user.id, "vehicle"));
     await startSuspension();
     expect(await createPhotoClient(stack.photosUrl, await clientOf(otherUser)).getStatus(url)).toBe(403);
     expect(await createPhotoClient(stack.photosUrl, await clientOf(user)).getStatus(url)).toBe(200);
@@ -79,9 +79,9 @@ test.each([true, false])("lifting a suspension restores garage_public=%s", async
   user = await makeMember({ garage_public });
   const { id } = await makeVehicle(user);
   await startSuspension();
-  await sweepGarage(user.id);
+  await syncVehicleVisibility(user.id);
   await endSuspension();
-  await sweepGarage(user.id);
+  await syncVehicleVisibility(user.id);
   expect(await readDoc(paths.vehicle(id))).toMatchObject({ is_public: garage_public });
 });
 

@@ -1,4 +1,4 @@
-import { locatePhoto, photoFolders, type PhotoLocation } from "@domain/media/photos";
+import { locatePhoto, photoDirectories, type PhotoLocation } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { beforeEach, expect, test, vi } from "vitest";
@@ -24,7 +24,7 @@ const isStored = async (url: string) => (await media.read(getLocation(url).path,
 const listQueuedUploads = () => docAt(paths.upload(owner.id, "any")).parent.listDocuments();
 
 async function createUpload(kind: PhotoLocation["kind"], ageMs = GRACE_PERIOD_MS + 1000) {
-  const url = await createPhoto(photoFolders[kind](owner.id, vehicle.id));
+  const url = await createPhoto(photoDirectories[kind](owner.id, vehicle.id));
   await recordUpload(getLocation(url), Date.now() - ageMs);
   return url;
 }
@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 test("an upload is queued for the sweep", async () => {
   const photos = createPhotoClient(stack.photosUrl, await clientOf(owner));
-  await photos.upload(photoFolders.avatar(owner.id), await createImage().jpeg().toBuffer());
+  await photos.upload(photoDirectories.avatar(owner.id), await createImage().jpeg().toBuffer());
   expect(await listQueuedUploads()).toHaveLength(1);
 });
 
@@ -47,7 +47,7 @@ test.each(["avatar", "vehicle", "receipt"] as const)("an unreferenced %s photo i
 });
 
 test("a photo of a vehicle that was never saved is removed", async () => {
-  const url = await createPhoto(photoFolders.vehicle(owner.id, "unsaved"));
+  const url = await createPhoto(photoDirectories.vehicle(owner.id, "unsaved"));
   await recordUpload(getLocation(url), 0);
   await sweepUnusedPhotos(media);
   expect(await isStored(url)).toBe(false);

@@ -2,14 +2,14 @@ import { paths } from "@domain/store/paths";
 import { deleteVehicleCall } from "@domain/vehicles/calls";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { deleteVehicle } from "@functions/vehicles/deleteVehicle";
-import { vehicleChanged } from "@functions/vehicles/vehicleChanged";
+import { handleVehicleChange } from "@functions/vehicles/handleVehicleChange";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import { docAt, readDoc } from "../support/admin";
 import { clientOf, signedOutClient } from "../support/clients";
 import { makeMember, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
-const media = { remove: vi.fn(async () => {}), removeFolder: vi.fn(async () => {}) };
+const media = { remove: vi.fn(async () => {}), removeDirectory: vi.fn(async () => {}) };
 
 let owner: Member;
 let vehicle: Vehicle;
@@ -79,7 +79,7 @@ describe("deleteVehicle", () => {
 
   test("removes the vehicle's photos and receipts", async () => {
     await deleteVehicle(media, owner.id, vehicle.id);
-    expect(media.removeFolder.mock.calls).toEqual([
+    expect(media.removeDirectory.mock.calls).toEqual([
       [`${owner.id}/vehicle/${vehicle.id}`],
       [`${owner.id}/receipt/${vehicle.id}`],
     ]);
@@ -88,7 +88,7 @@ describe("deleteVehicle", () => {
 
 describe("an update of photo_urls", () => {
   function handlePhotoChange(urlsBefore: string[], urlsAfter: string[]) {
-    return vehicleChanged(media, {
+    return handleVehicleChange(media, {
       before: { ...vehicle, photo_urls: urlsBefore },
       after: { ...vehicle, photo_urls: urlsAfter },
     });

@@ -1,6 +1,6 @@
 import { requestEmailCodeCall, signInWithEmailCodeCall } from "@domain/accounts/credentialCalls";
 import { searchPlacesCall } from "@domain/events/calls";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { signInWithCustomToken } from "firebase/auth";
 import { expect, onTestFinished, test } from "vitest";
 import { getFunctionUrl } from "../../dev/tools/stack/emulators";
@@ -31,7 +31,7 @@ test("a photo is uploaded, downloaded and removed", async () => {
   const photos = createPhotoClient(getFunctionUrl(stack, "photos"), await clientOf(member));
 
   const url = await photos.upload(
-    photoFolders.avatar(member.id),
+    photoDirectories.avatar(member.id),
     await createImage(3000, 1500).jpeg().toBuffer(),
   );
   expect(await photos.getMetadata(url, "full")).toMatchObject({ format: "webp", width: 2048 });

@@ -85,7 +85,7 @@ describe("handles", () => {
 describe("account status", () => {
   test.each(ALL_ROLES)("%s cannot reset a rate-limit counter", async (role) => {
     await assertFails(
-      setDoc(doc(roles[role].db, paths.allowance(roles.owner.id, "submitPart")), { used: 0 }),
+      setDoc(doc(roles[role].db, paths.rateLimit(roles.owner.id, "submitPart")), { used: 0 }),
     );
   });
 

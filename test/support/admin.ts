@@ -8,4 +8,4 @@ connectAdmin(stack);
 export { collectionAt, docAt, readDoc, readDocs } from "@functions/shared/firestore";
 
 /** The photos that the stack serves and its functions clean up. */
-export const media = diskPhotoStorage(stack.photoFolder);
+export const media = diskPhotoStorage(stack.photoDirectory);

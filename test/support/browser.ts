@@ -6,7 +6,7 @@ import {
   type Page,
 } from "@playwright/test";
 import type { Login } from "./members";
-import { sessionOf } from "./pages";
+import { createStorageState } from "./pages";
 
 export { expect };
 export { goOffline, goOnline } from "./pages";
@@ -48,7 +48,7 @@ export const test = base.extend<Fixtures>({
   signIn: async ({ browser, watchErrors }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (login, path = "/", options = {}) => {
-      const context = await browser.newContext({ storageState: await sessionOf(login), ...options });
+      const context = await browser.newContext({ storageState: await createStorageState(login), ...options });
       contexts.push(context);
       watchErrors(context);
       const page = await context.newPage();

@@ -40,6 +40,6 @@ export async function expireCode(email: string) {
 /** The emulator sets no X-Forwarded-For header, so all signed-out test clients share one rate limit. */
 export async function resetSignedOutRateLimits() {
   for (const { name } of [requestEmailCodeCall, signInWithEmailCodeCall]) {
-    await docAt(paths.anonymousAllowance(hashKey(getClientNetwork()), name)).delete();
+    await docAt(paths.anonymousRateLimit(hashKey(getClientNetwork()), name)).delete();
   }
 }

@@ -8,7 +8,7 @@ import { stack } from "./stack";
 const APP_FILES = `${stack.appUrl}/**`;
 
 /** What a browser holds after signing in, so that a test can skip the form. */
-export async function sessionOf(login: Login): Promise<BrowserContextOptions["storageState"]> {
+export async function createStorageState(login: Login): Promise<BrowserContextOptions["storageState"]> {
   const { auth } = await clientOf(login);
   const session = { name: `firebase:authUser:${API_KEY}:[DEFAULT]`, value: JSON.stringify(auth.currentUser) };
   await deleteApp(auth.app);

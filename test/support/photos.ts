@@ -17,7 +17,7 @@ export function createImage(width = 320, height = 200, background = "steelblue")
   return sharp({ create: { width, height, channels: 3, background } });
 }
 
-/** Stores a sample photo under `prefix` (from `photoFolders`) without the upload checks, and returns its URL. */
+/** Stores a sample photo under `prefix` (from `photoDirectories`) without the upload checks, and returns its URL. */
 export async function createPhoto(prefix: string) {
   const path = `${prefix}/${randomUUID()}`;
   await media.save(path, await getSampleRenditions());

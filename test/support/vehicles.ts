@@ -3,7 +3,7 @@ import type { Profile } from "@domain/accounts/profile";
 import { fromStored } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { withFigures, type Vehicle } from "@domain/vehicles/vehicle";
-import { listVehicle } from "@functions/vehicles/listVehicle";
+import { updateVehicleListing } from "@functions/vehicles/updateVehicleListing";
 import { Timestamp } from "firebase-admin/firestore";
 import { docAt } from "./admin";
 
@@ -35,6 +35,6 @@ export async function makeVehicle(owner: Owner, overrides: Overrides = {}): Prom
   const reference = docAt(paths.vehicle(fields.id));
   const now = Timestamp.now();
   await reference.create({ ...fields, created_at: now, updated_at: now });
-  await listVehicle(fields.id);
+  await updateVehicleListing(fields.id);
   return withFigures(fromStored({ ...(await reference.get()).data() }));
 }

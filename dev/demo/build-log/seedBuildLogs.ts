@@ -1,7 +1,7 @@
 import { getOneOffFields, getPartFields, type PartFields } from "@domain/build-log/createRecord";
 import { createHistory, type RecordHistory } from "@domain/build-log/periods";
 import type { RecordCost } from "@domain/build-log/record";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import { dayOf, type Day } from "@domain/values/days";
 import { recountVehicle } from "@functions/build-log/recount";
@@ -73,7 +73,7 @@ async function seedRecord(demo: Demo, vehicle: DemoVehicle, row: RecordRow, inde
   if (row.has_receipt) {
     const orderNumber = FIRST_ORDER_NUMBER + index;
     cost.receipt_url = await demo.photos.add(
-      photoFolders.receipt(vehicle.owner_id, vehicle.id),
+      photoDirectories.receipt(vehicle.owner_id, vehicle.id),
       drawReceipt(row, orderNumber),
     );
     cost.private_note = `Order ${orderNumber}, with a two-year warranty.`;

@@ -12,7 +12,7 @@ interface ReportedIndex extends Omit<Index, "collectionGroup"> {
 }
 
 function getUsageFile(stack: Stack): string {
-  return join(stack.folder, "index-usage.json");
+  return join(stack.directory, "index-usage.json");
 }
 
 /** A field that is both filtered and sorted is reported twice. An index lists it once, at its sort position. */

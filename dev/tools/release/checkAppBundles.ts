@@ -2,10 +2,10 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { parseEnv } from "node:util";
 import { mapValues, sumBy, uniq } from "es-toolkit";
-import { expoOptions } from "../stack/app";
+import { getExpoOptions } from "../stack/app";
 import { ROOT } from "../stack/layout";
 import { Problem } from "../stack/lifetime";
-import { run } from "../stack/processes";
+import { runCommand } from "../stack/processes";
 
 const ENTRY_DIRECTORY = "release/app";
 const OUTPUT_DIRECTORY = join(ROOT, ENTRY_DIRECTORY, "dist");
@@ -59,10 +59,10 @@ function checkBundle(platform: Platform): void {
 
 /** Exports the iOS and Android bundles, checks their sources and prints their sizes. */
 export async function checkAppBundles(): Promise<void> {
-  const { cwd, env } = expoOptions(ENTRY_DIRECTORY);
+  const { cwd, env } = getExpoOptions(ENTRY_DIRECTORY);
   // The bundles are inspected and never run, so every setting gets a placeholder value.
   const settings = mapValues(parseEnv(readFileSync(join(cwd, ".env.example"), "utf8")), () => "com.example");
-  await run(["expo", "export", "--source-maps"], {
+  await runCommand(["expo", "export", "--source-maps"], {
     cwd,
     env: { ...env, ...settings },
     stdio: ["ignore", "ignore", "inherit"],

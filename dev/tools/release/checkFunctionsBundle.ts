@@ -6,7 +6,7 @@ import { LOOPBACK } from "../../stand-ins/ports";
 import { prepareStack } from "../stack/backend";
 import { startEmulators } from "../stack/emulators";
 import { onShutdown } from "../stack/lifetime";
-import { run } from "../stack/processes";
+import { runCommand } from "../stack/processes";
 
 /** Builds and installs the release functions outside the workspace, as a deploy does, and runs test/release on them. */
 export async function checkFunctionsBundle(): Promise<void> {
@@ -14,8 +14,8 @@ export async function checkFunctionsBundle(): Promise<void> {
   const directory = await mkdtemp(join(tmpdir(), "wrenchfolio-functions-"));
   onShutdown(() => rm(directory, { recursive: true, force: true }));
 
-  await run(["tsx", "release/scripts/buildFunctions.ts", directory]);
-  await run(["npm", "install", "--no-audit", "--no-fund", "--loglevel=error"], { cwd: directory });
+  await runCommand(["tsx", "release/scripts/buildFunctions.ts", directory]);
+  await runCommand(["npm", "install", "--no-audit", "--no-fund", "--loglevel=error"], { cwd: directory });
 
   // No app is served in this check, so its port is free for the tests' SMTP server.
   const smtpPort = stack.ports.app;
@@ -23,6 +23,6 @@ export async function checkFunctionsBundle(): Promise<void> {
   // The emulator requests any secret that is missing from this file from Secret Manager.
   await writeFile(join(directory, ".secret.local"), `SMTP_URL=${getSmtpUrl(smtpPort)}\n`);
 
-  await startEmulators({ ...stack, functionsFolder: directory }, LOOPBACK);
-  await run(["vitest", "run", "--project=release"], { env: { SMTP_PORT: String(smtpPort) } });
+  await startEmulators({ ...stack, functionsDirectory: directory }, LOOPBACK);
+  await runCommand(["vitest", "run", "--project=release"], { env: { SMTP_PORT: String(smtpPort) } });
 }

@@ -5,10 +5,10 @@ import { LOOPBACK } from "../../stand-ins/ports";
 import { ROOT, type Stack } from "./layout";
 import { Problem } from "./lifetime";
 import { listen } from "./listen";
-import { run, startService } from "./processes";
+import { runCommand, startService } from "./processes";
 
 /** How to run Expo for an entry. Metro keeps its cache in TMPDIR, which other checkouts would share. */
-export function expoOptions(entry: string): { cwd: string; env: Record<string, string> } {
+export function getExpoOptions(entry: string): { cwd: string; env: Record<string, string> } {
   const TMPDIR = join(ROOT, ".cache/metro");
   mkdirSync(TMPDIR, { recursive: true });
   return { cwd: join(ROOT, entry), env: { TMPDIR } };
@@ -17,8 +17,8 @@ export function expoOptions(entry: string): { cwd: string; env: Record<string, s
 export function startMetro(stack: Stack, entry: "dev/web" | "dev/phone", ...flags: string[]): Promise<void> {
   return startService({
     command: ["expo", "start", "--port", String(stack.ports.app), ...flags],
-    ...expoOptions(entry),
-    logFile: join(stack.folder, "metro.log"),
+    ...getExpoOptions(entry),
+    logFile: join(stack.directory, "metro.log"),
     ready: /Waiting on http/,
     shown: /error|failed|Unable to resolve/i,
   });
@@ -41,8 +41,8 @@ export function getWebExportDirectory(stack: Stack): string {
 /** Makes a production export of the browser build and serves it as static files. */
 export async function serveWebExport(stack: Stack): Promise<void> {
   const root = getWebExportDirectory(stack);
-  await run(["expo", "export", "--platform", "web", "--output-dir", root], {
-    ...expoOptions("dev/web"),
+  await runCommand(["expo", "export", "--platform", "web", "--output-dir", root], {
+    ...getExpoOptions("dev/web"),
     stdio: ["ignore", "ignore", "inherit"],
   });
   const site = express()

@@ -7,16 +7,16 @@ import { LOOPBACK, type StackName } from "../../stand-ins/ports";
 import { startEmulators } from "./emulators";
 import { connectAdmin } from "./environment";
 import { buildFunctions, type FunctionsBuild } from "./functionsBundle";
-import { stackNamed, type Stack } from "./layout";
+import { getStack, type Stack } from "./layout";
 import { listen } from "./listen";
 import { checkPrerequisites } from "./prerequisites";
 
 /** Checks that a stack can start, and so is not running, before it touches the stack's files. */
 export async function prepareStack(name: StackName, { keepData = false } = {}): Promise<Stack> {
-  const stack = stackNamed(name);
+  const stack = getStack(name);
   await checkPrerequisites(stack);
-  if (!keepData) await rm(stack.dataFolder, { recursive: true, force: true });
-  await mkdir(stack.dataFolder, { recursive: true });
+  if (!keepData) await rm(stack.dataDirectory, { recursive: true, force: true });
+  await mkdir(stack.dataDirectory, { recursive: true });
   return stack;
 }
 
@@ -34,7 +34,10 @@ export async function startBackend(
   const functionsBuild = await buildFunctions(stack, functionsEntry);
   await startEmulators(stack, host);
   connectAdmin(stack);
-  const photos = express().use(cors({ maxAge: 3600 }), createPhotoApi(diskPhotoStorage(stack.photoFolder)));
+  const photos = express().use(
+    cors({ maxAge: 3600 }),
+    createPhotoApi(diskPhotoStorage(stack.photoDirectory)),
+  );
   await listen(photos, stack.ports.photos, host);
   return functionsBuild;
 }

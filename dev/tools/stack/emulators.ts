@@ -6,10 +6,10 @@ import deployed from "../../../firebase.json";
 import { LOOPBACK, PROJECT_ID } from "../../stand-ins/ports";
 import { ROOT, type Stack } from "./layout";
 import { Problem } from "./lifetime";
-import { run, startService } from "./processes";
+import { runCommand, startService } from "./processes";
 
 /** What the functions print, apart from routine notices, and what goes wrong in them or in the rules. */
-const WORTH_SHOWING =
+const FORWARDED_LOG_PATTERN =
   /^> (?!.*(Debugger |For help, see|verification passed))|^Error|^⬢(?!.*will drop support)|^⚠ .*(Error|ERROR|killed|timed out)/;
 
 async function writeJson(file: string, value: object): Promise<void> {
@@ -18,10 +18,10 @@ async function writeJson(file: string, value: object): Promise<void> {
 }
 
 /** The CLI takes ports only from firebase.json, so each stack gets its own. */
-function configOf({ ports, folder, functionsFolder }: Stack, host: string): object {
+function buildFirebaseConfig({ ports, directory, functionsDirectory }: Stack, host: string): object {
   return {
     firestore: { rules: join(ROOT, deployed.firestore.rules) },
-    functions: { source: relative(folder, functionsFolder), runtime: deployed.functions.runtime },
+    functions: { source: relative(directory, functionsDirectory), runtime: deployed.functions.runtime },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.websocket },
@@ -47,21 +47,21 @@ async function warmFunctions(stack: Stack): Promise<void> {
 }
 
 /** The CLI finds running emulators through a file in TMPDIR that is named after the project alone. */
-function environmentOf({ folder }: Stack): Record<"XDG_CONFIG_HOME" | "TMPDIR", string> {
-  return { XDG_CONFIG_HOME: join(folder, "config"), TMPDIR: join(folder, "tmp") };
+function getCliEnvironment({ directory }: Stack): Record<"XDG_CONFIG_HOME" | "TMPDIR", string> {
+  return { XDG_CONFIG_HOME: join(directory, "config"), TMPDIR: join(directory, "tmp") };
 }
 
 /** The CLI fetches a message of the day unless it holds a fresh one. */
 function keepCliOffline(stack: Stack): Promise<void> {
-  const file = join(environmentOf(stack).XDG_CONFIG_HOME, "configstore/firebase-tools.json");
+  const file = join(getCliEnvironment(stack).XDG_CONFIG_HOME, "configstore/firebase-tools.json");
   return writeJson(file, { motd: { fetched: Date.now() }, usage: false });
 }
 
 export async function startEmulators(stack: Stack, host: string): Promise<void> {
-  const env = environmentOf(stack);
+  const env = getCliEnvironment(stack);
   await rm(env.TMPDIR, { recursive: true, force: true });
   await mkdir(env.TMPDIR, { recursive: true });
-  await writeJson(join(stack.folder, "firebase.json"), configOf(stack, host));
+  await writeJson(join(stack.directory, "firebase.json"), buildFirebaseConfig(stack, host));
   await keepCliOffline(stack);
 
   await startService({
@@ -72,13 +72,13 @@ export async function startEmulators(stack: Stack, host: string): Promise<void> 
       `--project=${PROJECT_ID}`,
       // One process for all the functions, in place of one for each function and each concurrent call.
       `--inspect-functions=${stack.ports.inspector}`,
-      ...(existsSync(stack.snapshotFolder) ? [`--import=${stack.snapshotFolder}`] : []),
+      ...(existsSync(stack.snapshotDirectory) ? [`--import=${stack.snapshotDirectory}`] : []),
     ],
-    cwd: stack.folder,
+    cwd: stack.directory,
     env,
-    logFile: join(stack.folder, "emulators.log"),
+    logFile: join(stack.directory, "emulators.log"),
     ready: /All emulators ready/,
-    shown: WORTH_SHOWING,
+    shown: FORWARDED_LOG_PATTERN,
   });
   await warmFunctions(stack);
 }
@@ -87,26 +87,29 @@ export async function startEmulators(stack: Stack, host: string): Promise<void> 
 export async function saveSnapshot(stack: Stack): Promise<void> {
   console.log("Saving the data…");
   await keepCliOffline(stack);
-  await run(["firebase", "emulators:export", stack.snapshotFolder, "--force", `--project=${PROJECT_ID}`], {
-    cwd: stack.folder,
-    env: environmentOf(stack),
-    stdio: "ignore",
-  });
+  await runCommand(
+    ["firebase", "emulators:export", stack.snapshotDirectory, "--force", `--project=${PROJECT_ID}`],
+    {
+      cwd: stack.directory,
+      env: getCliEnvironment(stack),
+      stdio: "ignore",
+    },
+  );
 }
 
 /** Runs bulk writes with the Firestore triggers off. `work` must itself call the handlers that it needs. */
-export async function withoutTriggers<Result>(stack: Stack, work: () => Promise<Result>): Promise<Result> {
-  const ask = async (action: string): Promise<void> => {
+export async function runWithoutTriggers<Result>(stack: Stack, work: () => Promise<Result>): Promise<Result> {
+  const sendHubRequest = async (action: string): Promise<void> => {
     const { ok } = await fetch(`http://${LOOPBACK}:${stack.ports.hub}/functions/${action}`, {
       method: "PUT",
     });
     if (!ok) throw new Problem(`The emulator hub refused ${action}.`);
   };
-  await ask("disableBackgroundTriggers");
+  await sendHubRequest("disableBackgroundTriggers");
   try {
     return await work();
   } finally {
-    await ask("enableBackgroundTriggers");
+    await sendHubRequest("enableBackgroundTriggers");
     await warmFunctions(stack);
   }
 }

@@ -14,7 +14,7 @@ export async function buildFunctions(stack: Stack, entryPoint: string): Promise<
   const bundler = await context({
     ...FUNCTIONS_BUNDLE,
     entryPoints: [join(ROOT, entryPoint)],
-    outfile: join(stack.functionsFolder, "index.js"),
+    outfile: join(stack.functionsDirectory, "index.js"),
     define: { STACK: JSON.stringify(stack) },
     // Discovery does not inherit this setting, and without it Google's libraries probe for a metadata server.
     banner: { js: 'process.env.METADATA_SERVER_DETECTION = "none";' },
@@ -24,6 +24,6 @@ export async function buildFunctions(stack: Stack, entryPoint: string): Promise<
   await bundler.rebuild().catch(() => {
     throw new Problem("The functions failed to build.");
   });
-  await copyFile(join(ROOT, "functions/package.json"), join(stack.functionsFolder, "package.json"));
+  await copyFile(join(ROOT, "functions/package.json"), join(stack.functionsDirectory, "package.json"));
   return { watchFunctions: () => bundler.watch() };
 }

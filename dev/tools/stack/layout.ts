@@ -1,5 +1,5 @@
 import { join, resolve } from "node:path";
-import { LOOPBACK, portsAt, STACK_OFFSETS, type Ports, type StackName } from "../../stand-ins/ports";
+import { LOOPBACK, getPorts, STACK_OFFSETS, type Ports, type StackName } from "../../stand-ins/ports";
 
 export const ROOT = resolve(__dirname, "../../..");
 
@@ -10,30 +10,30 @@ export interface Stack {
   appUrl: string;
   photosUrl: string;
   /** Configuration, logs and temporary files. */
-  folder: string;
+  directory: string;
   /** Everything that users made: the three paths below. */
-  dataFolder: string;
-  snapshotFolder: string;
-  photoFolder: string;
+  dataDirectory: string;
+  snapshotDirectory: string;
+  photoDirectory: string;
   mailFile: string;
   /** Not beneath `folder`, since the emulator watches no path with a hidden folder in it. */
-  functionsFolder: string;
+  functionsDirectory: string;
 }
 
-export function stackNamed(name: StackName): Stack {
-  const ports = portsAt(STACK_OFFSETS[name] + Number(process.env.PORT_OFFSET ?? 0));
-  const folder = join(ROOT, ".cache", name);
-  const dataFolder = join(folder, "data");
+export function getStack(name: StackName): Stack {
+  const ports = getPorts(STACK_OFFSETS[name] + Number(process.env.PORT_OFFSET ?? 0));
+  const directory = join(ROOT, ".cache", name);
+  const dataDirectory = join(directory, "data");
   return {
     name,
     ports,
     appUrl: `http://localhost:${ports.app}`,
     photosUrl: `http://${LOOPBACK}:${ports.photos}`,
-    folder,
-    dataFolder,
-    snapshotFolder: join(dataFolder, "emulators"),
-    photoFolder: join(dataFolder, "photos"),
-    mailFile: join(dataFolder, "mail.jsonl"),
-    functionsFolder: join(ROOT, "dev/functions/dist", name),
+    directory,
+    dataDirectory,
+    snapshotDirectory: join(dataDirectory, "emulators"),
+    photoDirectory: join(dataDirectory, "photos"),
+    mailFile: join(dataDirectory, "mail.jsonl"),
+    functionsDirectory: join(ROOT, "dev/functions/dist", name),
   };
 }

@@ -46,7 +46,7 @@ function spawnProcess([program, ...args]: Command, { env, ...options }: Options)
 }
 
 /** Runs a program to its end, with its output on the terminal. */
-export async function run(command: Command, options: Options = {}): Promise<void> {
+export async function runCommand(command: Command, options: Options = {}): Promise<void> {
   const [exitCode] = await once(
     spawnProcess(command, { stdio: ["ignore", "inherit", "inherit"], ...options }),
     "exit",

@@ -21,7 +21,7 @@ function showDueReminders(): void {
   }
 }
 
-async function permission(): Promise<Permission> {
+async function getPermission(): Promise<Permission> {
   const { state } = await navigator.permissions.query({ name: "notifications" });
   return state === "prompt" ? "undetermined" : state;
 }
@@ -30,12 +30,12 @@ setInterval(showDueReminders, CHECK_EVERY_MS);
 
 /** A browser cannot schedule a notification, so reminders wait in localStorage and show while a tab is open. */
 export const notifications: DeviceNotifications = {
-  permission,
+  getPermission,
   async requestPermission() {
     const answer = await Notification.requestPermission();
     return answer === "default" ? "undetermined" : answer;
   },
-  reminders: async () => stored(),
+  listReminders: async () => stored(),
   setReminder: async (reminder) => replace(reminder.id, reminder),
   cancelReminder: async (id) => replace(id),
   onOpened(listener) {

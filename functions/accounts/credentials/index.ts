@@ -6,21 +6,21 @@ import {
   verifyEmailCall,
 } from "@domain/accounts/credentialCalls";
 import type { MailSender } from "../../shared/MailSender";
-import { asAccount } from "../../shared/callers";
+import { createCallable, createPublicCallable, type FunctionSet } from "../../shared/callables";
+import { requireAccount } from "../../shared/callers";
 import { requireRecentSignIn } from "../../shared/requireRecentSignIn";
-import { serve, servePublicCall, type FunctionSet } from "../../shared/serve";
 import { requestEmailCode } from "./requestEmailCode";
 import { signInWithEmailCode } from "./signInWithEmailCode";
 import { changeEmail, changePassword, verifyEmail } from "./updateCredentials";
 
 export function createCredentialFunctions(mail: MailSender): FunctionSet {
-  const recentSignInGuard = requireRecentSignIn(asAccount);
+  const recentSignInGuard = requireRecentSignIn(requireAccount);
   return {
-    ...servePublicCall(requestEmailCodeCall, ({ email }) => requestEmailCode(mail, email)),
-    ...servePublicCall(signInWithEmailCodeCall, signInWithEmailCode),
-    ...serve(verifyEmailCall, asAccount, ({ id }, { code }) => verifyEmail(id, code)),
-    ...serve(changeEmailCall, recentSignInGuard, ({ id }, input) => changeEmail(mail, id, input)),
-    ...serve(changePasswordCall, recentSignInGuard, ({ id }, { password }) =>
+    ...createPublicCallable(requestEmailCodeCall, ({ email }) => requestEmailCode(mail, email)),
+    ...createPublicCallable(signInWithEmailCodeCall, signInWithEmailCode),
+    ...createCallable(verifyEmailCall, requireAccount, ({ id }, { code }) => verifyEmail(id, code)),
+    ...createCallable(changeEmailCall, recentSignInGuard, ({ id }, input) => changeEmail(mail, id, input)),
+    ...createCallable(changePasswordCall, recentSignInGuard, ({ id }, { password }) =>
       changePassword(mail, id, password),
     ),
   };

@@ -5,25 +5,25 @@ import { FieldValue } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 import { RecipientRejectedError, type MailSender } from "../../shared/MailSender";
-import { spendAllowance } from "../../shared/allowance";
 import { docAt } from "../../shared/firestore";
 import { hashKey } from "../../shared/hashKey";
+import { enforceRateLimit } from "../../shared/rateLimit";
 import { generateCode, storeCode } from "./emailCodes";
 import { sendCodeMessage } from "./messages";
 
-export function getAddressAllowancePath(email: string, { per }: RateLimit): string {
-  return paths.anonymousAllowance(hashKey(email), `emailCode-${per}`);
+export function getAddressRateLimitPath(email: string, { per }: RateLimit): string {
+  return paths.anonymousRateLimit(hashKey(email), `emailCode-${per}`);
 }
 
-async function refundAllowances(email: string): Promise<void> {
+async function decrementRateLimitCounters(email: string): Promise<void> {
   for (const limit of CODES_PER_ADDRESS) {
-    await docAt(getAddressAllowancePath(email, limit)).update({ used: FieldValue.increment(-1) });
+    await docAt(getAddressRateLimitPath(email, limit)).update({ used: FieldValue.increment(-1) });
   }
 }
 
 /** Never looks up the account, so neither the response nor its timing reveals whether one exists. */
 export async function requestEmailCode(mail: MailSender, email: string): Promise<void> {
-  for (const limit of CODES_PER_ADDRESS) await spendAllowance(getAddressAllowancePath(email, limit), limit);
+  for (const limit of CODES_PER_ADDRESS) await enforceRateLimit(getAddressRateLimitPath(email, limit), limit);
 
   const code = generateCode();
   try {
@@ -34,7 +34,7 @@ export async function requestEmailCode(mail: MailSender, email: string): Promise
     }
     logger.error("Failed to send an email code", error);
     // Retries during a mail outage must not exhaust the address's rate limit.
-    await refundAllowances(email);
+    await decrementRateLimitCounters(email);
     // The app reports the code "unavailable" as a problem with the user's connection.
     throw new HttpsError("aborted", "We can't send email right now. Try again.");
   }

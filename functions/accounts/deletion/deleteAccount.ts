@@ -10,7 +10,7 @@ import { collectionAt, docAt, readDoc, transact } from "../../shared/firestore";
 import { forEachDocument } from "../../shared/forEachDocument";
 import { ignoreMissingUser } from "../../shared/ignoreMissingUser";
 import { getCodePath } from "../credentials/emailCodes";
-import { getAddressAllowancePath } from "../credentials/requestEmailCode";
+import { getAddressRateLimitPath } from "../credentials/requestEmailCode";
 import { eraseUserData } from "./eraseUserData";
 
 /** Twice the 60 s timeout of the functions that create a user's data. */
@@ -25,7 +25,7 @@ interface DeletionJob {
 /** Anyone can register an unverified address, so deleting such an account must not reset its rate limits. */
 function listEmailDocumentPaths({ email, emailVerified }: UserRecord): string[] {
   if (!email || !emailVerified) return [];
-  return [getCodePath(email), ...CODES_PER_ADDRESS.map((limit) => getAddressAllowancePath(email, limit))];
+  return [getCodePath(email), ...CODES_PER_ADDRESS.map((limit) => getAddressRateLimitPath(email, limit))];
 }
 
 /**

@@ -8,7 +8,7 @@ import { deleteEach, writeEach } from "../../shared/eachPage";
 import { collectionAt, docAt } from "../../shared/firestore";
 import { forEachDocument } from "../../shared/forEachDocument";
 import { deleteVehicle } from "../../vehicles/deleteVehicle";
-import { sweepGarage } from "../garageVisibility";
+import { syncVehicleVisibility } from "../garageVisibility";
 
 /** Matches the documents whose `field` equals `uid`, without reading their contents. */
 function queryByUser(collectionPath: string, field: string, uid: string): Query {
@@ -19,7 +19,7 @@ async function eraseGarage(media: MediaCleaner, uid: string): Promise<void> {
   await forEachDocument(queryByUser(paths.vehicles, "owner_id", uid), ({ id }) =>
     deleteVehicle(media, uid, id),
   );
-  await media.removeFolder(uid);
+  await media.removeDirectory(uid);
   // Approval clears `submitted_by`, so this matches only pending and rejected parts.
   await deleteEach(queryByUser(paths.parts, "submitted_by", uid));
   await deleteEach(queryByUser(paths.reviewOutboxEntries, "user_id", uid));
@@ -82,7 +82,7 @@ function releaseHandle(uid: string, handle: string | null): Promise<void> {
 /** Deletes or anonymizes every document and photo that refers to `uid`, whose profile must be deleted first. */
 export async function eraseUserData(media: MediaCleaner, uid: string, handle: string | null): Promise<void> {
   // What other users can see goes first, because erasing a large garage is slow.
-  await sweepGarage(uid);
+  await syncVehicleVisibility(uid);
   await eraseCommunityActivity(uid);
   await eraseEventActivity(uid);
   await eraseSafetyRecords(uid);

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { useAction } from "@lib/data/useAction";
 import { toastDone } from "@utils/toast";
 import { setStringAsync } from "expo-clipboard";
@@ -18,7 +18,7 @@ async function composeEmail(address: string): Promise<void> {
 
 /** Goes inside a `Menu`. */
 export function ContactMenuRow(): ReactElement {
-  const { email } = services().operator;
+  const { email } = getServices().operator;
   const contact = useAction(composeEmail);
   return <MenuRow icon="lifebuoy" label="Contact us" detail={email} onPress={() => contact.mutate(email)} />;
 }

@@ -1,5 +1,5 @@
 import { PRIVACY_SECTIONS } from "@constants/privacy";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { ReactElement } from "react";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -13,7 +13,7 @@ export function PrivacyScreen(): ReactElement {
   return (
     <ScrollScreen title="Privacy">
       <Text variant="lead" tone="text2">
-        {`${services().operator.name} runs Wrenchfolio. The app has no ads and no analytics. Here is what it keeps and who sees it.`}
+        {`${getServices().operator.name} runs Wrenchfolio. The app has no ads and no analytics. Here is what it keeps and who sees it.`}
       </Text>
       {PRIVACY_SECTIONS.map(({ icon, title, paragraphs }) => (
         <Card key={title} gap={8}>

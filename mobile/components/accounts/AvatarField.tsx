@@ -46,7 +46,7 @@ export function AvatarField({ handle, draft }: { handle: string; draft: PhotoDra
           )}
         </Row>
       </Column>
-      <Problem message={photo?.failure ?? draft.refusals[0]} />
+      <Problem message={photo?.failure ?? draft.pickErrors[0]} />
       {draft.permissionDenied && (
         <PermissionNotice message="Wrenchfolio needs access to your photos to use the one you pick." />
       )}

@@ -1,5 +1,5 @@
 import { HANDLE_TAKEN, newProfileSchema } from "@domain/accounts/profile";
-import { createProfile, isHandleRejection, useHandleIsFree } from "@lib/accounts/ownProfile";
+import { createProfile, isHandleRejection, useIsHandleAvailable } from "@lib/accounts/ownProfile";
 import { signOut } from "@lib/accounts/session";
 import { describeProblem } from "@lib/data/problems";
 import { router } from "expo-router";
@@ -23,7 +23,7 @@ const VISIBILITIES = [
 
 export function NewProfileForm(): ReactElement {
   const { control, formState, setError, submit, saving, problem } = useForm(newProfileSchema, { handle: "" });
-  const isHandleFree = useHandleIsFree(useWatch({ control, name: "handle" }));
+  const isHandleFree = useIsHandleAvailable(useWatch({ control, name: "handle" }));
   const hasHandleError = formState.errors.handle !== undefined;
   const availabilityTag = isHandleFree ? (
     <Tag hue="green" icon="check" label="Available" />

@@ -1,7 +1,7 @@
 import { useMe } from "@context/session";
 import { MAX_BIO } from "@domain/accounts/profile";
 import { profileFormSchema } from "@domain/accounts/profileForm";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { updateOwnProfile } from "@lib/accounts/profiles";
 import { usePhotoDraft } from "@lib/media/usePhotoDraft";
 import { toastDone } from "@utils/toast";
@@ -17,7 +17,7 @@ import { AvatarField } from "./AvatarField";
 export function ProfileForm(): ReactElement {
   const me = useMe();
   const form = useForm(profileFormSchema, { bio: me.bio ?? "" });
-  const avatar = usePhotoDraft(photoFolders.avatar(me.id), compact([me.avatar_url]), 1);
+  const avatar = usePhotoDraft(photoDirectories.avatar(me.id), compact([me.avatar_url]), 1);
   const exit = useExit(form.changed || avatar.changed);
 
   const saveProfile = form.submit(async ({ bio }) => {

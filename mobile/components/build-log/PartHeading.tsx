@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import type { PartDescription } from "@domain/build-log/createRecord";
 import type { PartRecord } from "@domain/build-log/record";
 import { splitFitment } from "@domain/catalog/fitment";
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function PartHeading({ part, lines, children }: Props): ReactElement {
-  const category = CATEGORY_LOOKS[part.category];
+  const category = CATEGORY_STYLES[part.category];
   const { product, fitment } = splitFitment(part.name);
   return (
     <Row gap={12} align="flex-start">

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import type { PartFormValues } from "@domain/catalog/partForm";
 import { useBrandSuggestions } from "@lib/catalog/brands";
 import type { ReactElement, ReactNode } from "react";
@@ -9,7 +9,7 @@ import { SelectField } from "../ui/form/SelectField";
 import { TextField } from "../ui/form/TextField";
 import { optionsOf } from "../ui/options";
 
-const CATEGORY_OPTIONS = optionsOf(CATEGORY_LOOKS);
+const CATEGORY_OPTIONS = optionsOf(CATEGORY_STYLES);
 
 interface Props<Values extends { details: PartFormValues }, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import type { Hue } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { CARD_PADDING } from "@constants/layout";
@@ -53,7 +53,7 @@ interface Props {
 
 /** The row layout shared by every list of parts. */
 export function PartRow({ part, hue = "neutral", tile, corner, trailing, children }: Props): ReactElement {
-  const category = CATEGORY_LOOKS[part.category];
+  const category = CATEGORY_STYLES[part.category];
   return (
     <Row gap={12} style={styles.row}>
       <Row grow gap={12} align="flex-start">

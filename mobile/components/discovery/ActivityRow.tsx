@@ -1,8 +1,8 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
-import { tonesOf, type Hue } from "@constants/colors";
+import { CATEGORY_STYLES } from "@constants/categories";
+import { getHueTones, type Hue } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { CARD_PADDING } from "@constants/layout";
-import { MILESTONE_LOOKS } from "@constants/milestones";
+import { MILESTONE_STYLES } from "@constants/milestones";
 import { splitFitment } from "@domain/catalog/fitment";
 import type { BuildSummary } from "@domain/discovery/build";
 import type { Activity } from "@domain/vehicles/vehicle";
@@ -28,9 +28,9 @@ export function describeActivity(activity: Activity | null): ActivityDescription
   if (activity.kind === "part") {
     const { product, fitment } = splitFitment(activity.name);
     const label = compact(["New part", activity.brand]).join(" · ");
-    return { icon: CATEGORY_LOOKS[activity.category].icon, hue: "blue", label, title: product, fitment };
+    return { icon: CATEGORY_STYLES[activity.category].icon, hue: "blue", label, title: product, fitment };
   }
-  const { icon, hue, label } = MILESTONE_LOOKS[activity.type];
+  const { icon, hue, label } = MILESTONE_STYLES[activity.type];
   return {
     icon,
     hue,
@@ -47,7 +47,7 @@ export function ActivityRow({ build }: { build: BuildSummary }): ReactElement {
       <IconTile name={icon} hue={hue} size={36} />
       <Column grow>
         <Row spread>
-          <Text variant="label" tone={tonesOf(hue).ink} numberOfLines={1}>
+          <Text variant="label" tone={getHueTones(hue).foreground} numberOfLines={1}>
             {label}
           </Text>
           <Age instant={build.activity_at} />

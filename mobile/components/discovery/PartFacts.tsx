@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { splitFitment } from "@domain/catalog/fitment";
 import type { Part } from "@domain/catalog/part";
 import { useAction } from "@lib/data/useAction";
@@ -16,7 +16,7 @@ const MAX_TITLE_LENGTH = 48;
 
 export function PartFacts({ part }: { part: Part }): ReactElement {
   const { url } = part;
-  const category = CATEGORY_LOOKS[part.category];
+  const category = CATEGORY_STYLES[part.category];
   const { product, fitment } = splitFitment(part.name);
   const openUrl = useAction((productUrl: string) => Linking.openURL(productUrl));
   return (

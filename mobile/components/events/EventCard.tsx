@@ -1,4 +1,4 @@
-import { tonesOf, type Hue } from "@constants/colors";
+import { getHueTones, type Hue } from "@constants/colors";
 import { EVENT_TYPE_STYLES } from "@constants/events";
 import { CARD_PADDING } from "@constants/layout";
 import { useMe } from "@context/session";
@@ -39,21 +39,21 @@ const UNAMBIGUOUS_DAYS = 300;
 
 function DateBlock({ event, hue }: { event: CarEvent; hue: Hue }): ReactElement {
   const colors = useColors();
-  const { ink, fill } = tonesOf(hue);
+  const { foreground, background } = getHueTones(hue);
   const start = toDateTime(event.starts_at, event.timezone);
   const needsYear = Math.abs(start.diffNow().as("days")) > UNAMBIGUOUS_DAYS;
   return (
-    <Column style={[styles.dateBlock, { backgroundColor: colors[fill] }]}>
+    <Column style={[styles.dateBlock, { backgroundColor: colors[background] }]}>
       <Column align="center">
-        <Text variant="overline" tone={ink} maxFontSizeMultiplier={1.3}>
+        <Text variant="overline" tone={foreground} maxFontSizeMultiplier={1.3}>
           {start.toFormat("ccc")}
         </Text>
         <Text variant="title">{start.day}</Text>
-        <Text variant="overline" tone={ink} maxFontSizeMultiplier={1.3} centered>
+        <Text variant="overline" tone={foreground} maxFontSizeMultiplier={1.3} centered>
           {start.toFormat(needsYear ? "LLL yyyy" : "LLL")}
         </Text>
       </Column>
-      <EventTypeArt type={event.type} foreground={colors[ink]} background={colors[fill]} />
+      <EventTypeArt type={event.type} foreground={colors[foreground]} background={colors[background]} />
     </Column>
   );
 }

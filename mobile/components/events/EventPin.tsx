@@ -1,4 +1,4 @@
-import { tonesOf } from "@constants/colors";
+import { getHueTones } from "@constants/colors";
 import { EVENT_TYPE_STYLES } from "@constants/events";
 import { TAP_SIZE } from "@constants/layout";
 import { useColors } from "@context/theme";
@@ -17,7 +17,9 @@ const WIDTHS = { selected: 44, unselected: 32 };
 export function EventPin({ type, isSelected }: { type: EventType; isSelected: boolean }): ReactElement {
   const colors = useColors();
   const { icon, hue } = EVENT_TYPE_STYLES[type];
-  const { ink, fill } = isSelected ? ({ ink: "white", fill: "accent" } as const) : tonesOf(hue);
+  const { foreground, background } = isSelected
+    ? ({ foreground: "white", background: "accent" } as const)
+    : getHueTones(hue);
   const width = isSelected ? WIDTHS.selected : WIDTHS.unselected;
   const height = (width * VIEW_BOX.height) / VIEW_BOX.width;
   return (
@@ -26,14 +28,14 @@ export function EventPin({ type, isSelected }: { type: EventType; isSelected: bo
         <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
           <Path
             d={PIN_PATH}
-            fill={colors[fill]}
-            stroke={colors[ink]}
+            fill={colors[background]}
+            stroke={colors[foreground]}
             strokeWidth={2.5}
             strokeLinejoin="round"
           />
         </Svg>
         <View style={[styles.icon, square(width, 0)]}>
-          <Icon name={icon} size={width / 2} tone={ink} />
+          <Icon name={icon} size={width / 2} tone={foreground} />
         </View>
       </View>
     </View>

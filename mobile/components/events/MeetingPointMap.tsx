@@ -1,5 +1,5 @@
 import type { MapViewProps } from "@context/maps";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { useColors } from "@context/theme";
 import type { EventType } from "@domain/events/event";
 import type { Coordinates } from "@domain/events/geo";
@@ -18,7 +18,7 @@ interface Props extends Pick<MapViewProps, "isStatic" | "onPress"> {
 
 /** A map with a single pin. It fills its parent. */
 export function MeetingPointMap({ type, point, center = point, ...mapProps }: Props): ReactElement {
-  const { MapView } = services().maps;
+  const { MapView } = getServices().maps;
   const element = <EventPin type={type} isSelected />;
   return (
     <Column grow style={{ backgroundColor: useColors().land }}>

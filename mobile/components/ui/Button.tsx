@@ -11,13 +11,13 @@ import { Text } from "./Text";
 
 type Kind = "primary" | "secondary" | "tinted" | "danger" | "link" | "onPhoto";
 
-const KINDS: Record<Kind, { ink: Tone; fill?: Tone; outline?: Tone }> = {
-  primary: { ink: "white", fill: "accent" },
-  secondary: { ink: "text", fill: "raised", outline: "line" },
-  tinted: { ink: "blue", fill: "blueTint" },
-  danger: { ink: "red", fill: "redTint" },
-  link: { ink: "blue" },
-  onPhoto: { ink: "white", fill: "photoButton" },
+const KINDS: Record<Kind, { foreground: Tone; background?: Tone; outline?: Tone }> = {
+  primary: { foreground: "white", background: "accent" },
+  secondary: { foreground: "text", background: "raised", outline: "line" },
+  tinted: { foreground: "blue", background: "blueTint" },
+  danger: { foreground: "red", background: "redTint" },
+  link: { foreground: "blue" },
+  onPhoto: { foreground: "white", background: "photoButton" },
 };
 
 const SIZES = {
@@ -32,9 +32,9 @@ const MAX_ICON_SIZE = 28;
 
 function useSurface(kind: Kind): ViewStyle {
   const colors = useColors();
-  const { fill, outline } = KINDS[kind];
+  const { background, outline } = KINDS[kind];
   return {
-    backgroundColor: fill && colors[fill],
+    backgroundColor: background && colors[background],
     borderColor: outline && colors[outline],
     borderWidth: outline ? 1 : 0,
   };
@@ -62,7 +62,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { ink } = KINDS[kind];
+  const { foreground } = KINDS[kind];
   return (
     <Tap
       aria-label={label}
@@ -73,11 +73,11 @@ export function Button({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={size === "large" ? 22 : 18} tone={ink} />
+        icon && <Icon name={icon} size={size === "large" ? 22 : 18} tone={foreground} />
       )}
-      <Text variant={size === "large" ? "button" : "strong"} tone={ink} centered>
+      <Text variant={size === "large" ? "button" : "strong"} tone={foreground} centered>
         {label}
       </Text>
     </Tap>
@@ -107,7 +107,11 @@ export function IconButton({
       style={[square(size, RADIUS.full), useSurface(kind), style]}
       {...props}
     >
-      <Icon name={icon} size={Math.min(Math.round(size * 0.58), MAX_ICON_SIZE)} tone={KINDS[kind].ink} />
+      <Icon
+        name={icon}
+        size={Math.min(Math.round(size * 0.58), MAX_ICON_SIZE)}
+        tone={KINDS[kind].foreground}
+      />
     </Tap>
   );
 }

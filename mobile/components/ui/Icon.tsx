@@ -1,4 +1,4 @@
-import { tonesOf, type Hue, type Tone } from "@constants/colors";
+import { getHueTones, type Hue, type Tone } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { RADIUS } from "@constants/layout";
 import { useColors } from "@context/theme";
@@ -28,10 +28,12 @@ interface TileProps {
 
 /** An icon on its hue's tint. */
 export function IconTile({ name, hue = "blue", size = 40, round }: TileProps): ReactElement {
-  const { ink, fill } = tonesOf(hue);
+  const { foreground, background } = getHueTones(hue);
   return (
-    <View style={[square(size, round ? RADIUS.full : RADIUS.field), { backgroundColor: useColors()[fill] }]}>
-      <Icon name={name} size={Math.round(size * 0.55)} tone={ink} />
+    <View
+      style={[square(size, round ? RADIUS.full : RADIUS.field), { backgroundColor: useColors()[background] }]}
+    >
+      <Icon name={name} size={Math.round(size * 0.55)} tone={foreground} />
     </View>
   );
 }

@@ -9,14 +9,14 @@ import { ErrorState } from "./EmptyState";
 import { RowsSkeleton } from "./Skeleton";
 
 /** Fewer items than this may not fill the screen, and then nobody could scroll to ask for more. */
-const SCREENFUL = 8;
+const MIN_SCROLLABLE_ITEM_COUNT = 8;
 
-type PassedOn = "getItemType" | "numColumns" | "onScroll" | "onScrollBeginDrag";
+type ForwardedProp = "getItemType" | "numColumns" | "onScroll" | "onScrollBeginDrag";
 
-interface Props<Item> extends Pick<FlashListProps<Item>, PassedOn> {
+interface Props<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
   source: Paged<Item>;
   /** `place` is what a `CardSlice` needs. */
-  renderItem(item: Item, place: { first: boolean; last: boolean }, index: number): ReactElement;
+  renderItem(item: Item, position: { first: boolean; last: boolean }, index: number): ReactElement;
   header?: ReactElement;
   /** Follows the last item. */
   footer?: ReactElement;
@@ -42,7 +42,9 @@ export function List<Item extends { id: string }>({
   const items = shownData(source);
   const { error, loadMore } = source;
 
-  const fillScreen = useEffectEvent(() => items && items.length < SCREENFUL && !error && loadMore?.());
+  const fillScreen = useEffectEvent(
+    () => items && items.length < MIN_SCROLLABLE_ITEM_COUNT && !error && loadMore?.(),
+  );
   useEffect(() => void fillScreen(), [source]);
 
   const refresh = (): void => {
@@ -50,8 +52,8 @@ export function List<Item extends { id: string }>({
     void source.refetch().finally(() => setRefreshing(false));
   };
 
-  const unloaded = error ? <ErrorState error={error} onRetry={() => source.refetch()} /> : skeleton;
-  const more = error ? (
+  const placeholder = error ? <ErrorState error={error} onRetry={() => source.refetch()} /> : skeleton;
+  const paginationFooter = error ? (
     <Button kind="secondary" size="small" icon="refresh" label="Load more" onPress={loadMore} />
   ) : (
     <ActivityIndicator aria-label="Loading more" color={colors.text3} />
@@ -67,8 +69,10 @@ export function List<Item extends { id: string }>({
         </View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={items ? (loadMore ? null : empty) : unloaded}
-      ListFooterComponent={items && (loadMore ? <View style={styles.more}>{more}</View> : footer)}
+      ListEmptyComponent={items ? (loadMore ? null : empty) : placeholder}
+      ListFooterComponent={
+        items && (loadMore ? <View style={styles.paginationFooter}>{paginationFooter}</View> : footer)
+      }
       onEndReached={error ? undefined : loadMore}
       onEndReachedThreshold={1.5}
       refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.text3} />}
@@ -84,5 +88,5 @@ export function List<Item extends { id: string }>({
 const styles = StyleSheet.create({
   // The last row scrolls clear of the floating button and the home bar.
   content: { paddingHorizontal: GUTTER, paddingBottom: 120 },
-  more: { paddingTop: 20, alignItems: "center" },
+  paginationFooter: { paddingTop: 20, alignItems: "center" },
 });

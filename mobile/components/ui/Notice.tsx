@@ -1,7 +1,7 @@
-import { tonesOf, type Hue } from "@constants/colors";
+import { getHueTones, type Hue } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { RADIUS } from "@constants/layout";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { useColors } from "@context/theme";
 import { useOnline } from "@lib/data/connection";
 import { shownData, type Loadable } from "@lib/data/loadable";
@@ -22,28 +22,28 @@ interface Props {
 
 /** A tinted strip that says how things stand. */
 export function Notice({ hue, icon, title, message, action }: Props): ReactElement {
-  const { ink, fill } = tonesOf(hue);
+  const { foreground, background } = getHueTones(hue);
   return (
     <Row
       role={hue === "red" ? "alert" : "status"}
       aria-live="polite"
       gap={10}
-      style={[styles.notice, { backgroundColor: useColors()[fill] }]}
+      style={[styles.notice, { backgroundColor: useColors()[background] }]}
     >
-      <Icon name={icon} tone={ink} />
+      <Icon name={icon} tone={foreground} />
       <Row grow wrap align="baseline" style={styles.words}>
         {title && (
-          <Text variant="strong" tone={ink}>
+          <Text variant="strong" tone={foreground}>
             {title}
           </Text>
         )}
-        <Text variant={title ? "detail" : "detailStrong"} tone={ink}>
+        <Text variant={title ? "detail" : "detailStrong"} tone={foreground}>
           {message}
         </Text>
       </Row>
       {action && (
         <Tap drawnSize={20} onPress={() => void action.onPress()}>
-          <Text variant="strong" tone={ink}>
+          <Text variant="strong" tone={foreground}>
             {action.label}
           </Text>
         </Tap>
@@ -58,7 +58,7 @@ export function Problem({ message }: { message: string | null | undefined }): Re
 
 /** Says why a feature needs a permission that was denied, and leads to where it can be given. */
 export function PermissionNotice({ message }: { message: string }): ReactElement {
-  const action = { label: "Open settings", onPress: () => services().openSettings() };
+  const action = { label: "Open settings", onPress: () => getServices().openSettings() };
   return <Notice hue="amber" icon="lock-outline" message={message} action={action} />;
 }
 

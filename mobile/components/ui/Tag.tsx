@@ -1,4 +1,4 @@
-import { tonesOf, type Hue } from "@constants/colors";
+import { getHueTones, type Hue } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { RADIUS } from "@constants/layout";
 import { useColors } from "@context/theme";
@@ -17,11 +17,11 @@ export function Tag({
   icon?: IconName;
   hue?: Hue;
 }): ReactElement {
-  const { ink, fill } = tonesOf(hue);
+  const { foreground, background } = getHueTones(hue);
   return (
-    <Row gap={4} style={[styles.tag, { backgroundColor: useColors()[fill] }]}>
-      {icon && <Icon name={icon} size={14} tone={ink} />}
-      <Text variant="label" tone={ink} numberOfLines={1}>
+    <Row gap={4} style={[styles.tag, { backgroundColor: useColors()[background] }]}>
+      {icon && <Icon name={icon} size={14} tone={foreground} />}
+      <Text variant="label" tone={foreground} numberOfLines={1}>
         {label}
       </Text>
     </Row>

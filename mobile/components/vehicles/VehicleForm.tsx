@@ -1,5 +1,5 @@
 import { useMe } from "@context/session";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { suggestMakes, suggestModels } from "@domain/vehicles/makes";
 import { VEHICLE_LIMITS, vehicleFormSchema, vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { usePhotoDraft } from "@lib/media/usePhotoDraft";
@@ -59,7 +59,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
   const id = useRecordId(vehicle);
   const form = useForm(vehicleFormSchema, startingValues(vehicle));
   const photos = usePhotoDraft(
-    photoFolders.vehicle(me.id, id),
+    photoDirectories.vehicle(me.id, id),
     vehicle?.photo_urls ?? [],
     VEHICLE_LIMITS.photos,
   );

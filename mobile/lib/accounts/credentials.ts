@@ -1,5 +1,5 @@
 import { useAccountState } from "@context/account";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import {
   changeEmailCall,
   changePasswordCall,
@@ -13,7 +13,7 @@ import {
 import { noop } from "es-toolkit";
 import { FirebaseError } from "firebase/app";
 import { signInWithCustomToken, type UserCredential } from "firebase/auth";
-import { call, read } from "../data/request";
+import { callFunction, sendRead } from "../data/request";
 import { registerPushToken } from "../notifications/pushToken";
 
 const CODE_REJECTION_CODES = [
@@ -23,13 +23,14 @@ const CODE_REJECTION_CODES = [
 ];
 
 function signInWithToken({ token }: TokenResult): Promise<UserCredential> {
-  return read(() => signInWithCustomToken(services().firebase.auth, token));
+  return sendRead(() => signInWithCustomToken(getServices().firebase.auth, token));
 }
 
 /** Revoking the sessions also clears the push token, so this device registers it again. */
 async function restoreRevokedSession(result: TokenResult): Promise<void> {
   const { user } = await signInWithToken(result);
-  if ((await services().notifications.permission()) === "granted") registerPushToken(user.uid).catch(noop);
+  if ((await getServices().notifications.getPermission()) === "granted")
+    registerPushToken(user.uid).catch(noop);
 }
 
 /** True if the server rejected the code itself, so submitting the same code again cannot succeed. */
@@ -38,11 +39,11 @@ export function isCodeRejection(error: unknown): boolean {
 }
 
 export async function requestEmailCode(email: string): Promise<void> {
-  await call(requestEmailCodeCall, { email }, read);
+  await callFunction(requestEmailCodeCall, { email }, sendRead);
 }
 
 export async function signInWithEmailCode(input: CodeSignInInput): Promise<void> {
-  const result = await call(signInWithEmailCodeCall, input, read);
+  const result = await callFunction(signInWithEmailCodeCall, input, sendRead);
   await signInWithToken(result);
   if (result.password_removed) useAccountState.setState({ prompt: "passwordRemoved" });
 }
@@ -55,13 +56,13 @@ export async function startPasswordReset(input: EmailCodeInput): Promise<void> {
 
 /** Verifies the signed-in user's address. It also counts as a recent sign-in. */
 export async function verifyEmail(code: string): Promise<void> {
-  await signInWithToken(await call(verifyEmailCall, { code }, read));
+  await signInWithToken(await callFunction(verifyEmailCall, { code }, sendRead));
 }
 
 export async function changeEmail(input: EmailCodeInput): Promise<void> {
-  await restoreRevokedSession(await call(changeEmailCall, input));
+  await restoreRevokedSession(await callFunction(changeEmailCall, input));
 }
 
 export async function changePassword(password: string): Promise<void> {
-  await restoreRevokedSession(await call(changePasswordCall, { password }));
+  await restoreRevokedSession(await callFunction(changePasswordCall, { password }));
 }

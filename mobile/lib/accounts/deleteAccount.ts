@@ -1,6 +1,6 @@
 import { ACCOUNT_DELETED, deleteAccountCall } from "@domain/accounts/deletion";
 import { FirebaseError } from "firebase/app";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import { endLocalSession } from "./session";
 
 /** True for the retry of a call that succeeded but whose response was lost. */
@@ -12,7 +12,7 @@ function isAlreadyDeleted(error: unknown): boolean {
 /** Requires a recent sign-in. Signs out and wipes the offline copy once the server has accepted. */
 export async function deleteAccount(): Promise<void> {
   try {
-    await call(deleteAccountCall, null);
+    await callFunction(deleteAccountCall, null);
   } catch (error) {
     if (!isAlreadyDeleted(error)) throw error;
   }

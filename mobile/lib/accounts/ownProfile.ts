@@ -9,9 +9,9 @@ import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 
-function ownProfileKey(uid: string | null | undefined): QueryKey {
+function getOwnProfileKey(uid: string | null | undefined): QueryKey {
   return mirroredKey("essential", "own-profile", uid);
 }
 
@@ -19,7 +19,7 @@ function ownProfileKey(uid: string | null | undefined): QueryKey {
 export function useOwnProfile(): Loadable<Profile | null> {
   const uid = useSession((session) => session.uid);
   return useQuery({
-    queryKey: ownProfileKey(uid),
+    queryKey: getOwnProfileKey(uid),
     queryFn: uid ? () => readDoc<Profile>(paths.profile(uid)) : skipToken,
     // A denied request can mean that the account has been suspended.
     meta: { refetchOnDenial: true },
@@ -27,16 +27,16 @@ export function useOwnProfile(): Loadable<Profile | null> {
 }
 
 export function invalidateOwnProfile(uid: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ownProfileKey(uid) });
+  return queryClient.invalidateQueries({ queryKey: getOwnProfileKey(uid) });
 }
 
-/** Shows a change that the server has accepted. */
-export function rememberOwnProfile(profile: Profile): void {
-  queryClient.setQueryData(ownProfileKey(profile.id), profile);
+/** Stores `profile` in the query cache after a successful write. */
+export function cacheOwnProfile(profile: Profile): void {
+  queryClient.setQueryData(getOwnProfileKey(profile.id), profile);
 }
 
 export async function createProfile(choices: NewProfile): Promise<void> {
-  rememberOwnProfile(await call(createProfileCall, choices));
+  cacheOwnProfile(await callFunction(createProfileCall, choices));
 }
 
 /** The form validates every other input of `createProfile`, so this error is the server's handle policy. */
@@ -46,23 +46,25 @@ export function isHandleRejection(error: unknown): boolean {
 
 export async function setGarageVisibility(me: Profile, garage_public: boolean): Promise<void> {
   try {
-    await call(setGarageVisibilityCall, { garage_public });
-    rememberOwnProfile({ ...me, garage_public });
+    await callFunction(setGarageVisibilityCall, { garage_public });
+    cacheOwnProfile({ ...me, garage_public });
   } catch (error) {
-    // A call that timed out may have landed, and the switch must not say private of a public garage.
+    // A call that timed out may have committed, so the cached `garage_public` can be wrong.
     void invalidateOwnProfile(me.id);
     throw error;
   }
 }
 
 /** Undefined while the handle is malformed, still being typed or being checked. */
-export function useHandleIsFree(typed: string): boolean | undefined {
-  const handle = handleSchema.safeParse(typed).data;
-  const [settled] = useDebounce(handle, 250);
+export function useIsHandleAvailable(input: string): boolean | undefined {
+  const handle = handleSchema.safeParse(input).data;
+  const [debouncedHandle] = useDebounce(handle, 250);
   return useQuery({
     queryKey: ["handle-is-free", handle],
     queryFn:
-      handle && handle === settled ? async () => (await readDoc(paths.handle(handle))) === null : skipToken,
+      handle && handle === debouncedHandle
+        ? async () => (await readDoc(paths.handle(handle))) === null
+        : skipToken,
     staleTime: 0,
   }).data;
 }

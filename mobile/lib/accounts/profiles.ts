@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { query, where } from "firebase/firestore";
 import { collectionAt, commit, docAt, readPage } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
-import { rememberOwnProfile } from "./ownProfile";
+import { cacheOwnProfile } from "./ownProfile";
 
 async function readProfileByHandle(handleKey: string): Promise<Profile | null> {
   const { items } = await readPage<Profile>(
@@ -30,5 +30,5 @@ export async function updateOwnProfile(
   fields: Pick<Profile, "bio" | "avatar_url">,
 ): Promise<void> {
   await commit((batch) => batch.update(docAt(paths.profile(me.id)), fields));
-  rememberOwnProfile({ ...me, ...fields });
+  cacheOwnProfile({ ...me, ...fields });
 }

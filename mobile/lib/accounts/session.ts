@@ -1,5 +1,5 @@
 import { useAccountState, type Account } from "@context/account";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { useSession } from "@context/session";
 import type { Credentials } from "@domain/accounts/credentials";
 import { focusManager } from "@tanstack/react-query";
@@ -14,7 +14,7 @@ import {
 import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { switchMirror } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
-import { read, write } from "../data/request";
+import { sendRead, sendWrite } from "../data/request";
 import { validateSession } from "../data/validateSession";
 import { discardAllReminders } from "../events/reminders";
 import { clearPushToken } from "../notifications/pushToken";
@@ -42,22 +42,22 @@ function getAccount({ email, emailVerified, providerData }: User): Account {
 async function suspendSession(): Promise<void> {
   useAccountState.setState({ prompt: "sessionExpired" });
   // Without a token the rules would reject, and so terminate, every snapshot listener.
-  void disableNetwork(services().firebase.db);
+  void disableNetwork(getServices().firebase.db);
   // The next start must not show this user's cached data.
-  await services().sessionStorage.removeItem(LAST_UID_KEY);
+  await getServices().sessionStorage.removeItem(LAST_UID_KEY);
 }
 
 function resumeSession(): void {
   if (useAccountState.getState().prompt !== "sessionExpired") return;
   useAccountState.setState({ prompt: null });
-  void enableNetwork(services().firebase.db).then(() => queryClient.invalidateQueries());
+  void enableNetwork(getServices().firebase.db).then(() => queryClient.invalidateQueries());
 }
 
 async function handleSignedIn(user: User): Promise<void> {
   useAccountState.setState({ account: getAccount(user) });
   await switchUser(user.uid);
   resumeSession();
-  await services().sessionStorage.setItem(LAST_UID_KEY, user.uid);
+  await getServices().sessionStorage.setItem(LAST_UID_KEY, user.uid);
   // An expired token cannot be refreshed offline. Auth notifies again after the refresh.
   const token = await user.getIdToken().catch(() => null);
   if (token && user.uid === targetUid) useSession.setState({ token });
@@ -66,7 +66,7 @@ async function handleSignedIn(user: User): Promise<void> {
 async function clearSession(): Promise<void> {
   await switchUser(null);
   resumeSession();
-  await services().sessionStorage.removeItem(LAST_UID_KEY);
+  await getServices().sessionStorage.removeItem(LAST_UID_KEY);
   await discardAllReminders();
 }
 
@@ -80,7 +80,7 @@ async function handleSignedOut(): Promise<void> {
 
 /** Starts as the device's last user without waiting for Auth, which can stall for 30 s on a bad network. */
 export async function startSession(): Promise<void> {
-  const { sessionStorage, firebase } = services();
+  const { sessionStorage, firebase } = getServices();
   const lastUid = await sessionStorage.getItem(LAST_UID_KEY).catch(() => null);
   if (lastUid) await switchUser(lastUid);
   onIdTokenChanged(firebase.auth, (user) => void (user ? handleSignedIn(user) : handleSignedOut()));
@@ -90,18 +90,18 @@ export async function startSession(): Promise<void> {
 }
 
 export async function signUp({ email, password }: Credentials): Promise<void> {
-  await write(() => createUserWithEmailAndPassword(services().firebase.auth, email, password));
+  await sendWrite(() => createUserWithEmailAndPassword(getServices().firebase.auth, email, password));
 }
 
 export async function signIn({ email, password }: Credentials): Promise<void> {
-  await read(() => signInWithEmailAndPassword(services().firebase.auth, email, password));
+  await sendRead(() => signInWithEmailAndPassword(getServices().firebase.auth, email, password));
 }
 
 /** Signs out on this device and wipes its offline copy, without any request. */
 export async function endLocalSession(): Promise<void> {
   // Cleared first, so that `handleSignedOut` does not treat this as an expired session.
   useAccountState.setState({ account: null });
-  await Promise.all([clearSession(), services().firebase.auth.signOut()]);
+  await Promise.all([clearSession(), getServices().firebase.auth.signOut()]);
 }
 
 export async function signOut(): Promise<void> {

@@ -10,7 +10,7 @@ import { isEqual } from "es-toolkit";
 import { useDebounce } from "use-debounce";
 import { refreshRecord } from "../build-log/records";
 import { queryClient } from "../data/queryClient";
-import { call, read } from "../data/request";
+import { callFunction, sendRead } from "../data/request";
 import { invalidateCatalog } from "./cache";
 
 const DUPLICATES_KEY = "duplicate-parts";
@@ -26,7 +26,9 @@ export function useDuplicates(check: DuplicateCheck): Duplicate[] {
   const { data } = useQuery({
     queryKey: [DUPLICATES_KEY, input],
     queryFn:
-      input && isEqual(input, debouncedInput) ? () => call(findDuplicatePartsCall, input, read) : skipToken,
+      input && isEqual(input, debouncedInput)
+        ? () => callFunction(findDuplicatePartsCall, input, sendRead)
+        : skipToken,
     gcTime: 0,
   });
   return data?.duplicates ?? [];
@@ -34,7 +36,7 @@ export function useDuplicates(check: DuplicateCheck): Duplicate[] {
 
 /** Returns false if a duplicate blocked the submission. `useDuplicates` then returns it. */
 export async function submitPart(submission: Submission): Promise<boolean> {
-  const result = await call(submitPartCall, submission);
+  const result = await callFunction(submitPartCall, submission);
   if ("duplicates" in result) {
     queryClient.setQueriesData({ queryKey: [DUPLICATES_KEY] }, result);
     return false;

@@ -8,7 +8,7 @@ import { orderBy, query, serverTimestamp } from "firebase/firestore";
 import { useMemo } from "react";
 import { collectionAt, commit, docAt } from "../data/firestore";
 import type { Paged } from "../data/loadable";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import { useLivePages } from "../data/useLivePages";
 
 /** Returns a vehicle's comments, live and newest first. */
@@ -47,6 +47,6 @@ export async function removeComment(uid: string, { id, vehicle_id, author_id }: 
   if (author_id === uid) {
     await commit((batch) => batch.update(docAt(paths.comment(vehicle_id, id)), { deleted: true, body: "" }));
   } else {
-    await call(removeCommentCall, { vehicle_id, id });
+    await callFunction(removeCommentCall, { vehicle_id, id });
   }
 }

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { disableNetwork, enableNetwork } from "firebase/firestore";
@@ -9,7 +9,7 @@ function apply({ isConnected }: NetworkState): void {
   const online = isConnected !== false;
   if (online === onlineManager.isOnline()) return;
   // On a phone Firestore cannot see the network return, and would sit out its back-off first.
-  void (online ? enableNetwork : disableNetwork)(services().firebase.db);
+  void (online ? enableNetwork : disableNetwork)(getServices().firebase.db);
   onlineManager.setOnline(online);
 }
 

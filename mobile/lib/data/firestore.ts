@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { fromStored, PAGE_SIZE } from "@domain/store/documents";
 import {
   collection,
@@ -14,7 +14,7 @@ import {
   type Query,
   type WriteBatch,
 } from "firebase/firestore";
-import { read, write } from "./request";
+import { sendRead, sendWrite } from "./request";
 
 /** For the pages after the first, when a whole list is wanted. */
 const BULK_PAGE_SIZE = 300;
@@ -26,15 +26,15 @@ export interface Page<Item> {
 }
 
 export function docAt(path: string): DocumentReference {
-  return doc(services().firebase.db, path);
+  return doc(getServices().firebase.db, path);
 }
 
 export function collectionAt(path: string): CollectionReference {
-  return collection(services().firebase.db, path);
+  return collection(getServices().firebase.db, path);
 }
 
 export async function readDoc<Document>(path: string): Promise<Document | null> {
-  const fields = (await read(() => getDocFromServer(docAt(path)))).data();
+  const fields = (await sendRead(() => getDocFromServer(docAt(path)))).data();
   return fields ? fromStored<Document>(fields) : null;
 }
 
@@ -44,7 +44,7 @@ export async function readPage<Item>(
   size = PAGE_SIZE,
   nextSize = size,
 ): Promise<Page<Item>> {
-  const { docs } = await read(() => getDocsFromServer(query(matching, limit(size))));
+  const { docs } = await sendRead(() => getDocsFromServer(query(matching, limit(size))));
   const items = docs.map((snapshot) => fromStored<Item>(snapshot.data()));
   if (docs.length < size) return { items };
   return { items, readNext: () => readPage(query(matching, startAfter(docs.at(-1))), nextSize) };
@@ -75,8 +75,8 @@ export async function readAll<Item>(matching: Query, onScreenful?: (items: Item[
 
 /** Writes one or more documents, all or none. */
 export function commit(build: (batch: WriteBatch) => void): Promise<void> {
-  return write(() => {
-    const batch = writeBatch(services().firebase.db);
+  return sendWrite(() => {
+    const batch = writeBatch(getServices().firebase.db);
     build(batch);
     return batch.commit();
   });

@@ -3,7 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { Refusal } from "@utils/Refusal";
 import { onSnapshot, type Query, type QueryDocumentSnapshot, type Unsubscribe } from "firebase/firestore";
 import { OFFLINE } from "./problems";
-import { TIME_LIMIT_MS, TOO_SLOW } from "./request";
+import { REQUEST_TIMEOUT_MS, READ_TIMEOUT_MESSAGE } from "./request";
 
 /**
  * Calls `onResult` with the server's first result and with every later change. Earlier snapshots come from
@@ -16,7 +16,7 @@ export function listenToQuery(
 ): Unsubscribe {
   let hasServerResult = false;
   const timeout = onlineManager.isOnline()
-    ? setTimeout(() => onError(new Refusal(TOO_SLOW)), TIME_LIMIT_MS)
+    ? setTimeout(() => onError(new Refusal(READ_TIMEOUT_MESSAGE)), REQUEST_TIMEOUT_MS)
     : setTimeout(() => onError(new Refusal(OFFLINE)), 0);
 
   const unsubscribe = onSnapshot(

@@ -1,7 +1,7 @@
 import { getCountFromServer, type Query } from "firebase/firestore";
-import { read } from "./request";
+import { sendRead } from "./request";
 
 /** Counts the documents that `query` matches without downloading them. */
 export async function readCount(query: Query): Promise<number> {
-  return (await read(() => getCountFromServer(query))).data().count;
+  return (await sendRead(() => getCountFromServer(query))).data().count;
 }

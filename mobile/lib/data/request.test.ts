@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { afterEach, expect, test, vi } from "vitest";
-import { read, write } from "./request";
+import { sendRead, sendWrite } from "./request";
 
 const sendStalledRequest = () => new Promise(() => {});
 
@@ -12,13 +12,13 @@ afterEach(() => {
 test("write rejects without sending while offline", async () => {
   onlineManager.setOnline(false);
   const sendRequest = vi.fn(sendStalledRequest);
-  await expect(write(sendRequest)).rejects.toThrow("You're offline — try again");
+  await expect(sendWrite(sendRequest)).rejects.toThrow("You're offline — try again");
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
 test.each([
-  ["read", read, "Check your connection"],
-  ["write", write, "may or may not have gone through"],
+  ["read", sendRead, "Check your connection"],
+  ["write", sendWrite, "may or may not have gone through"],
 ])("%s times out after 15 seconds", async (_name, runRequest, expectedMessage) => {
   vi.useFakeTimers();
   const onTimeout = vi.fn();

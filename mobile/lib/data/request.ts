@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { Call } from "@domain/store/calls";
 import { onlineManager } from "@tanstack/react-query";
 import { Refusal } from "@utils/Refusal";
@@ -6,39 +6,45 @@ import { httpsCallable } from "firebase/functions";
 import { OFFLINE } from "./problems";
 import { rethrowWithSessionCheck } from "./validateSession";
 
-export const TIME_LIMIT_MS = 15_000;
-export const TOO_SLOW = "This is taking too long. Check your connection and try again.";
-const MAYBE_SAVED = "This is taking too long, and may or may not have gone through. It's safe to try again.";
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const READ_TIMEOUT_MESSAGE = "This is taking too long. Check your connection and try again.";
+const WRITE_TIMEOUT_MESSAGE =
+  "This is taking too long, and may or may not have gone through. It's safe to try again.";
 
-/** Refuses before anything is sent: Firestore would queue a write and land it later, unseen. */
+/** Throws while offline. Otherwise Firestore would queue a write and commit it on reconnect. */
 export function requireOnline(): void {
   if (!onlineManager.isOnline()) throw new Refusal(OFFLINE);
 }
 
-function attempt<Result>(send: () => Promise<Result>, whenLate: string): Promise<Result> {
+function sendWithTimeout<Result>(
+  startRequest: () => Promise<Result>,
+  timeoutMessage: string,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
     requireOnline();
-    const sent = send().catch(rethrowWithSessionCheck);
-    const timer = setTimeout(() => reject(new Refusal(whenLate)), TIME_LIMIT_MS);
-    void sent.then(resolve, reject).finally(() => clearTimeout(timer));
+    const response = startRequest().catch(rethrowWithSessionCheck);
+    const timer = setTimeout(() => reject(new Refusal(timeoutMessage)), REQUEST_TIMEOUT_MS);
+    void response.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
-/** Every read goes through here. */
-export function read<Result>(send: () => Promise<Result>): Promise<Result> {
-  return attempt(send, TOO_SLOW);
+/** Applies the offline check and the timeout to a read. */
+export function sendRead<Result>(startRequest: () => Promise<Result>): Promise<Result> {
+  return sendWithTimeout(startRequest, READ_TIMEOUT_MESSAGE);
 }
 
-/** Every write goes through here. A late one may still land, so each must be safe to repeat. */
-export function write<Result>(send: () => Promise<Result>): Promise<Result> {
-  return attempt(send, MAYBE_SAVED);
+/** Applies the offline check and the timeout to a write, which must be idempotent: it can commit after the timeout. */
+export function sendWrite<Result>(startRequest: () => Promise<Result>): Promise<Result> {
+  return sendWithTimeout(startRequest, WRITE_TIMEOUT_MESSAGE);
 }
 
-/** Calls a function, as a write unless `read` is passed. */
-export async function call<Input, Output>(
+/** Invokes a callable. Pass `sendRead` as `sendRequest` if the callable has no side effects. */
+export async function callFunction<Input, Output>(
   { name }: Call<Input, Output>,
   input: Input,
-  as = write,
+  sendRequest = sendWrite,
 ): Promise<Output> {
-  return (await as(() => httpsCallable<Input, Output>(services().firebase.functions, name)(input))).data;
+  return (
+    await sendRequest(() => httpsCallable<Input, Output>(getServices().firebase.functions, name)(input))
+  ).data;
 }

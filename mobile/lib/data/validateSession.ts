@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { Refusal } from "@utils/Refusal";
 import { noop } from "es-toolkit";
 import { FirebaseError } from "firebase/app";
@@ -14,7 +14,7 @@ const AUTHORIZATION_ERROR_CODES = [
 
 /** Reloads the Auth user. The SDK signs out if the session was revoked or the account deleted or disabled. */
 export async function validateSession(): Promise<void> {
-  await services().firebase.auth.currentUser?.reload().catch(noop);
+  await getServices().firebase.auth.currentUser?.reload().catch(noop);
 }
 
 /** Refetches the queries marked with `meta.refetchOnDenial`, which hold the user's permissions. */
@@ -29,7 +29,7 @@ function refetchPermissions(): void {
 export async function rethrowWithSessionCheck(error: unknown): Promise<never> {
   if (!(error instanceof FirebaseError && AUTHORIZATION_ERROR_CODES.includes(error.code))) throw error;
   await validateSession();
-  if (!services().firebase.auth.currentUser) {
+  if (!getServices().firebase.auth.currentUser) {
     throw new Refusal("You were signed out before that went through. Try again.", { cause: error });
   }
   refetchPermissions();

@@ -11,7 +11,7 @@ import {
 } from "expo-location";
 import type { Loadable } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
-import { read } from "../data/request";
+import { sendRead } from "../data/request";
 
 const LOCATION_KEY = ["device-location"];
 const MAX_FIX_AGE_MS = 5 * 60_000;
@@ -33,7 +33,7 @@ async function readLocation(): Promise<Coordinates | null> {
   let permission = await getForegroundPermissionsAsync();
   if (permission.status === PermissionStatus.UNDETERMINED)
     permission = await requestForegroundPermissionsAsync();
-  return permission.granted ? read(readPosition) : null;
+  return permission.granted ? sendRead(readPosition) : null;
 }
 
 /** Takes a single location fix while `enabled`. The data is null if the permission is denied. */

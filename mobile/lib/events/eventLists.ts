@@ -18,7 +18,7 @@ import type { Page } from "../data/firestore";
 import { usePages, type Paged } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
-import { call, read } from "../data/request";
+import { callFunction, sendRead } from "../data/request";
 import { syncReminders } from "./reminders";
 
 const SEARCH_KEY = ["event-search"];
@@ -35,7 +35,7 @@ async function readEventPage<Input extends { cursor?: EventCursor | null }>(
   contract: Call<Input, EventPage>,
   input: Input,
 ): Promise<Page<ListedEvent>> {
-  const { events, next_cursor: cursor } = await call(contract, input, read);
+  const { events, next_cursor: cursor } = await callFunction(contract, input, sendRead);
   if (!cursor) return { items: events };
   return { items: events, readNext: () => readEventPage(contract, { ...input, cursor }) };
 }

@@ -3,7 +3,7 @@ import { PLACE_QUERY_LENGTH, type Place } from "@domain/events/place";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
 import type { Loadable } from "../data/loadable";
-import { call, read } from "../data/request";
+import { callFunction, sendRead } from "../data/request";
 
 const DEBOUNCE_MS = 150;
 
@@ -18,7 +18,7 @@ export function isSearchable(query: string): boolean {
 
 async function readPlaces(query: string): Promise<PlaceResult[]> {
   if (!isSearchable(query)) return [];
-  const { places } = await call(searchPlacesCall, { query }, read);
+  const { places } = await callFunction(searchPlacesCall, { query }, sendRead);
   return places.map((place) => ({ id: Object.values(place).join(), place }));
 }
 

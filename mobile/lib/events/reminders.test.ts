@@ -15,7 +15,7 @@ beforeEach(() => {
   provideServices({
     notifications: {
       requestPermission: async () => permission,
-      reminders: async () => [...scheduled.values()],
+      listReminders: async () => [...scheduled.values()],
       setReminder: async (reminder) => void scheduled.set(reminder.id, reminder),
       cancelReminder: async (id) => void scheduled.delete(id),
     },

@@ -1,4 +1,4 @@
-import { services, type Reminder } from "@context/services";
+import { getServices, type Reminder } from "@context/services";
 import { formatLocation, type CarEvent } from "@domain/events/event";
 import { formatSchedule } from "@domain/events/schedule";
 import { useQuery } from "@tanstack/react-query";
@@ -41,7 +41,7 @@ export function canRemind(event: CarEvent, leadHours: LeadHours): boolean {
 }
 
 async function replaceReminder(eventId: string, reminder: Reminder | null): Promise<void> {
-  const { notifications } = services();
+  const { notifications } = getServices();
   await Promise.all(
     LEAD_HOURS.map((leadHours) => notifications.cancelReminder(getReminderId(eventId, leadHours))),
   );
@@ -51,7 +51,7 @@ async function replaceReminder(eventId: string, reminder: Reminder | null): Prom
 
 /** Schedules the event's reminder, or cancels it for null `leadHours`. Returns false if permission is denied. */
 export async function setReminder(event: CarEvent, leadHours: LeadHours | null): Promise<boolean> {
-  if (leadHours && (await services().notifications.requestPermission()) !== "granted") return false;
+  if (leadHours && (await getServices().notifications.requestPermission()) !== "granted") return false;
   await replaceReminder(event.id, leadHours && buildReminder(event, leadHours));
   return true;
 }
@@ -63,8 +63,8 @@ export function discardReminder(eventId: string): Promise<void> {
 /** Called at sign-out, so that the device's next user does not see this member's events. */
 export async function discardAllReminders(): Promise<void> {
   try {
-    const { notifications } = services();
-    const scheduled = await notifications.reminders();
+    const { notifications } = getServices();
+    const scheduled = await notifications.listReminders();
     await Promise.all(scheduled.map(({ id }) => notifications.cancelReminder(id)));
   } catch (error) {
     logFailure(error);
@@ -74,7 +74,7 @@ export async function discardAllReminders(): Promise<void> {
 /** Reschedules or cancels the existing reminders of `events` to match their current time and status. */
 export async function syncReminders(events: CarEvent[]): Promise<void> {
   try {
-    const scheduled = await services().notifications.reminders();
+    const scheduled = await getServices().notifications.listReminders();
     for (const event of events) {
       const leadHours = findLeadHours(scheduled, event.id);
       if (!leadHours) continue;
@@ -91,7 +91,7 @@ export async function syncReminders(events: CarEvent[]): Promise<void> {
 export function useReminderLeadHours(eventId: string): LeadHours | null {
   const { data = [] } = useQuery({
     queryKey: REMINDERS_KEY,
-    queryFn: () => services().notifications.reminders(),
+    queryFn: () => getServices().notifications.listReminders(),
     staleTime: 0,
   });
   return findLeadHours(data, eventId);

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { useMe, useSession } from "@context/session";
 import { locatePhoto, type PhotoSize } from "@domain/media/photos";
 import type { ImageSource } from "expo-image";
@@ -11,7 +11,7 @@ export function usePhotoSource(url: string, size: PhotoSize): ImageSource | null
   const guarded =
     photo?.ownerId === me.id && (photo.kind === "receipt" || (photo.kind === "vehicle" && !me.garage_public));
   const token = useSession((session) => (guarded ? session.token : null));
-  const uri = services().media.address(url, size);
+  const uri = getServices().media.address(url, size);
 
   return useMemo(() => {
     if (!uri) return null;

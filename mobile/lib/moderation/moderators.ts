@@ -7,7 +7,7 @@ import { query, where } from "firebase/firestore";
 import { collectionAt, readAll } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 
 const MODERATORS_KEY = ["moderation", "moderators"];
 
@@ -23,6 +23,6 @@ export function useModerators(): Loadable<Profile[]> {
 }
 
 export async function setModeratorRole(change: RoleChange): Promise<void> {
-  await call(setModeratorRoleCall, change);
+  await callFunction(setModeratorRoleCall, change);
   await queryClient.invalidateQueries({ queryKey: MODERATORS_KEY });
 }

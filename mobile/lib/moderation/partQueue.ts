@@ -13,7 +13,7 @@ import { usePages, type Loadable, type Paged } from "../data/loadable";
 import { describeProblem } from "../data/problems";
 import { queryClient } from "../data/queryClient";
 import { removeCachedItems } from "../data/removeCachedItems";
-import { call, read } from "../data/request";
+import { callFunction, sendRead } from "../data/request";
 import { refreshModeratorClaim } from "./access";
 import { isReviewConflict } from "./isReviewConflict";
 
@@ -51,7 +51,7 @@ export function usePartQueue(): Paged<SubmittedPart> {
 export function usePendingPartCount(): number | undefined {
   const readCount = async (): Promise<number> => {
     await refreshModeratorClaim();
-    return (await read(() => getCountFromServer(buildQueueQuery()))).data().count;
+    return (await sendRead(() => getCountFromServer(buildQueueQuery()))).data().count;
   };
   return useQuery({ queryKey: COUNT_KEY, queryFn: readCount, staleTime: 0 }).data;
 }
@@ -66,7 +66,7 @@ export function useSimilarParts(part: SubmittedPart): Loadable<SimilarParts> {
 /** If another moderator or the submitter changed the part first, this reports it and reloads the queue instead of throwing. */
 export async function reviewPart(part: SubmittedPart, decision: ReviewDecision): Promise<void> {
   try {
-    await call(reviewPartCall, { part_id: part.id, submitted_at: part.submitted_at, decision });
+    await callFunction(reviewPartCall, { part_id: part.id, submitted_at: part.submitted_at, decision });
     removeCachedItems<SubmittedPart>(QUEUE_KEY, ({ id }) => id === part.id);
     toastDone(CONFIRMATIONS[decision.action]);
   } catch (error) {

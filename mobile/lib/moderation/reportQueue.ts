@@ -16,7 +16,7 @@ import { describeProblem } from "../data/problems";
 import { queryClient } from "../data/queryClient";
 import { readCount } from "../data/readCount";
 import { removeCachedItems } from "../data/removeCachedItems";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import { refreshModeratorClaim } from "./access";
 import { isReviewConflict } from "./isReviewConflict";
 
@@ -58,7 +58,7 @@ export function useOpenReportCount(): number | undefined {
 export async function dismissReports({ reports }: ReportGroup): Promise<void> {
   const reportIds = reports.map(({ id }) => id);
   for (const report_ids of chunk(reportIds, MAX_REPORTS_PER_DISMISSAL)) {
-    await call(dismissReportsCall, { report_ids });
+    await callFunction(dismissReportsCall, { report_ids });
   }
   removeCachedItems<Report>(QUEUE_KEY, ({ id }) => reportIds.includes(id));
   invalidateCount();
@@ -68,7 +68,7 @@ export async function dismissReports({ reports }: ReportGroup): Promise<void> {
 /** If another moderator resolved `report` first, this says so and reloads the queue instead of throwing. */
 export async function upholdReport(report: Report, enforcement: Enforcement): Promise<void> {
   try {
-    await call(upholdReportCall, enforcement);
+    await callFunction(upholdReportCall, enforcement);
     removeCachedItems<Report>(QUEUE_KEY, ({ target_path }) => target_path === report.target_path);
     toastDone(enforcement.suspend_owner ? `@${report.owner_handle} is suspended` : "Removed");
   } catch (error) {

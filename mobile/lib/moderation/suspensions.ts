@@ -5,7 +5,7 @@ import { orderBy, query } from "firebase/firestore";
 import { collectionAt, readPage, type Page } from "../data/firestore";
 import { usePages, type Paged } from "../data/loadable";
 import { removeCachedItems } from "../data/removeCachedItems";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import { refreshModeratorClaim } from "./access";
 
 const SUSPENSIONS_KEY = ["moderation", "suspensions"];
@@ -21,6 +21,6 @@ export function useSuspensions(): Paged<Suspension> {
 }
 
 export async function liftSuspension(userId: string): Promise<void> {
-  await call(liftSuspensionCall, { user_id: userId });
+  await callFunction(liftSuspensionCall, { user_id: userId });
   removeCachedItems<Suspension>(SUSPENSIONS_KEY, ({ id }) => id === userId);
 }

@@ -1,4 +1,4 @@
-import { services, type Permission } from "@context/services";
+import { getServices, type Permission } from "@context/services";
 import { useMe } from "@context/session";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -12,15 +12,15 @@ const PERMISSION_KEY = ["push-permission"];
 export function usePushPermission(): Permission | undefined {
   return useQuery({
     queryKey: PERMISSION_KEY,
-    queryFn: () => services().notifications.permission(),
-    enabled: services().push !== undefined,
+    queryFn: () => getServices().notifications.getPermission(),
+    enabled: getServices().push !== undefined,
     // Always stale, so it is read again when the user returns from the system settings.
     staleTime: 0,
   }).data;
 }
 
 export async function requestPushPermission(): Promise<void> {
-  queryClient.setQueryData(PERMISSION_KEY, await services().notifications.requestPermission());
+  queryClient.setQueryData(PERMISSION_KEY, await getServices().notifications.requestPermission());
 }
 
 /** Registers the push token once per session. A failed attempt repeats on reconnect and on app focus. */
@@ -36,5 +36,5 @@ export function usePushRegistration(): void {
 
 /** Opens the route of each system notification that the user taps, a push or a local reminder. */
 export function useNotificationNavigation(): void {
-  useEffect(() => services().notifications.onOpened((route) => router.push(route)), []);
+  useEffect(() => getServices().notifications.onOpened((route) => router.push(route)), []);
 }

@@ -13,7 +13,7 @@ import { listenToQuery } from "../data/listenToQuery";
 import type { Paged } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import { useLivePages } from "../data/useLivePages";
 
 /** The badge shows "9+" above this count, which bounds the documents that its listener reads. */
@@ -60,5 +60,5 @@ export function markNotificationRead(id: string): Promise<void> {
 }
 
 export async function markAllNotificationsRead(): Promise<void> {
-  await call(markAllNotificationsReadCall, null);
+  await callFunction(markAllNotificationsReadCall, null);
 }

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { PushSettings } from "@domain/notifications/push";
 import { paths } from "@domain/store/paths";
 import { noop, withTimeout } from "es-toolkit";
@@ -12,7 +12,7 @@ function writePushSettings(uid: string, settings: PushSettings): Promise<void> {
 
 /** Stores this device's push token and returns it. Returns null if the entry provides no PushSender. */
 export async function registerPushToken(uid: string): Promise<string | null> {
-  const push_token = (await services().push?.register()) ?? null;
+  const push_token = (await getServices().push?.register()) ?? null;
   if (push_token) await writePushSettings(uid, { push_token });
   return push_token;
 }
@@ -22,7 +22,7 @@ export async function registerPushToken(uid: string): Promise<string | null> {
  * clears a leftover token when another account registers it.
  */
 export async function clearPushToken(): Promise<void> {
-  const { push, firebase } = services();
+  const { push, firebase } = getServices();
   const uid = firebase.auth.currentUser?.uid;
   if (!push || !uid) return;
   await withTimeout(() => writePushSettings(uid, { push_token: null }), CLEAR_TIMEOUT_MS).catch(noop);

@@ -10,7 +10,7 @@ import { listenToQuery, parseSnapshot } from "../data/listenToQuery";
 import type { Loadable } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import { invalidateFollows } from "../discovery/follows";
 import { invalidateEventLists } from "../events/eventLists";
 
@@ -44,11 +44,11 @@ export function listenToBlocks(uid: string): Unsubscribe {
 }
 
 export async function blockUser(userId: string): Promise<void> {
-  await call(blockUserCall, { user_id: userId });
+  await callFunction(blockUserCall, { user_id: userId });
   invalidateFollows();
   invalidateEventLists();
 }
 
 export async function unblockUser(userId: string): Promise<void> {
-  await call(unblockUserCall, { user_id: userId });
+  await callFunction(unblockUserCall, { user_id: userId });
 }

@@ -1,13 +1,13 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { Refusal } from "@utils/Refusal";
-import { read } from "../data/request";
+import { sendRead } from "../data/request";
 
 const UNREACHABLE = "A photo couldn't be downloaded. Check your connection and try again.";
 
 /** Downloads the full-size WebP of one of the member's own photos. Returns null if the store no longer has it. */
 export function downloadPhoto(url: string): Promise<Uint8Array | null> {
-  const { media, firebase } = services();
-  return read(async () => {
+  const { media, firebase } = getServices();
+  return sendRead(async () => {
     const address = media.address(url, "full");
     if (!address) return null;
     const token = await firebase.auth.currentUser?.getIdToken();

@@ -1,5 +1,5 @@
 import type { AppendBytes } from "@context/files";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { Profile } from "@domain/accounts/profile";
 import { buildVehicleJson, getArchivePath, listPhotoUrls } from "@domain/transfer/export/archive";
 import { formatMilestonesCsv, formatPartsCsv } from "@domain/transfer/export/csv";
@@ -102,5 +102,5 @@ function throwIfAborted(signal: AbortSignal): void {
 /** Writes the member's whole account to a ZIP file and offers it to other apps. */
 export async function exportAccount(profile: Profile, options: ExportOptions): Promise<ExportSummary> {
   const file = { name: `wrenchfolio-${profile.handle}.zip`, mimeType: "application/zip" };
-  return services().files.shareStream(file, (append) => writeAccountArchive(profile, append, options));
+  return getServices().files.shareStream(file, (append) => writeAccountArchive(profile, append, options));
 }

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { BuildLog } from "@domain/build-log/log";
 import { formatMilestonesCsv, formatPartsCsv } from "@domain/transfer/export/csv";
 import { buildVehicleSlug } from "@domain/transfer/export/fileNames";
@@ -8,7 +8,7 @@ import { toastDone } from "@utils/toast";
 import { setStringAsync } from "expo-clipboard";
 
 export function shareCsv(vehicle: Vehicle, log: BuildLog, table: "parts" | "milestones"): Promise<void> {
-  return services().sharing.shareFile({
+  return getServices().sharing.shareFile({
     name: `${buildVehicleSlug(vehicle)}-${table}.csv`,
     mimeType: "text/csv",
     text: table === "parts" ? formatPartsCsv(log) : formatMilestonesCsv(log, vehicle.odometer_unit),

@@ -6,12 +6,12 @@ import type { Vehicle } from "@domain/vehicles/vehicle";
 import { chunk } from "es-toolkit";
 import { createOwnerLogQuery } from "../build-log/logCache";
 import { queryClient } from "../data/queryClient";
-import { call } from "../data/request";
+import { callFunction } from "../data/request";
 import type { ProgressListener } from "./progress";
 
 /** Recounts after an import or an undo, including an interrupted one, and returns the log as the server has it. */
 export async function finishImport(vehicle: Vehicle): Promise<BuildLog> {
-  await call(finishImportCall, { vehicle_id: vehicle.id });
+  await callFunction(finishImportCall, { vehicle_id: vehicle.id });
   const logQuery = { ...createOwnerLogQuery(vehicle), staleTime: 0 };
   // The first call joins any fetch in progress, which may have started before the recount.
   await queryClient.prefetchQuery(logQuery);
@@ -32,7 +32,7 @@ export async function importParts(
   };
   let sentCount = 0;
   for (const chunkEntries of chunk(entries, CHUNK_SIZES.write)) {
-    await call(importPartsCall, { ...importKey, entries: chunkEntries });
+    await callFunction(importPartsCall, { ...importKey, entries: chunkEntries });
     sentCount += chunkEntries.length;
     onProgress(sentCount / entries.length);
   }
@@ -42,7 +42,7 @@ export async function importParts(
 export async function undoImport(vehicle: Vehicle, importId: string): Promise<void> {
   let hasMore = true;
   while (hasMore) {
-    hasMore = (await call(undoImportCall, { vehicle_id: vehicle.id, import_id: importId })).has_more;
+    hasMore = (await callFunction(undoImportCall, { vehicle_id: vehicle.id, import_id: importId })).has_more;
   }
   await finishImport(vehicle);
 }

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { IMPORT_LIMITS } from "@domain/transfer/limits";
 import { parseSourceFile, TOO_LARGE_MESSAGE } from "@domain/transfer/reader/parseSource";
 import type { Source } from "@domain/transfer/reader/source";
@@ -11,7 +11,7 @@ export async function pickSource(): Promise<Source | null> {
   const file = (await getDocumentAsync()).assets?.[0];
   if (!file) return null;
   if ((file.size ?? 0) > IMPORT_LIMITS.bytes) throw new Refusal(TOO_LARGE_MESSAGE);
-  const source = parseSourceFile(await services().files.readBytes(file.uri));
+  const source = parseSourceFile(await getServices().files.readBytes(file.uri));
   if ("problem" in source) throw new Refusal(source.problem);
   return source.value;
 }

@@ -1,7 +1,7 @@
 import heavyFont from "@assets/fonts/Barlow-ExtraBold.ttf";
 import regularFont from "@assets/fonts/Barlow-Regular.ttf";
 import semiboldFont from "@assets/fonts/Barlow-SemiBold.ttf";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { buildDataUrl } from "@domain/transfer/export/dataUrl";
 import { Asset } from "expo-asset";
 import { downloadPhoto } from "./downloadPhoto";
@@ -23,7 +23,7 @@ async function loadFont({
   module,
 }: (typeof FONT_MODULES)[number]): Promise<PrintAssets["fonts"][number]> {
   const { localUri, uri } = await Asset.fromModule(module).downloadAsync();
-  return { weight, url: buildDataUrl("font/ttf", await services().files.readBytes(localUri ?? uri)) };
+  return { weight, url: buildDataUrl("font/ttf", await getServices().files.readBytes(localUri ?? uri)) };
 }
 
 /** Needs the network only for `photoUrl`. */

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { Profile } from "@domain/accounts/profile";
 import type { StoredPart } from "@domain/catalog/part";
 import type { Attendance } from "@domain/events/attendance";
@@ -29,7 +29,7 @@ async function readAttendances(uid: string): Promise<object[]> {
 
 /** The contents of account.json: what the member has written outside their garage. */
 export async function readAccountData(profile: Profile): Promise<object> {
-  const { auth, db } = services().firebase;
+  const { auth, db } = getServices().firebase;
   const uid = profile.id;
   const [follows, blocks, comments, submittedParts, hosted_events, attendances] = await Promise.all([
     readOwned(collectionAt(paths.follows), "follower_id", uid),

@@ -7,7 +7,7 @@ import type { Vehicle } from "@domain/vehicles/vehicle";
 import { useQuery } from "@tanstack/react-query";
 import { pick } from "es-toolkit";
 import { useCallback, useId, useMemo, useState } from "react";
-import { call, read } from "../data/request";
+import { callFunction, sendRead } from "../data/request";
 
 export interface CatalogMatches {
   getMatch(row: ModRow): CatalogMatch | null;
@@ -38,7 +38,7 @@ export function useCatalogMatches(rows: ModRow[], { year, model }: Vehicle): Cat
   const { error, refetch } = useQuery({
     queryKey: ["import-matches", instanceId, request],
     queryFn: async () => {
-      const { matches } = await call(matchImportRowsCall, request, read);
+      const { matches } = await callFunction(matchImportRowsCall, request, sendRead);
       const results = nextLookups.map(([, key], index) => [key, matches[index] ?? null] as const);
       setMatchesByKey((known) => new Map([...known, ...results]));
       return matches;

@@ -7,7 +7,7 @@ import { useEffect } from "react";
 import { collectionAt } from "../data/firestore";
 import { listenToQuery, parseSnapshot } from "../data/listenToQuery";
 import { evictCachedBuild } from "../discovery/buildCache";
-import { rememberOwnVehicle } from "./garage";
+import { cacheOwnVehicle } from "./garage";
 import { updateVisitedVehicle } from "./visitedVehicle";
 
 /** Listens with a query, not to the document: a vehicle that goes private then leaves the result at once. */
@@ -30,7 +30,7 @@ function listenToVehicle(
 
 function listenToOwnVehicle(id: string, uid: string): Unsubscribe {
   return listenToVehicle(id, where("owner_id", "==", uid), (vehicle) => {
-    if (vehicle) rememberOwnVehicle(vehicle);
+    if (vehicle) cacheOwnVehicle(vehicle);
   });
 }
 

@@ -5,7 +5,7 @@ import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { isDenied } from "../data/problems";
 import { evictCachedBuild } from "../discovery/buildCache";
-import { forgetOwnVehicle, rememberOwnVehicle, useGarage } from "./garage";
+import { evictOwnVehicle, cacheOwnVehicle, useGarage } from "./garage";
 import { getVisitedVehicleKey } from "./visitedVehicle";
 
 /** Null for a vehicle that is gone or private, which a visitor need not tell apart. */
@@ -28,8 +28,8 @@ async function readVisitedVehicle(id: string): Promise<Vehicle | null> {
 /** Reads one of the member's own vehicles again, for the figures that the server keeps on it. */
 export async function refreshOwnVehicle(id: string): Promise<Vehicle | null> {
   const vehicle = await readVehicle(id);
-  if (vehicle) rememberOwnVehicle(vehicle);
-  else forgetOwnVehicle(id);
+  if (vehicle) cacheOwnVehicle(vehicle);
+  else evictOwnVehicle(id);
   return vehicle;
 }
 

@@ -36,14 +36,14 @@ function getReminder({ content }: Notifications.NotificationRequest): Reminder |
 }
 
 export const notifications: DeviceNotifications = {
-  permission: getPermission,
+  getPermission: getPermission,
 
   async requestPermission() {
     await ensureChannel();
     return (await Notifications.requestPermissionsAsync()).granted ? "granted" : "denied";
   },
 
-  async reminders() {
+  async listReminders() {
     return (await Notifications.getAllScheduledNotificationsAsync()).flatMap(
       (request) => getReminder(request) ?? [],
     );

@@ -1,7 +1,7 @@
 import { isGarageVisible, type Profile } from "@domain/accounts/profile";
 import type { PhotoLocation } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
-import { asMember, requireSession } from "@functions/shared/callers";
+import { requireMember, requireSession } from "@functions/shared/callers";
 import { readDoc } from "@functions/shared/firestore";
 import type { Request } from "express";
 import { getAuth, type DecodedIdToken } from "firebase-admin/auth";
@@ -18,7 +18,7 @@ async function tokenOf(request: Request): Promise<DecodedIdToken | undefined> {
 
 export async function requireOwner(request: Request, { ownerId }: PhotoLocation): Promise<void> {
   // A suspended owner may still read, for the account export.
-  const guard = request.method === "GET" ? requireSession : asMember;
+  const guard = request.method === "GET" ? requireSession : requireMember;
   const caller = await guard(await tokenOf(request));
   if (caller.id !== ownerId) throw new HttpsError("permission-denied", "That photo belongs to someone else.");
 }

@@ -30,7 +30,7 @@ export const firestorePhotoStorage: PhotoStorage = {
     await Promise.all(Object.keys(PHOTO_EDGES).map((size) => getRenditionReference(path, size).delete()));
   },
 
-  removeFolder(prefix) {
+  removeDirectory(prefix) {
     const query = collectionAt(COLLECTION).where("path", ">", `${prefix}/`).where("path", "<", `${prefix}/~`);
     // Not batched: the size of deleted documents counts toward a batch's 10 MiB limit.
     return eachPage(query.select("path"), (page) => Promise.all(page.map(({ ref }) => ref.delete())));

@@ -1,7 +1,7 @@
 import { locatePhoto, MAX_PHOTO_BYTES, PHOTO_TOO_LARGE, type PhotoLocation } from "@domain/media/photos";
 import type { RateLimit } from "@domain/store/calls";
 import { paths } from "@domain/store/paths";
-import { spendAllowance } from "@functions/shared/allowance";
+import { enforceRateLimit } from "@functions/shared/rateLimit";
 import express, { type ErrorRequestHandler, type Express, type Request } from "express";
 import { HttpsError } from "firebase-functions/https";
 import type { PhotoStorage } from "./PhotoStorage";
@@ -9,7 +9,7 @@ import { isPublic, requireOwner } from "./access";
 import { makeRenditions } from "./renditions";
 import { recordUpload } from "./unusedPhotos";
 
-export const UPLOAD_ALLOWANCE = "uploadPhoto";
+export const UPLOAD_RATE_LIMIT_KEY = "uploadPhoto";
 export const UPLOAD_LIMIT: RateLimit = { calls: 300, per: "hour" };
 
 /** A garage can become private, so shared caches must not store a photo. */
@@ -53,7 +53,7 @@ export function createPhotoApi(storage: PhotoStorage): Express {
       // Cloud Functions reads the body itself, with a higher limit, before the parser above can.
       const upload = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
       if (upload.length > MAX_PHOTO_BYTES) throw createTooLargeError();
-      await spendAllowance(paths.allowance(photo.ownerId, UPLOAD_ALLOWANCE), UPLOAD_LIMIT);
+      await enforceRateLimit(paths.rateLimit(photo.ownerId, UPLOAD_RATE_LIMIT_KEY), UPLOAD_LIMIT);
       const renditions = await makeRenditions(upload);
       // Recorded first, so that an interrupted request cannot store a photo that the sweep never checks.
       await recordUpload(photo);

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { summarizeCosts, type Subtotal } from "@domain/build-log/costs";
 import type { BuildLog } from "@domain/build-log/log";
 import { filterByState } from "@domain/build-log/partList";
@@ -16,7 +16,7 @@ import { SpendingCard } from "./SpendingCard";
 const SECTION_NAME = "costs";
 
 function createCategoryItem({ key, cents }: Subtotal<Category>): BreakdownItem {
-  return { ...CATEGORY_LOOKS[key], cents };
+  return { ...CATEGORY_STYLES[key], cents };
 }
 
 function createRows(log: BuildLog): SectionRow[] {

@@ -1,7 +1,7 @@
-import { MILESTONE_LOOKS, TIME_KIND_STYLES } from "@constants/milestones";
+import { MILESTONE_STYLES, TIME_KIND_STYLES } from "@constants/milestones";
 import { MILESTONE_LIMITS, type Milestone, type MilestoneType } from "@domain/build-log/milestone";
 import { getMilestoneDefaults, milestoneFormSchema } from "@domain/build-log/milestoneForm";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { formatCount } from "@domain/values/numbers";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { addMilestone, deleteMilestone, updateMilestone } from "@lib/build-log/milestones";
@@ -63,7 +63,7 @@ export function MilestoneForm({
   const id = useRecordId(milestone);
   const form = useForm(milestoneFormSchema, getMilestoneDefaults(milestone));
   const photo = usePhotoDraft(
-    photoFolders.vehicle(vehicle.owner_id, vehicle.id),
+    photoDirectories.vehicle(vehicle.owner_id, vehicle.id),
     compact([milestone?.photo_url]),
     1,
   );
@@ -95,7 +95,7 @@ export function MilestoneForm({
         countTo={MILESTONE_LIMITS.title}
       />
       <Row gap={12} align="flex-start">
-        <SelectField control={control} name="type" label="Type" grow options={optionsOf(MILESTONE_LOOKS)} />
+        <SelectField control={control} name="type" label="Type" grow options={optionsOf(MILESTONE_STYLES)} />
         <DateField control={control} name="happened_on" label="Date" grow />
       </Row>
       {type === "dyno" && (

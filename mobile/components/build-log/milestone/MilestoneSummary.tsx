@@ -1,5 +1,5 @@
-import { tonesOf } from "@constants/colors";
-import { MILESTONE_LOOKS, TIME_KIND_STYLES } from "@constants/milestones";
+import { getHueTones } from "@constants/colors";
+import { MILESTONE_STYLES, TIME_KIND_STYLES } from "@constants/milestones";
 import { getPreviousRun } from "@domain/build-log/dyno";
 import { formatDuration } from "@domain/build-log/measurements";
 import type { Milestone } from "@domain/build-log/milestone";
@@ -47,14 +47,14 @@ interface Props extends LogProps {
 
 /** The type, date, odometer, title, note and results of a milestone. */
 export function MilestoneSummary({ vehicle, log, milestone, noteLines }: Props): ReactElement {
-  const { label, hue } = MILESTONE_LOOKS[milestone.type];
+  const { label, hue } = MILESTONE_STYLES[milestone.type];
   const { odometer, note, power_hp, torque_lbft, time_kind, time_ms } = milestone;
   const previousRun = getPreviousRun(log.milestones, milestone);
   return (
     <Column gap={6}>
       <Row spread wrap gap={4}>
         <Row gap={6}>
-          <Text variant="overline" tone={tonesOf(hue).ink}>
+          <Text variant="overline" tone={getHueTones(hue).foreground}>
             {label}
           </Text>
           <Text variant="detail" tone="text3">

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { RADIUS } from "@constants/layout";
 import { getStateDay, type PartRecord } from "@domain/build-log/record";
 import { formatDay } from "@domain/values/days";
@@ -17,7 +17,7 @@ import { Text } from "../../ui/Text";
 function formatCaption(record: PartRecord): string {
   switch (record.state) {
     case "planned":
-      return CATEGORY_LOOKS[record.category].label;
+      return CATEGORY_STYLES[record.category].label;
     case "ordered": {
       const day = getStateDay(record);
       return day ? `Ordered ${formatDay(day)}` : "Ordered";

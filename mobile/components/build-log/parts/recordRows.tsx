@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { getCostCents, type BuildLog } from "@domain/build-log/log";
 import { filterByState, groupByCategory, sortRecords } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
@@ -45,7 +45,7 @@ export function createCategoryRows(log: BuildLog, records: PartRecord[]): Sectio
   return groupByCategory(records).flatMap((group) => [
     createTitleRow(group.category, {
       minor: true,
-      title: CATEGORY_LOOKS[group.category].label,
+      title: CATEGORY_STYLES[group.category].label,
       note: log.isComplete ? countOf(group.records.length, "part") : undefined,
     }),
     ...createRecordRows(group.category, log, group.records),

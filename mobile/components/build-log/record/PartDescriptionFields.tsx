@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import type { PartDescriptionValues } from "@domain/build-log/recordForm";
 import type { ReactElement } from "react";
 import type { Control, FieldPath } from "react-hook-form";
@@ -21,7 +21,7 @@ export function PartDescriptionFields<Values extends { part: PartDescriptionValu
   return (
     <>
       <TextField {...bindField("name")} label="Name" placeholder="Home-made aluminum skid plate" />
-      <SelectField {...bindField("category")} label="Category" options={optionsOf(CATEGORY_LOOKS)} />
+      <SelectField {...bindField("category")} label="Category" options={optionsOf(CATEGORY_STYLES)} />
       <Row gap={12} align="flex-start">
         <TextField {...bindField("brand")} label="Source" placeholder="Junkyard" optional grow />
         <TextField

@@ -8,7 +8,7 @@ import {
   type RecordFormResult,
   type RecordFormValues,
 } from "@domain/build-log/recordForm";
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import { updateRecord } from "@lib/build-log/records";
 import { usePhotoDraft } from "@lib/media/usePhotoDraft";
 import { compact, isEqual } from "es-toolkit";
@@ -52,12 +52,12 @@ export function RecordForm({ vehicle, log, record }: LogProps & { record: PartRe
   const cost = log.costs[record.id];
   const form = useForm(recordFormSchema, getRecordDefaults(initialRecord, cost));
   const photos = usePhotoDraft(
-    photoFolders.vehicle(vehicle.owner_id, vehicle.id),
+    photoDirectories.vehicle(vehicle.owner_id, vehicle.id),
     record.photo_urls,
     RECORD_LIMITS.photos,
   );
   const receipt = usePhotoDraft(
-    photoFolders.receipt(vehicle.owner_id, vehicle.id),
+    photoDirectories.receipt(vehicle.owner_id, vehicle.id),
     compact([cost?.receipt_url]),
     1,
   );

@@ -1,4 +1,4 @@
-import { tonesOf, type Hue } from "@constants/colors";
+import { getHueTones, type Hue } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { CARD_GAP, RADIUS } from "@constants/layout";
 import { themedStyles, useColors } from "@context/theme";
@@ -21,16 +21,16 @@ interface Props {
 
 function Marker({ icon, hue }: { icon: IconName; hue: Hue }): ReactElement {
   const colors = useColors();
-  const { ink, fill } = tonesOf(hue);
-  const borderColor = colors[hue === "neutral" ? "edge" : ink];
+  const { foreground, background } = getHueTones(hue);
+  const borderColor = colors[hue === "neutral" ? "edge" : foreground];
   return (
     <View
       style={[
         square(MARKER_SIZE, RADIUS.full),
-        { backgroundColor: colors[fill], borderColor, borderWidth: 1 },
+        { backgroundColor: colors[background], borderColor, borderWidth: 1 },
       ]}
     >
-      <Icon name={icon} size={18} tone={ink} />
+      <Icon name={icon} size={18} tone={foreground} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { MILESTONE_LOOKS } from "@constants/milestones";
+import { MILESTONE_STYLES } from "@constants/milestones";
 import { groupByYear, type TimelineEntry } from "@domain/build-log/timeline";
 import { countOf } from "@domain/values/numbers";
 import { compact, sumBy } from "es-toolkit";
@@ -10,7 +10,7 @@ import { PartChangesCard } from "./PartChangesCard";
 import { TimelineRail } from "./TimelineRail";
 
 export const TIMELINE_TYPE_STYLES = {
-  ...MILESTONE_LOOKS,
+  ...MILESTONE_STYLES,
   parts: { label: "Parts", icon: "nut", hue: "neutral" },
 } as const;
 

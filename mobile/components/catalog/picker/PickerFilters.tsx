@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import type { Category } from "@domain/catalog/categories";
 import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
@@ -11,7 +11,7 @@ import type { PickerState } from "./usePickerState";
 
 const CATEGORY_OPTIONS: Option<Category | null>[] = [
   { value: null, label: "All categories" },
-  ...optionsOf(CATEGORY_LOOKS),
+  ...optionsOf(CATEGORY_STYLES),
 ];
 
 interface Props {

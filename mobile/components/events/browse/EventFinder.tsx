@@ -1,5 +1,5 @@
 import { GUTTER } from "@constants/layout";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import type { EventFilter } from "@domain/events/filter";
 import { getInitialFilter } from "@lib/events/eventLists";
 import { useEventSearch } from "@lib/events/eventSearch";
@@ -28,7 +28,7 @@ function LocationDenied({ onSearchPress }: { onSearchPress(): void }): ReactElem
           kind="link"
           size="small"
           label="Open settings"
-          onPress={() => void services().openSettings()}
+          onPress={() => void getServices().openSettings()}
         />
       </EmptyState>
     </ScrollView>

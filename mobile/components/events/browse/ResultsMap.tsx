@@ -1,5 +1,5 @@
 import { GUTTER } from "@constants/layout";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { themedStyles } from "@context/theme";
 import type { ListedEvent } from "@domain/events/calls";
 import type { Circle } from "@domain/events/geo";
@@ -44,7 +44,7 @@ export function ResultsMap({
   circle: Circle | null;
 }): ReactElement {
   const styles = useStyles();
-  const { MapView } = services().maps;
+  const { MapView } = getServices().maps;
   const [selectedId, setSelectedId] = useState<string>();
   const events = results.data ?? [];
   const selectedEvent = events.find(({ id }) => id === selectedId) ?? events[0];

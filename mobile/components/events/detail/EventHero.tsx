@@ -1,5 +1,5 @@
 import { GUTTER } from "@constants/layout";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { themedStyles } from "@context/theme";
 import type { CarEvent } from "@domain/events/event";
 import { useAction } from "@lib/data/useAction";
@@ -23,7 +23,7 @@ export const HERO_SCROLL_DISTANCE = HERO_HEIGHT - BAR_HEIGHT;
 
 export function EventHero({ event }: { event: CarEvent }): ReactElement {
   const styles = useStyles();
-  const directions = useAction(() => services().maps.openDirections(event));
+  const directions = useAction(() => getServices().maps.openDirections(event));
   return (
     <View style={[styles.hero, { height: useSafeAreaInsets().top + HERO_HEIGHT }]}>
       <MeetingPointMap isStatic type={event.type} point={event} />

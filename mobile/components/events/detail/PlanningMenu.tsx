@@ -1,5 +1,5 @@
 import { CARD_PADDING } from "@constants/layout";
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { buildCalendarFile } from "@domain/events/calendar";
 import type { CarEvent } from "@domain/events/event";
 import { useAction } from "@lib/data/useAction";
@@ -60,7 +60,7 @@ export function PlanningMenu({
 }): ReactElement {
   const leadOptions = LEAD_HOURS.filter((leadHours) => canRemind(event, leadHours));
   const calendarExport = useAction(() =>
-    services().sharing.shareFile(buildCalendarFile(event, createURL(`/events/${event.id}`), Date.now())),
+    getServices().sharing.shareFile(buildCalendarFile(event, createURL(`/events/${event.id}`), Date.now())),
   );
   return (
     <Menu>

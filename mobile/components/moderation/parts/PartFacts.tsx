@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { RADIUS } from "@constants/layout";
 import { themedStyles } from "@context/theme";
 import type { Part } from "@domain/catalog/part";
@@ -44,7 +44,7 @@ export function PartFacts({ part }: { part: Part }): ReactElement {
   return (
     <Column gap={6} style={useStyles().panel}>
       <FactRow label="Category">
-        <Text variant="detailStrong">{CATEGORY_LOOKS[part.category].label}</Text>
+        <Text variant="detailStrong">{CATEGORY_STYLES[part.category].label}</Text>
       </FactRow>
       <FactRow label="Part number">
         {part.part_number && (

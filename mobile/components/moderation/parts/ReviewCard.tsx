@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { RADIUS } from "@constants/layout";
 import type { SubmittedPart } from "@domain/catalog/part";
 import { formatAge } from "@domain/values/age";
@@ -37,7 +37,7 @@ export function ReviewCard({
   return (
     <Card role="group" aria-label={`${part.brand} ${part.name}`} gap={10}>
       <Row gap={12} align="flex-start">
-        <IconTile name={CATEGORY_LOOKS[part.category].icon} hue="neutral" />
+        <IconTile name={CATEGORY_STYLES[part.category].icon} hue="neutral" />
         <Column grow gap={2}>
           <Row spread wrap gap={2}>
             <Text variant="detailStrong" tone="text2">
@@ -94,4 +94,4 @@ export function ReviewCardsSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({  button: { flexGrow: 1, paddingHorizontal: 6 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 6 } });

@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { buildVehicleSlug } from "@domain/transfer/export/fileNames";
 import { today } from "@domain/values/days";
 import { useOnline } from "@lib/data/connection";
@@ -33,7 +33,7 @@ export function BuildSheetOptions({ vehicle, log, onClose }: LogProps & { onClos
         includeCosts,
         includeTimeline,
       });
-      const { printer } = services();
+      const { printer } = getServices();
       return destination === "pdf"
         ? printer.sharePdf(html, `${buildVehicleSlug(vehicle)}-build-sheet.pdf`)
         : printer.printHtml(html);

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOKS } from "@constants/categories";
+import { CATEGORY_STYLES } from "@constants/categories";
 import { getCostCents, type BuildLog } from "@domain/build-log/log";
 import { groupByCategory } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
@@ -40,7 +40,7 @@ export function renderParts(records: PartRecord[], log: BuildLog, includeCosts: 
     const subtotalCents = sumCostCents(log, group.records);
     return markup`<table class="${group.records.length <= MAX_UNBROKEN_ROWS && "short"}">
       <thead><tr>
-        <th class="title">${CATEGORY_LOOKS[group.category].label} <span>${countOf(group.records.length, "part")}</span></th>
+        <th class="title">${CATEGORY_STYLES[group.category].label} <span>${countOf(group.records.length, "part")}</span></th>
         <th class="number overline">${group.records.some((record) => record.part_number) && "Part number"}</th>
         <th class="date overline">${group.records.some((record) => record.installed_on) && "Installed"}</th>
         ${includeCosts && markup`<th class="amount money">${subtotalCents > 0 && formatMoney(subtotalCents)}</th>`}

@@ -1,4 +1,4 @@
-import { tonesOf } from "@constants/colors";
+import { getHueTones } from "@constants/colors";
 import { CARD_PADDING } from "@constants/layout";
 import { useColors } from "@context/theme";
 import type { ReadProblem } from "@domain/transfer/reader/source";
@@ -38,12 +38,12 @@ export function ProblemsCard({ hue, title, advice, problems }: Props): ReactElem
   const colors = useColors();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (problems.length === 0) return null;
-  const { ink, fill } = tonesOf(hue);
+  const { foreground, background } = getHueTones(hue);
   return (
     <Card flush role="group" aria-label={title}>
-      <Row gap={10} style={[styles.title, { backgroundColor: colors[fill] }]}>
-        <Icon name="alert-circle-outline" tone={ink} />
-        <Text role="heading" variant="strong" tone={ink}>
+      <Row gap={10} style={[styles.title, { backgroundColor: colors[background] }]}>
+        <Icon name="alert-circle-outline" tone={foreground} />
+        <Text role="heading" variant="strong" tone={foreground}>
           {title}
         </Text>
       </Row>

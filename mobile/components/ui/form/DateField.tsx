@@ -1,4 +1,4 @@
-import { services } from "@context/services";
+import { getServices } from "@context/services";
 import { formatClock, formatDay } from "@domain/values/days";
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
@@ -27,7 +27,7 @@ export function DateField<Typed extends FieldValues, Value>({
   placeholder,
   ...look
 }: Props<Typed, Value>): ReactElement {
-  const { DatePicker } = services();
+  const { DatePicker } = getServices();
   const { field, fieldState } = useController({ control, name });
   const { icon, format, prompt } = MODES[mode];
   const hasIcon = useSafeAreaFrame().width >= MIN_ICON_SCREEN_WIDTH;

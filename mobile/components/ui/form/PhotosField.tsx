@@ -30,7 +30,7 @@ export function PhotosField({
   const { photos, limit } = draft;
   const [arranging, setArranging] = useState<string | null>(null);
   const position = photos.findIndex(({ id }) => id === arranging);
-  const problems = new Set([...draft.refusals, ...photos.flatMap(({ failure }) => failure ?? [])]);
+  const problems = new Set([...draft.pickErrors, ...photos.flatMap(({ failure }) => failure ?? [])]);
 
   const moveTo = (target: number) => (): void => {
     if (arranging) draft.move(arranging, target);

@@ -30,16 +30,16 @@ export function useForm<Typed extends FieldValues, Value>(
     defaultValues,
   });
   const [problem, setProblem] = useState<string | null>(null);
-  const underWay = useRef(false);
+  const isSubmitting = useRef(false);
 
   const submit: Form<Typed, Value>["submit"] = (save) => () => {
-    if (underWay.current) return;
-    underWay.current = true;
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     setProblem(null);
     void form
       .handleSubmit((value) => save(value))()
       .catch((error: unknown) => setProblem(describeProblem(error)))
-      .finally(() => (underWay.current = false));
+      .finally(() => (isSubmitting.current = false));
   };
 
   return { ...form, changed: form.formState.isDirty, saving: form.formState.isSubmitting, problem, submit };

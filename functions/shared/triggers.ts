@@ -15,16 +15,20 @@ function parseEventTime(time: string): Instant {
 }
 
 /**
- * Makes a trigger that is retried until `handle` succeeds. Changes can arrive twice and out of order,
- * so `handle` must work from what the database holds now and be safe to repeat.
+ * Creates a trigger that is retried until `handleChange` succeeds. Events can be duplicated and reordered,
+ * so `handleChange` must be idempotent and read the current state from Firestore.
  */
-export function onChange<Document, Pattern extends string>(
+export function createWriteTrigger<Document, Pattern extends string>(
   pattern: Pattern,
-  handle: (change: Change<Document>, params: ParamsOf<Pattern>, committedAt: Instant) => Promise<unknown>,
+  handleChange: (
+    change: Change<Document>,
+    params: ParamsOf<Pattern>,
+    committedAt: Instant,
+  ) => Promise<unknown>,
 ): object {
   return onDocumentWritten({ document: pattern, retry: true }, ({ data, params, time }) => {
     const change = { before: contentOf<Document>(data?.before), after: contentOf<Document>(data?.after) };
     // A deleted document has no update time.
-    return handle(change, params, data?.after.updateTime?.toMillis() ?? parseEventTime(time));
+    return handleChange(change, params, data?.after.updateTime?.toMillis() ?? parseEventTime(time));
   });
 }

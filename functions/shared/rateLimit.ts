@@ -6,15 +6,15 @@ import { docAt, readDoc, transact } from "./firestore";
 
 const WINDOW_MS: Record<RateLimit["per"], number> = { minute: 60_000, hour: 3_600_000, day: 86_400_000 };
 
-interface Allowance {
+interface RateLimitCounter {
   used: number;
   renews_at: Instant;
 }
 
-/** Counts one use in the document at `path`, and refuses once the limit is reached. */
-export function spendAllowance(path: string, { calls, per }: RateLimit): Promise<void> {
+/** Increments the fixed-window counter at `path`, or throws `resource-exhausted` if it has reached `calls`. */
+export function enforceRateLimit(path: string, { calls, per }: RateLimit): Promise<void> {
   return transact(async (transaction) => {
-    const stored = await readDoc<Allowance>(path, transaction);
+    const stored = await readDoc<RateLimitCounter>(path, transaction);
     const now = Date.now();
     const { used, renews_at } =
       stored && stored.renews_at > now ? stored : { used: 0, renews_at: now + WINDOW_MS[per] };

@@ -9,7 +9,7 @@ import { readVehicle } from "./readVehicle";
  * Writes the fields that build lists render, filter and sort by. The sort fields are written even at their
  * defaults, because `orderBy` excludes a document that lacks the field.
  */
-export function listVehicle(id: string): Promise<void> {
+export function updateVehicleListing(id: string): Promise<void> {
   return transact(async (transaction) => {
     const vehicle = await readVehicle(id, transaction);
     const owner = vehicle && (await readDoc<Profile>(paths.profile(vehicle.owner_id), transaction));

@@ -1,15 +1,15 @@
-import { photoFolders } from "@domain/media/photos";
+import { photoDirectories } from "@domain/media/photos";
 import type { StoredVehicle } from "@domain/vehicles/vehicle";
 import { syncFollowActivity } from "../discovery/follows";
 import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
-import type { Change } from "../shared/onChange";
+import type { Change } from "../shared/triggers";
 import { eraseVehicle } from "./deleteVehicle";
-import { listVehicle } from "./listVehicle";
+import { updateVehicleListing } from "./updateVehicleListing";
 
-const NAMING_FIELDS = ["year", "make", "model", "trim", "nickname"] as const;
+const LISTING_SOURCE_FIELDS = ["year", "make", "model", "trim", "nickname"] as const;
 
-export async function vehicleChanged(
+export async function handleVehicleChange(
   media: MediaCleaner,
   { before, after }: Change<StoredVehicle>,
 ): Promise<void> {
@@ -17,13 +17,14 @@ export async function vehicleChanged(
   // Completes a deletion whose call was interrupted.
   if (after.deleting) return eraseVehicle(media, after);
 
-  if (NAMING_FIELDS.some((field) => before?.[field] !== after[field])) await listVehicle(after.id);
+  if (LISTING_SOURCE_FIELDS.some((field) => before?.[field] !== after[field]))
+    await updateVehicleListing(after.id);
   if (before?.activity_at !== undefined && before.activity_at !== after.activity_at) {
     await syncFollowActivity(after.id);
   }
   await removeDroppedPhotos(
     media,
-    photoFolders.vehicle(after.owner_id, after.id),
+    photoDirectories.vehicle(after.owner_id, after.id),
     before?.photo_urls,
     after.photo_urls,
   );

@@ -1,10 +1,10 @@
 import type { Call } from "@domain/store/calls";
 import { paths } from "@domain/store/paths";
 import { HttpsError, onCall, type CallableOptions } from "firebase-functions/https";
-import { spendAllowance } from "./allowance";
 import type { Guard } from "./callers";
 import { getClientNetwork } from "./clientNetwork";
 import { hashKey } from "./hashKey";
+import { enforceRateLimit } from "./rateLimit";
 
 /** Cloud Functions by their deployed names. */
 export type FunctionSet = Record<string, object>;
@@ -17,31 +17,31 @@ function parseInput<Input>(call: Call<Input, unknown>, data: unknown): Input {
   throw new HttpsError("invalid-argument", result.error.issues[0]?.message ?? "That request is not valid.");
 }
 
-/** Makes a callable that checks its caller, its input and its rate limit before `handle` runs. */
-export function serve<Caller extends { id: string }, Input, Output>(
+/** Creates a callable that runs `guard`, validates the input and enforces `call.limit` before `handleCall`. */
+export function createCallable<Caller extends { id: string }, Input, Output>(
   call: Call<Input, Output>,
   guard: Guard<Caller>,
-  handle: (caller: Caller, input: Input) => HandlerResult<Output>,
+  handleCall: (caller: Caller, input: Input) => HandlerResult<Output>,
   options: CallableOptions = {},
 ): FunctionSet {
   const callable = onCall(options, async (request) => {
     const caller = await guard(request.auth?.token);
     const input = parseInput(call, request.data);
-    await spendAllowance(paths.allowance(caller.id, call.name), call.limit);
-    return handle(caller, input);
+    await enforceRateLimit(paths.rateLimit(caller.id, call.name), call.limit);
+    return handleCall(caller, input);
   });
   return { [call.name]: callable };
 }
 
 /** Creates a callable that requires no authentication. `call.limit` applies per client IP address. */
-export function servePublicCall<Input, Output>(
+export function createPublicCallable<Input, Output>(
   call: Call<Input, Output>,
   handleCall: (input: Input) => HandlerResult<Output>,
 ): FunctionSet {
   const callable = onCall(async ({ data, rawRequest }) => {
     const input = parseInput(call, data);
     const network = getClientNetwork(rawRequest.get("X-Forwarded-For"));
-    await spendAllowance(paths.anonymousAllowance(hashKey(network), call.name), call.limit);
+    await enforceRateLimit(paths.anonymousRateLimit(hashKey(network), call.name), call.limit);
     return handleCall(input);
   });
   return { [call.name]: callable };
