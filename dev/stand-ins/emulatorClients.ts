@@ -1,8 +1,9 @@
 import type { FirebaseClients } from "@context/services";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth, type Persistence } from "firebase/auth";
-import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
+import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
+import { createFirestore } from "../../release/app/services/firestore";
 import { PROJECT_ID, type Ports } from "./ports";
 
 export const API_KEY = "demo-key";
@@ -18,7 +19,7 @@ interface EmulatorOptions {
 export function emulatorClients({ host, ports, persistence, appName }: EmulatorOptions): FirebaseClients {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: API_KEY }, appName);
   const auth = initializeAuth(app, { persistence });
-  const db = getFirestore(app);
+  const db = createFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(db, host, ports.firestore);

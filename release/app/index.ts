@@ -4,14 +4,14 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { initializeApp, type FirebaseOptions } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import { authPersistence, createNativeServices } from "./nativeServices";
+import { createFirestore } from "./services/firestore";
 
 const app = initializeApp(Constants.expoConfig?.extra?.firebase as FirebaseOptions);
 const firebase = {
   auth: initializeAuth(app, { persistence: authPersistence }),
-  db: getFirestore(app),
+  db: createFirestore(app),
   functions: getFunctions(app),
 };
 const photosUrl = `https://${firebase.functions.region}-${app.options.projectId}.cloudfunctions.net/photos`;
