@@ -3,9 +3,9 @@ import type { Profile } from "@domain/accounts/profile";
 import { fromStored } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { withFigures, type Vehicle } from "@domain/vehicles/vehicle";
-import { updateVehicleListing } from "@functions/vehicles/updateVehicleListing";
+import { buildListingFields } from "@functions/vehicles/updateVehicleListing";
 import { Timestamp } from "firebase-admin/firestore";
-import { docAt } from "./admin";
+import { docAt, readDoc } from "./admin";
 
 type Owner = Pick<Profile, "id" | "garage_public">;
 type Overrides = Partial<Omit<Vehicle, "created_at" | "updated_at">>;
@@ -29,12 +29,13 @@ export function vehicleFields(owner: Owner, overrides: Overrides = {}) {
   } satisfies Overrides;
 }
 
-/** Stores a vehicle, listed as the trigger would list it. */
+/** Creates a vehicle with its listing fields in one write, so that the trigger has nothing left to write. */
 export async function makeVehicle(owner: Owner, overrides: Overrides = {}): Promise<Vehicle> {
-  const fields = vehicleFields(owner, overrides);
-  const reference = docAt(paths.vehicle(fields.id));
   const now = Timestamp.now();
-  await reference.create({ ...fields, created_at: now, updated_at: now });
-  await updateVehicleListing(fields.id);
-  return withFigures(fromStored({ ...(await reference.get()).data() }));
+  const clientFields = { ...vehicleFields(owner, overrides), created_at: now, updated_at: now };
+  const profile = await readDoc<Profile>(paths.profile(owner.id));
+  const listingFields = profile && buildListingFields(withFigures(fromStored(clientFields)), profile);
+  const fields = { ...clientFields, ...listingFields };
+  await docAt(paths.vehicle(fields.id)).create(fields);
+  return withFigures(fromStored(fields));
 }
