@@ -236,7 +236,7 @@ service cloud.firestore {
             && isPhotoOrNull(c.receipt_url, 'receipt/' + vehicleId) && isTextOrNull(c.private_note, 2000);
         }
 
-        allow read: if isUser(getVehicle(vehicleId).owner_id);
+        allow read: if isUser(getVehicle(vehicleId).owner_id) && isSessionValid();
         allow create, update: if canEditVehicle(getVehicle(vehicleId)) && isCost(getNewData());
         allow delete: if canEditVehicle(getVehicle(vehicleId));
       }
@@ -364,7 +364,7 @@ service cloud.firestore {
       allow list: if isSignedIn() && (resource.data.is_public == true || isUser(resource.data.host_id));
 
       match /plates/{uid} {
-        allow read: if isUser(uid) || isHost(eventId);
+        allow read: if (isUser(uid) || isHost(eventId)) && isSessionValid();
       }
 
       match /removals/{uid} {

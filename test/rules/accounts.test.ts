@@ -98,6 +98,19 @@ describe("account status", () => {
     await assertFails(updateProfile(owner, owner.id, { bio: "Hi" }));
   });
 
+  test.each([
+    ["cost", (uid: string) => paths.cost(uid, "record")],
+    ["plate", (uid: string) => paths.plate("event", uid)],
+  ])("a revoked session cannot read its own %s", async (_name, getPath) => {
+    const { id: uid, db } = await makeActor({}, { auth_time: 999 });
+    await seed({ [paths.vehicle(uid)]: { owner_id: uid } });
+    await assertSucceeds(getDoc(doc(db, getPath(uid))));
+
+    await seed({ [paths.revocation(uid)]: { revoked_at: Timestamp.fromMillis(1_000_000) } });
+
+    await assertFails(getDoc(doc(db, getPath(uid))));
+  });
+
   test("a write requires auth_time at or after revoked_at", async () => {
     const revokedSession = await makeActor({}, { auth_time: 999 });
     const uid = revokedSession.id;
