@@ -4,7 +4,7 @@ import { countWords, type Vocabulary } from "@domain/catalog/search/vocabulary";
 import { paths } from "@domain/store/paths";
 import { isEqual, uniq, uniqBy } from "es-toolkit";
 import { getFirestore, type BulkWriter, type BulkWriterOptions } from "firebase-admin/firestore";
-import { contentOf, docAt, readDoc, transact } from "../shared/firestore";
+import { docAt, readDoc, readDocsByPath, transact } from "../shared/firestore";
 import { buildImportedPartId, buildVerifiedPart, getClaimPath, type IdentityClaim } from "./documents";
 import { addToVocabulary } from "./vocabulary";
 
@@ -17,11 +17,6 @@ function* splitIntoBatches<Item>(items: Iterable<Item>): Generator<Item[]> {
     if (batch.length === BATCH_SIZE) yield batch.splice(0);
   }
   if (batch.length > 0) yield batch;
-}
-
-async function readByPath<Document>(documentPaths: string[]): Promise<(Document | null)[]> {
-  if (documentPaths.length === 0) return [];
-  return (await getFirestore().getAll(...documentPaths.map(docAt))).map(contentOf<Document>);
 }
 
 /**
@@ -54,10 +49,10 @@ export class CatalogWriter {
 
   private async writeBatch(rows: PartDetails[]): Promise<Part[]> {
     const [claims] = await Promise.all([
-      readByPath<IdentityClaim>(rows.map(getClaimPath)),
+      readDocsByPath<IdentityClaim>(rows.map(getClaimPath)),
       this.addBrands(rows),
     ]);
-    const existingParts = await readByPath<StoredPart>(
+    const existingParts = await readDocsByPath<StoredPart>(
       claims.flatMap((claim) => (claim ? paths.part(claim.part_id) : [])),
     );
     const existingById = new Map(existingParts.map((part) => [part?.id, part]));
@@ -82,7 +77,7 @@ export class CatalogWriter {
       (name) => !this.brandNamesById.has(buildBrandId(name)),
     );
     const brands = uniqBy(names, buildBrandId).map(buildStoredBrand);
-    const existing = await readByPath<Brand>(brands.map(({ id }) => paths.brand(id)));
+    const existing = await readDocsByPath<Brand>(brands.map(({ id }) => paths.brand(id)));
     brands.forEach((brand, index) => this.brandNamesById.set(brand.id, (existing[index] ?? brand).name));
     const missing = brands.filter((_, index) => !existing[index]);
     await this.flushWrites(missing.map((brand) => this.writer.set(docAt(paths.brand(brand.id)), brand)));

@@ -4,8 +4,9 @@ import type { EventCursor, EventPage, OwnEventsQuery } from "@domain/events/call
 import type { CarEvent } from "@domain/events/event";
 import { PAGE_SIZE } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
-import { getFirestore, Timestamp, type Query } from "firebase-admin/firestore";
-import { collectionAt, contentOf, docAt, readDocs } from "../shared/firestore";
+import { compact } from "es-toolkit";
+import { Timestamp, type Query } from "firebase-admin/firestore";
+import { collectionAt, readDocs, readDocsByPath } from "../shared/firestore";
 
 interface SortFields {
   endField: string;
@@ -43,20 +44,14 @@ async function listHostedEvents(uid: string, request: OwnEventsQuery): Promise<E
   return buildPage(events, false, last && { instant: last.ends_at, id: last.id });
 }
 
-async function readEvents(eventIds: string[]): Promise<CarEvent[]> {
-  if (eventIds.length === 0) return [];
-  const snapshots = await getFirestore().getAll(...eventIds.map((id) => docAt(paths.event(id))));
-  return snapshots.flatMap((snapshot) => contentOf<CarEvent>(snapshot) ?? []);
-}
-
 async function listAttendedEvents(uid: string, request: OwnEventsQuery): Promise<EventPage> {
   const query = collectionAt(paths.attendances).where("user_id", "==", uid);
   const attendances = await readDocs<Attendance>(
     limitToPage(query, { endField: "event_ends_at", idField: "event_id" }, request),
   );
-  const events = await readEvents(attendances.map(({ event_id }) => event_id));
+  const events = await readDocsByPath<CarEvent>(attendances.map(({ event_id }) => paths.event(event_id)));
   const last = attendances[PAGE_SIZE - 1];
-  return buildPage(events, true, last && { instant: last.event_ends_at, id: last.event_id });
+  return buildPage(compact(events), true, last && { instant: last.event_ends_at, id: last.event_id });
 }
 
 /** A callable, because the rules let a client read another host's private events only one request at a time. */

@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import type { Profile } from "@domain/accounts/profile";
 import type { Notification } from "@domain/notifications/notification";
 import { buildPushPayload } from "@domain/notifications/push";
@@ -7,7 +6,8 @@ import { chunk, compact, uniqBy } from "es-toolkit";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 import type { ServerServices } from "../services";
-import { docAt, transact } from "../shared/firestore";
+import { docAt, readDocsByPath, transact } from "../shared/firestore";
+import { hashKey } from "../shared/hashKey";
 
 const BATCH_SIZE = 250;
 
@@ -28,7 +28,7 @@ function buildNotification({ actor, ...draft }: NotificationDraft): NewNotificat
   const identity = JSON.stringify([draft.user_id, draft.kind, draft.target_id, draft.cause]);
   return {
     ...draft,
-    id: createHash("sha256").update(identity).digest("hex").slice(0, 32),
+    id: hashKey(identity).slice(0, 32),
     actor_id: actor?.id ?? null,
     actor_handle: actor?.handle ?? null,
     actor_avatar_url: actor?.avatar_url ?? null,
@@ -46,21 +46,21 @@ async function excludeBlocked(
   notifications: NewNotification[],
 ): Promise<NewNotification[]> {
   const blockPaths = compact(notifications.map(getBlockPath));
-  if (blockPaths.length === 0) return notifications;
-  const blocks = await transaction.getAll(...blockPaths.map((path) => docAt(path)));
-  const existingPaths = new Set<string | null>(
-    blocks.filter(({ exists }) => exists).map(({ ref }) => ref.path),
-  );
+  const blocks = await readDocsByPath(blockPaths, transaction);
+  const existingPaths = new Set<string | null>(blockPaths.filter((_, index) => blocks[index]));
   return notifications.filter((notification) => !existingPaths.has(getBlockPath(notification)));
 }
 
 /** Creates the `notifications` that do not exist yet and are not blocked, and returns those. */
 function createMissingNotifications(notifications: NewNotification[]): Promise<NewNotification[]> {
   return transact(async (transaction) => {
-    const stored = await transaction.getAll(...notifications.map(({ id }) => docAt(paths.notification(id))));
+    const stored = await readDocsByPath(
+      notifications.map(({ id }) => paths.notification(id)),
+      transaction,
+    );
     const missing = await excludeBlocked(
       transaction,
-      notifications.filter((_, index) => !stored[index]?.exists),
+      notifications.filter((_, index) => !stored[index]),
     );
     for (const notification of missing) {
       transaction.create(docAt(paths.notification(notification.id)), {

@@ -34,6 +34,17 @@ export async function readDocs<Document>(query: Query, transaction?: Transaction
   return docs.map((snapshot) => fromStored<Document>(snapshot.data()));
 }
 
+/** Reads `documentPaths` in one request. The result is in the same order, with null for a missing document. */
+export async function readDocsByPath<Document>(
+  documentPaths: string[],
+  transaction?: Transaction,
+): Promise<(Document | null)[]> {
+  // `getAll` rejects an empty list.
+  if (documentPaths.length === 0) return [];
+  const snapshots = await (transaction ?? getFirestore()).getAll(...documentPaths.map(docAt));
+  return snapshots.map(contentOf<Document>);
+}
+
 export async function countDocs(query: Query, transaction: Transaction): Promise<number> {
   return (await transaction.get(query.count())).data().count;
 }

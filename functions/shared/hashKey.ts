@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-/** Converts an email or IP address to a valid document id that does not contain it. */
+/** Converts `key`, such as an email address, to a valid document id that does not contain it. */
 export function hashKey(key: string): string {
   return createHash("sha256").update(key).digest("hex");
 }

@@ -3,7 +3,7 @@ import type { ImportChunk } from "@domain/transfer/import/calls";
 import { buildImportedRecord } from "@domain/transfer/import/importedRecords";
 import { Timestamp } from "firebase-admin/firestore";
 import { acquireBulkLease } from "../build-log/recount";
-import { docAt, transact } from "../shared/firestore";
+import { docAt, readDocsByPath, transact } from "../shared/firestore";
 import { readUsableParts } from "./readUsableParts";
 import { requireVehicleOwner } from "./requireVehicleOwner";
 
@@ -28,11 +28,12 @@ export async function importParts(
     const documents = entries.map((entry) =>
       buildImportedRecord(entry, partsById.get(entry.part_id ?? "") ?? null, context),
     );
-    const snapshots = await transaction.getAll(
-      ...documents.map(({ record }) => docAt(paths.record(vehicleId, record.id))),
+    const existingRecords = await readDocsByPath(
+      documents.map(({ record }) => paths.record(vehicleId, record.id)),
+      transaction,
     );
 
-    for (const { record, cost } of documents.filter((_, index) => !snapshots[index]?.exists)) {
+    for (const { record, cost } of documents.filter((_, index) => !existingRecords[index])) {
       transaction.set(docAt(paths.record(vehicleId, record.id)), {
         ...record,
         created_at: Timestamp.fromMillis(record.created_at),
