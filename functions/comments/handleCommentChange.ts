@@ -8,9 +8,9 @@ import {
   type NotificationServices,
 } from "../notifications/sendNotifications";
 import { deleteEach } from "../shared/eachPage";
-import { collectionAt, countDocs, docAt, readDoc, transact } from "../shared/firestore";
+import { collectionAt, readDoc } from "../shared/firestore";
 import type { Change } from "../shared/triggers";
-import { readVehicle } from "../vehicles/readVehicle";
+import { recountVehicleField } from "../vehicles/recountVehicleField";
 
 function isVisible(comment: Comment | null): boolean {
   return comment !== null && !comment.deleted;
@@ -18,16 +18,8 @@ function isVisible(comment: Comment | null): boolean {
 
 /** Updates `comment_count` and returns the vehicle, or null if it is deleted. */
 function recountComments(vehicleId: string): Promise<Vehicle | null> {
-  return transact(async (transaction) => {
-    const vehicle = await readVehicle(vehicleId, transaction);
-    if (!vehicle) return null;
-    const visibleComments = collectionAt(paths.comments(vehicleId)).where("deleted", "==", false);
-    const comment_count = await countDocs(visibleComments, transaction);
-    if (comment_count !== vehicle.comment_count) {
-      transaction.update(docAt(paths.vehicle(vehicleId)), { comment_count });
-    }
-    return vehicle;
-  });
+  const visibleComments = collectionAt(paths.comments(vehicleId)).where("deleted", "==", false);
+  return recountVehicleField(vehicleId, "comment_count", visibleComments);
 }
 
 /** Addresses the parent comment's author and the vehicle's owner. A user who is both gets only the reply. */

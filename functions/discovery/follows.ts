@@ -4,26 +4,19 @@ import { paths } from "@domain/store/paths";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { Timestamp, type Query } from "firebase-admin/firestore";
 import { sendNotifications, type NotificationServices } from "../notifications/sendNotifications";
-import { collectionAt, countDocs, docAt, readDoc, transact } from "../shared/firestore";
+import { collectionAt, readDoc } from "../shared/firestore";
 import { syncField } from "../shared/syncField";
 import type { Change } from "../shared/triggers";
 import { readVehicle } from "../vehicles/readVehicle";
+import { recountVehicleField } from "../vehicles/recountVehicleField";
 
 function queryFollows(vehicleId: string): Query {
   return collectionAt(paths.follows).where("vehicle_id", "==", vehicleId);
 }
 
-/** Recounts, because an increment would count a repeated trigger twice. Returns null for a deleted vehicle. */
+/** Updates `follower_count` and returns the vehicle, or null if it is deleted. */
 export function recountFollowers(vehicleId: string): Promise<Vehicle | null> {
-  return transact(async (transaction) => {
-    const vehicle = await readVehicle(vehicleId, transaction);
-    if (!vehicle) return null;
-    const follower_count = await countDocs(queryFollows(vehicleId), transaction);
-    if (follower_count !== vehicle.follower_count) {
-      transaction.update(docAt(paths.vehicle(vehicleId)), { follower_count });
-    }
-    return vehicle;
-  });
+  return recountVehicleField(vehicleId, "follower_count", queryFollows(vehicleId));
 }
 
 /** Copies a vehicle's `activity_at` to `follows`, by default to all of its follows. */
