@@ -1,4 +1,5 @@
 import { dropRightWhile, minBy, range, uniq } from "es-toolkit";
+import { MAX_FILTER_VALUES } from "../store/documents";
 import { squash } from "../values/text";
 import { buildBrandId, buildBrandSearchKey, type Brand } from "./brand";
 
@@ -9,8 +10,6 @@ const GENERIC_SUFFIXES = new Set(
 );
 
 const MAX_BRAND_WORDS = 4;
-/** The limit of Firestore's `array-contains-any`. */
-const MAX_LOOKUP_KEYS = 30;
 
 export function shortenBrandName(name: string): string {
   return dropRightWhile(name.split(" "), (word) => GENERIC_SUFFIXES.has(squash(word))).join(" ") || name;
@@ -31,7 +30,7 @@ function listPhrases(text: string): { phrase: string; remainingText: string }[] 
 export function listBrandLookupKeys(text: string): string[] {
   return uniq(listPhrases(text).map(({ phrase }) => buildBrandSearchKey(phrase)))
     .filter((key) => key.length > 1 && !GENERIC_SUFFIXES.has(key))
-    .slice(0, MAX_LOOKUP_KEYS);
+    .slice(0, MAX_FILTER_VALUES);
 }
 
 /** Finds the longest phrase of `text` that is a candidate's full or shortened name. A full name wins a tie. */

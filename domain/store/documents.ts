@@ -2,6 +2,9 @@ import { z } from "zod";
 
 export const PAGE_SIZE = 30;
 
+/** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
+export const MAX_FILTER_VALUES = 30;
+
 /** Milliseconds since the epoch. Firestore holds it as a Timestamp. */
 export type Instant = number;
 

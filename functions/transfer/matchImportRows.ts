@@ -1,5 +1,6 @@
 import type { Brand } from "@domain/catalog/brand";
 import { parseVocabulary, type StoredVocabulary } from "@domain/catalog/search/vocabulary";
+import { MAX_FILTER_VALUES } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import type { MatchRequest } from "@domain/transfer/import/calls";
 import {
@@ -14,12 +15,9 @@ import { readParts } from "../catalog/readParts";
 import { collectionAt, readDoc, readDocs } from "../shared/firestore";
 import { readUsableParts } from "./readUsableParts";
 
-/** The limit of Firestore's `array-contains-any`. */
-const MAX_KEYS_PER_QUERY = 30;
-
 async function readCandidateBrands(queries: MatchQuery[]): Promise<Brand[]> {
   const results = await Promise.all(
-    chunk(uniq(queries.flatMap(listBrandKeys)), MAX_KEYS_PER_QUERY).map((keys) =>
+    chunk(uniq(queries.flatMap(listBrandKeys)), MAX_FILTER_VALUES).map((keys) =>
       readDocs<Brand>(collectionAt(paths.brands).where("keys", "array-contains-any", keys)),
     ),
   );
