@@ -1,7 +1,8 @@
 import { paths } from "@domain/store/paths";
 import { Timestamp } from "firebase-admin/firestore";
-import { deleteEach, eachPage, writeEach } from "../shared/eachPage";
+import { deleteEach, writeEach } from "../shared/eachPage";
 import { collectionAt } from "../shared/firestore";
+import { forEachDocument } from "../shared/forEachDocument";
 
 function endPastEvents(now: Timestamp): Promise<void> {
   const pastEvents = collectionAt(paths.events)
@@ -18,12 +19,10 @@ function deleteExpiredPlates(now: Timestamp): Promise<void> {
   const expiredEvents = collectionAt(paths.events)
     .where("plates_expire_at", "<=", now)
     .select("plates_expire_at");
-  return eachPage(expiredEvents, async (page) => {
-    for (const { id, ref } of page) {
-      await deleteEach(collectionAt(paths.plates(id)).select());
-      // Cleared last, so that the next run resumes an interrupted deletion.
-      await ref.update({ plates_expire_at: null });
-    }
+  return forEachDocument(expiredEvents, async ({ id, ref }) => {
+    await deleteEach(collectionAt(paths.plates(id)).select());
+    // Cleared last, so that the next run resumes an interrupted deletion.
+    await ref.update({ plates_expire_at: null });
   });
 }
 
