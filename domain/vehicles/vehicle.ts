@@ -94,6 +94,15 @@ export function withFigures(stored: StoredVehicle): Vehicle {
   };
 }
 
+/** Returns null if `stored` is missing or is being deleted. */
+export function toActiveVehicle(stored: StoredVehicle | null | undefined): Vehicle | null {
+  return stored && !stored.deleting ? withFigures(stored) : null;
+}
+
+export function listActiveVehicles(storedVehicles: StoredVehicle[]): Vehicle[] {
+  return storedVehicles.flatMap((stored) => toActiveVehicle(stored) ?? []);
+}
+
 type Named = Pick<Vehicle, "year" | "make" | "model" | "trim" | "nickname">;
 
 /** "2022 Subaru WRX" */

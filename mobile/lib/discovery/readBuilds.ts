@@ -1,7 +1,7 @@
 import { summarizeBuild, type BuildSummary, type FollowableBuild } from "@domain/discovery/build";
 import type { Follow } from "@domain/discovery/follow";
 import { paths } from "@domain/store/paths";
-import { withFigures, type StoredVehicle } from "@domain/vehicles/vehicle";
+import { listActiveVehicles, type StoredVehicle } from "@domain/vehicles/vehicle";
 import { compact, keyBy } from "es-toolkit";
 import { orderBy, query, where, type Query, type QueryConstraint } from "firebase/firestore";
 import { collectionAt, mapPage, readPage, type Page } from "../data/firestore";
@@ -23,7 +23,7 @@ export async function readPublicBuilds(
   pageSize?: number,
 ): Promise<Page<BuildSummary>> {
   return mapPage(await readPage<StoredVehicle>(queryPublicVehicles(constraints), pageSize), (vehicles) =>
-    vehicles.filter(({ deleting }) => !deleting).map((vehicle) => summarizeBuild(withFigures(vehicle))),
+    listActiveVehicles(vehicles).map(summarizeBuild),
   );
 }
 

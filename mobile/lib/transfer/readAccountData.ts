@@ -3,7 +3,7 @@ import type { Profile } from "@domain/accounts/profile";
 import type { StoredPart } from "@domain/catalog/part";
 import type { Attendance } from "@domain/events/attendance";
 import { paths } from "@domain/store/paths";
-import { withFigures, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
+import { listActiveVehicles, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
 import { omit } from "es-toolkit";
 import { collectionGroup, query, where, type Query } from "firebase/firestore";
 import { collectionAt, readAll, readDoc } from "../data/firestore";
@@ -13,8 +13,7 @@ function readOwned<Document>(collection: Query, ownerField: string, uid: string)
 }
 
 export async function readOwnVehicles(uid: string): Promise<Vehicle[]> {
-  const vehicles = await readOwned<StoredVehicle>(collectionAt(paths.vehicles), "owner_id", uid);
-  return vehicles.filter((vehicle) => !vehicle.deleting).map(withFigures);
+  return listActiveVehicles(await readOwned<StoredVehicle>(collectionAt(paths.vehicles), "owner_id", uid));
 }
 
 async function readAttendances(uid: string): Promise<object[]> {

@@ -2,7 +2,13 @@ import { useMe } from "@context/session";
 import type { Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
 import { deleteVehicleCall } from "@domain/vehicles/calls";
-import { withFigures, type StoredVehicle, type Vehicle, type VehicleFields } from "@domain/vehicles/vehicle";
+import {
+  listActiveVehicles,
+  withFigures,
+  type StoredVehicle,
+  type Vehicle,
+  type VehicleFields,
+} from "@domain/vehicles/vehicle";
 import { useQuery } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import { orderBy, query, serverTimestamp, where } from "firebase/firestore";
@@ -14,18 +20,16 @@ import { callFunction } from "../data/request";
 
 const GARAGE_KEY = mirroredKey("essential", "garage");
 
-function getActiveVehicles(stored: StoredVehicle[]): Vehicle[] {
-  return stored.filter((vehicle) => !vehicle.deleting).map(withFigures);
-}
-
 async function readGarage(uid: string): Promise<Vehicle[]> {
-  const owned = query(
+  const garageQuery = query(
     collectionAt(paths.vehicles),
     where("owner_id", "==", uid),
     orderBy("created_at", "desc"),
   );
-  return getActiveVehicles(
-    await readAll<StoredVehicle>(owned, (first) => showEarly(GARAGE_KEY, getActiveVehicles(first))),
+  return listActiveVehicles(
+    await readAll<StoredVehicle>(garageQuery, (firstPage) =>
+      showEarly(GARAGE_KEY, listActiveVehicles(firstPage)),
+    ),
   );
 }
 
@@ -39,7 +43,7 @@ export function useGarage(): Loadable<Vehicle[]> {
 export function cacheOwnVehicle(vehicle: Vehicle): void {
   amendQuery<Vehicle[]>(GARAGE_KEY, (garage) =>
     garage.some(({ id }) => id === vehicle.id)
-      ? garage.map((each) => (each.id === vehicle.id ? vehicle : each))
+      ? garage.map((cached) => (cached.id === vehicle.id ? vehicle : cached))
       : [vehicle, ...garage],
   );
 }

@@ -1,6 +1,6 @@
 import { useMe } from "@context/session";
 import { paths } from "@domain/store/paths";
-import { withFigures, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
+import { toActiveVehicle, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
 import { noop } from "es-toolkit";
 import { query, where, type QueryConstraint, type Unsubscribe } from "firebase/firestore";
 import { useEffect } from "react";
@@ -20,8 +20,7 @@ function listenToVehicle(
     query(collectionAt(paths.vehicles), accessFilter, where("id", "==", id)),
     ([snapshot]) => {
       if (snapshot?.metadata.hasPendingWrites) return;
-      const stored = snapshot && parseSnapshot<StoredVehicle>(snapshot);
-      onChange(stored && !stored.deleting ? withFigures(stored) : null);
+      onChange(toActiveVehicle(snapshot && parseSnapshot<StoredVehicle>(snapshot)));
     },
     // The screen already has the vehicle, and its own reads report connection errors.
     noop,

@@ -1,5 +1,5 @@
 import { paths } from "@domain/store/paths";
-import { withFigures, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
+import { toActiveVehicle, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
 import { useQuery } from "@tanstack/react-query";
 import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
@@ -8,11 +8,10 @@ import { evictCachedBuild } from "../discovery/buildCache";
 import { evictOwnVehicle, cacheOwnVehicle, useGarage } from "./garage";
 import { getVisitedVehicleKey } from "./visitedVehicle";
 
-/** Null for a vehicle that is gone or private, which a visitor need not tell apart. */
+/** Returns null if the vehicle is missing, is being deleted or is private. */
 async function readVehicle(id: string): Promise<Vehicle | null> {
   try {
-    const stored = await readDoc<StoredVehicle>(paths.vehicle(id));
-    return stored && !stored.deleting ? withFigures(stored) : null;
+    return toActiveVehicle(await readDoc<StoredVehicle>(paths.vehicle(id)));
   } catch (error) {
     if (isDenied(error)) return null;
     throw error;
@@ -35,13 +34,13 @@ export async function refreshOwnVehicle(id: string): Promise<Vehicle | null> {
 
 /** Anyone's vehicle. The member's own comes from their garage, so it needs no request and reads offline. */
 export function useVehicle(id: string): Loadable<Vehicle | null> {
-  const own = useGarage().data?.find((vehicle) => vehicle.id === id);
+  const ownVehicle = useGarage().data?.find((vehicle) => vehicle.id === id);
   const { data, error, refetch } = useQuery({
-    queryKey: own ? ["vehicle", id, "own"] : getVisitedVehicleKey(id),
-    queryFn: () => (own ? refreshOwnVehicle(id) : readVisitedVehicle(id)),
-    enabled: !own,
+    queryKey: ownVehicle ? ["vehicle", id, "own"] : getVisitedVehicleKey(id),
+    queryFn: () => (ownVehicle ? refreshOwnVehicle(id) : readVisitedVehicle(id)),
+    enabled: !ownVehicle,
     // Its garage may have gone private since the last visit.
     gcTime: 0,
   });
-  return { data: own ?? data, error, refetch };
+  return { data: ownVehicle ?? data, error, refetch };
 }
