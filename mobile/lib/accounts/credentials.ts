@@ -11,8 +11,8 @@ import {
   type TokenResult,
 } from "@domain/accounts/credentialCalls";
 import { noop } from "es-toolkit";
-import { FirebaseError } from "firebase/app";
 import { signInWithCustomToken, type UserCredential } from "firebase/auth";
+import { hasErrorCode } from "../data/hasErrorCode";
 import { callFunction, sendRead } from "../data/request";
 import { registerPushToken } from "../notifications/pushToken";
 
@@ -35,7 +35,7 @@ async function restoreRevokedSession(result: TokenResult): Promise<void> {
 
 /** True if the server rejected the code itself, so submitting the same code again cannot succeed. */
 export function isCodeRejection(error: unknown): boolean {
-  return error instanceof FirebaseError && CODE_REJECTION_CODES.includes(error.code);
+  return hasErrorCode(error, ...CODE_REJECTION_CODES);
 }
 
 export async function requestEmailCode(email: string): Promise<void> {

@@ -3,9 +3,9 @@ import { createProfileCall, setGarageVisibilityCall } from "@domain/accounts/cal
 import { handleSchema, type NewProfile, type Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
 import { skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
-import { FirebaseError } from "firebase/app";
 import { useDebounce } from "use-debounce";
 import { readDoc } from "../data/firestore";
+import { hasErrorCode } from "../data/hasErrorCode";
 import type { Loadable } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
@@ -41,7 +41,7 @@ export async function createProfile(choices: NewProfile): Promise<void> {
 
 /** The form validates every other input of `createProfile`, so this error is the server's handle policy. */
 export function isHandleRejection(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === "functions/invalid-argument";
+  return hasErrorCode(error, "functions/invalid-argument");
 }
 
 export async function setGarageVisibility(me: Profile, garage_public: boolean): Promise<void> {

@@ -1,5 +1,6 @@
 import { Refusal } from "@utils/Refusal";
 import { FirebaseError } from "firebase/app";
+import { hasErrorCode } from "./hasErrorCode";
 
 export const OFFLINE = "You're offline — try again";
 const UNREACHABLE = "Can't reach Wrenchfolio. Check your connection and try again.";
@@ -36,5 +37,5 @@ export function describeProblem(error: unknown): string {
 }
 
 export function isDenied(error: unknown): boolean {
-  return error instanceof FirebaseError && error.code === "permission-denied";
+  return hasErrorCode(error, "permission-denied");
 }

@@ -1,7 +1,7 @@
 import { getServices } from "@context/services";
 import { Refusal } from "@utils/Refusal";
 import { noop } from "es-toolkit";
-import { FirebaseError } from "firebase/app";
+import { hasErrorCode } from "./hasErrorCode";
 import { queryClient } from "./queryClient";
 
 /** How the rules and the callables reject a revoked session or a suspended account. */
@@ -27,7 +27,7 @@ function refetchPermissions(): void {
 
 /** Rethrows `error`, replaced by a clearer one if it was caused by an ended session. */
 export async function rethrowWithSessionCheck(error: unknown): Promise<never> {
-  if (!(error instanceof FirebaseError && AUTHORIZATION_ERROR_CODES.includes(error.code))) throw error;
+  if (!hasErrorCode(error, ...AUTHORIZATION_ERROR_CODES)) throw error;
   await validateSession();
   if (!getServices().firebase.auth.currentUser) {
     throw new Refusal("You were signed out before that went through. Try again.", { cause: error });
