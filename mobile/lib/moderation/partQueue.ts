@@ -3,22 +3,23 @@ import { reviewPartCall, type ReviewDecision } from "@domain/moderation/calls";
 import { findSimilarParts, type SimilarParts } from "@domain/moderation/similarParts";
 import { paths } from "@domain/store/paths";
 import { useQuery } from "@tanstack/react-query";
-import { toastDone, toastProblem } from "@utils/toast";
-import { getCountFromServer, orderBy, query, where, type Query } from "firebase/firestore";
+import { toastDone } from "@utils/toast";
+import { orderBy, query, where } from "firebase/firestore";
 import { CATALOG_KEY, invalidateCatalog } from "../catalog/cache";
 import { readParts } from "../catalog/searchCatalog";
 import { fetchVocabulary } from "../catalog/vocabulary";
-import { collectionAt, readPage, type Page } from "../data/firestore";
-import { usePages, type Loadable, type Paged } from "../data/loadable";
-import { describeProblem } from "../data/problems";
-import { queryClient } from "../data/queryClient";
+import { collectionAt } from "../data/firestore";
+import type { Loadable, Paged } from "../data/loadable";
 import { removeCachedItems } from "../data/removeCachedItems";
-import { callFunction, sendRead } from "../data/request";
-import { refreshModeratorClaim } from "./access";
-import { isReviewConflict } from "./isReviewConflict";
+import { callFunction } from "../data/request";
+import { runReview, useQueueCount, useQueueItems, type ReviewQueue } from "./reviewQueue";
 
-const QUEUE_KEY = ["moderation", "parts"];
-const COUNT_KEY = ["moderation", "part-count"];
+const PART_QUEUE: ReviewQueue = {
+  listKey: ["moderation", "parts"],
+  countKey: ["moderation", "part-count"],
+  buildQuery: () =>
+    query(collectionAt(paths.parts), where("status", "==", "pending"), orderBy("submitted_at")),
+};
 
 const CONFIRMATIONS: Record<ReviewDecision["action"], string> = {
   approve: "Part approved",
@@ -26,34 +27,13 @@ const CONFIRMATIONS: Record<ReviewDecision["action"], string> = {
   merge: "Part merged",
 };
 
-function buildQueueQuery(): Query {
-  return query(collectionAt(paths.parts), where("status", "==", "pending"), orderBy("submitted_at"));
-}
-
-function invalidateCount(): void {
-  void queryClient.invalidateQueries({ queryKey: COUNT_KEY });
-}
-
 /** Pending parts, oldest first. */
 export function usePartQueue(): Paged<SubmittedPart> {
-  const readFirstPage = async (): Promise<Page<SubmittedPart>> => {
-    await refreshModeratorClaim();
-    return readPage(buildQueueQuery());
-  };
-  const queue = usePages(QUEUE_KEY, readFirstPage, { staleTime: 0 });
-  const refetch = (): Promise<unknown> => {
-    invalidateCount();
-    return queue.refetch();
-  };
-  return { ...queue, refetch };
+  return useQueueItems(PART_QUEUE);
 }
 
 export function usePendingPartCount(): number | undefined {
-  const readCount = async (): Promise<number> => {
-    await refreshModeratorClaim();
-    return (await sendRead(() => getCountFromServer(buildQueueQuery()))).data().count;
-  };
-  return useQuery({ queryKey: COUNT_KEY, queryFn: readCount, staleTime: 0 }).data;
+  return useQueueCount(PART_QUEUE);
 }
 
 export function useSimilarParts(part: SubmittedPart): Loadable<SimilarParts> {
@@ -63,17 +43,11 @@ export function useSimilarParts(part: SubmittedPart): Loadable<SimilarParts> {
   });
 }
 
-/** If another moderator or the submitter changed the part first, this reports it and reloads the queue instead of throwing. */
 export async function reviewPart(part: SubmittedPart, decision: ReviewDecision): Promise<void> {
-  try {
+  await runReview(PART_QUEUE, async () => {
     await callFunction(reviewPartCall, { part_id: part.id, submitted_at: part.submitted_at, decision });
-    removeCachedItems<SubmittedPart>(QUEUE_KEY, ({ id }) => id === part.id);
+    removeCachedItems<SubmittedPart>(PART_QUEUE.listKey, ({ id }) => id === part.id);
     toastDone(CONFIRMATIONS[decision.action]);
-  } catch (error) {
-    if (!isReviewConflict(error)) throw error;
-    await queryClient.invalidateQueries({ queryKey: QUEUE_KEY });
-    toastProblem(describeProblem(error));
-  }
-  invalidateCount();
+  });
   if (decision.action === "approve") invalidateCatalog();
 }
