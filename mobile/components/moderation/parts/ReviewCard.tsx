@@ -1,10 +1,8 @@
 import { CATEGORY_STYLES } from "@constants/categories";
-import { RADIUS } from "@constants/layout";
 import type { SubmittedPart } from "@domain/catalog/part";
 import { formatAge } from "@domain/values/age";
 import { useAction } from "@lib/data/useAction";
 import { reviewPart } from "@lib/moderation/partQueue";
-import { range } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PartName } from "../../catalog/PartRow";
@@ -12,7 +10,6 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { IconTile } from "../../ui/Icon";
 import { Column, Row } from "../../ui/Layout";
-import { Bone, Skeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { PartFacts } from "./PartFacts";
 import { SimilarPartsNotice } from "./SimilarPartsNotice";
@@ -76,21 +73,6 @@ export function ReviewCard({
         />
       </Row>
     </Card>
-  );
-}
-
-export function ReviewCardsSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      {range(3).map((index) => (
-        <Card key={index} gap={10}>
-          <Bone width="35%" height={12} />
-          <Bone width="75%" />
-          <Bone height={86} radius={RADIUS.field} />
-          <Bone height={44} radius={RADIUS.field} />
-        </Card>
-      ))}
-    </Skeleton>
   );
 }
 
