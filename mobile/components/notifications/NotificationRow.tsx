@@ -7,7 +7,7 @@ import { getNotificationRoute } from "@domain/notifications/route";
 import { formatAge } from "@domain/values/age";
 import { markNotificationRead } from "@lib/notifications/notifications";
 import { useGarage } from "@lib/vehicles/garage";
-import { useCurrentMinute } from "@utils/useCurrentMinute";
+import { useNow } from "@utils/useNow";
 import { compact, noop } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -49,7 +49,7 @@ export function NotificationRow({ notification }: Props): ReactElement {
   const styles = useStyles();
   const { headline, details } = buildMessage(notification);
   const [lead, verb, object] = headline;
-  const age = formatAge(notification.created_at, useCurrentMinute());
+  const age = formatAge(notification.created_at, useNow());
   const ownVehicle = useGarage().data?.find(({ id }) => id === notification.target_id);
   return (
     <Tap

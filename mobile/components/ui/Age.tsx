@@ -1,6 +1,6 @@
 import type { Instant } from "@domain/store/documents";
 import { formatAge } from "@domain/values/age";
-import { useCurrentMinute } from "@utils/useCurrentMinute";
+import { useNow } from "@utils/useNow";
 import type { ReactElement } from "react";
 import { Text } from "./Text";
 
@@ -8,7 +8,7 @@ import { Text } from "./Text";
 export function Age({ instant }: { instant: Instant }): ReactElement {
   return (
     <Text variant="detail" tone="text3" style={{ flexShrink: 0 }}>
-      {formatAge(instant, useCurrentMinute())}
+      {formatAge(instant, useNow())}
     </Text>
   );
 }

@@ -3,7 +3,8 @@ import type { SubmittedPart } from "@domain/catalog/part";
 import { formatAge } from "@domain/values/age";
 import { useAction } from "@lib/data/useAction";
 import { reviewPart } from "@lib/moderation/partQueue";
-import { useState, type ReactElement } from "react";
+import { useNow } from "@utils/useNow";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PartName } from "../../catalog/PartRow";
 import { Button } from "../../ui/Button";
@@ -29,7 +30,7 @@ export function ReviewCard({
   onOpenSheet(name: ReviewSheetName): void;
 }): ReactElement {
   const approval = useAction(() => reviewPart(part, { action: "approve" }));
-  const [mountedAt] = useState(Date.now);
+  const now = useNow();
   const buttonProps = { size: "small", disabled: approval.isPending, style: styles.button } as const;
   return (
     <Card role="group" aria-label={`${part.brand} ${part.name}`} gap={10}>
@@ -41,7 +42,7 @@ export function ReviewCard({
               {part.brand}
             </Text>
             <Text variant="detail" tone="text3">
-              @{part.submitter_handle} · {formatAge(part.submitted_at, mountedAt)}
+              @{part.submitter_handle} · {formatAge(part.submitted_at, now)}
             </Text>
           </Row>
           <PartName name={part.name} lines={0} />

@@ -4,7 +4,7 @@ import { VIOLATION_LABELS } from "@domain/safety/violations";
 import { formatAge } from "@domain/values/age";
 import { liftSuspension, useSuspensions } from "@lib/moderation/suspensions";
 import { toastDone } from "@utils/toast";
-import { useCurrentMinute } from "@utils/useCurrentMinute";
+import { useNow } from "@utils/useNow";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PersonRow } from "../../accounts/PersonRow";
@@ -35,7 +35,7 @@ function LiftSheet({ suspension, onClose }: { suspension: Suspension; onClose():
 
 export function SuspensionList(): ReactElement {
   const suspensions = useSuspensions();
-  const now = useCurrentMinute();
+  const now = useNow();
   const [suspensionToLift, setSuspensionToLift] = useState<Suspension | null>(null);
   return (
     <>
