@@ -1,10 +1,11 @@
 import { z } from "zod";
 import type { Call } from "../store/calls";
+import { MINUTE_MS } from "../values/durations";
 import { emailSchema, newPasswordSchema } from "./credentials";
 import { codeSchema } from "./emailCode";
 
 /** Sensitive callables require a sign-in at most this old. It exceeds the lifetime of an email code. */
-export const RECENT_SIGN_IN_MS = 15 * 60_000;
+export const RECENT_SIGN_IN_MS = 15 * MINUTE_MS;
 
 export const emailInputSchema = z.object({ email: emailSchema });
 export const codeInputSchema = z.object({ code: codeSchema });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "../values/durations";
 import { formatCount } from "../values/numbers";
 import type { Parsed } from "../values/parsed";
 import { MILESTONE_LIMITS } from "./milestone";
@@ -30,7 +31,7 @@ export function parseDuration(input: string): Parsed<number | null> {
 
 /** Formats as "2:04.31" or "12.453". `parseDuration` reads the result back exactly. */
 export function formatDuration(milliseconds: number): string {
-  const minutes = Math.floor(milliseconds / 60_000);
+  const minutes = Math.floor(milliseconds / MINUTE_MS);
   const seconds = String(Math.floor(milliseconds / 1000) % 60);
   const fraction = String(milliseconds % 1000)
     .padStart(3, "0")

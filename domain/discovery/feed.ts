@@ -1,4 +1,5 @@
 import { compact, differenceBy, isEqual, zip } from "es-toolkit";
+import { DAY_MS } from "../values/durations";
 import type { FollowableBuild } from "./build";
 import type { Era } from "./listing";
 
@@ -18,7 +19,7 @@ export function isDefaultFilters(filters: FeedFilters): boolean {
 }
 
 /** Discover promotes a followed build for this long after its latest activity. */
-export const PROMOTION_WINDOW_MS = 14 * 86_400_000;
+export const PROMOTION_WINDOW_MS = 14 * DAY_MS;
 
 export interface FeedBuild extends FollowableBuild {
   /** True for the popular builds that replace the feed of a user who follows nothing. */

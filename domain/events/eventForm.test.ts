@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { buildTestEvent, HOUR_MS } from "../../test/support/eventFixtures";
+import { buildTestEvent } from "../../test/support/eventFixtures";
+import { HOUR_MS, MINUTE_MS } from "../values/durations";
 import { eventFieldsSchema, type CarEvent } from "./event";
 import {
   createEventFormSchema,
@@ -109,7 +110,7 @@ describe("editing", () => {
     const startMinutes = fc.integer({ min: -60, max: 290 * 24 * 60 });
     fc.assert(
       fc.property(timezones, startMinutes, fc.integer({ min: 2, max: 100 }), (timezone, minutes, hours) => {
-        const starts_at = NOW + minutes * 60_000;
+        const starts_at = NOW + minutes * MINUTE_MS;
         const event = buildTestEvent({
           timezone,
           starts_at,

@@ -1,9 +1,10 @@
 import { Duration } from "luxon";
 import type { Instant } from "../store/documents";
+import { DAY_MS } from "../values/durations";
 import { formatCount } from "../values/numbers";
 import { EVENT_LIMITS, type CarEvent, type EventFields, type EventPhase } from "./event";
 
-const MAX_DURATION_MS = Duration.fromObject({ days: EVENT_LIMITS.durationDays }).toMillis();
+const MAX_DURATION_MS = EVENT_LIMITS.durationDays * DAY_MS;
 const MAX_LEAD_TIME_MS = Duration.fromObject({ years: EVENT_LIMITS.yearsAhead }).toMillis();
 
 const TIME_FIELDS = ["starts_at", "ends_at"] as const;

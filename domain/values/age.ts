@@ -1,9 +1,6 @@
 import type { Instant } from "../store/documents";
 import { dayOf, formatDay, formatDayInYear, yearOf } from "./days";
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations";
 
 /** Formats the time since `instant` as "Just now", "12m", "3h" or "6d", and as a date after a week. */
 export function formatAge(instant: Instant, now: Instant): string {

@@ -1,5 +1,6 @@
 import { MAX_RECENT_CHANGES, type EntryChange } from "@domain/build-log/totals";
 import { paths } from "@domain/store/paths";
+import { MINUTE_MS } from "@domain/values/durations";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { isEqual, takeRight } from "es-toolkit";
 import { FieldValue, Timestamp, type DocumentData, type Transaction } from "firebase-admin/firestore";
@@ -9,7 +10,7 @@ import { countPublicFigures } from "./publicFigures";
 import { countTotals, type StoredTotals } from "./totals";
 
 /** Longer than the 540 s timeout of the longest callable. */
-export const BULK_LEASE_MS = 10 * 60_000;
+export const BULK_LEASE_MS = 10 * MINUTE_MS;
 
 /** The fields to write to each document. Null leaves the document unchanged. */
 interface FigureUpdates {

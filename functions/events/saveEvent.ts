@@ -4,13 +4,13 @@ import { getEventPhase, isClosed, type CarEvent, type EventFields } from "@domai
 import { findViolation, hasPlaceChanged, hasTimeChanged, PHASE_MESSAGES } from "@domain/events/eventRules";
 import { PLATE_RETENTION_DAYS } from "@domain/events/plate";
 import { paths } from "@domain/store/paths";
+import { DAY_MS } from "@domain/values/durations";
 import { HttpsError } from "firebase-functions/https";
 import { geohashForLocation } from "geofire-common";
-import { Duration } from "luxon";
 import { docAt, readDoc, transact } from "../shared/firestore";
 import { assertHost, requireEvent, toEventDocument } from "./eventStore";
 
-const PLATE_RETENTION_MS = Duration.fromObject({ days: PLATE_RETENTION_DAYS }).toMillis();
+const PLATE_RETENTION_MS = PLATE_RETENTION_DAYS * DAY_MS;
 
 type Host = Pick<Profile, "id" | "handle" | "avatar_url">;
 

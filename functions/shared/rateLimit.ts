@@ -1,10 +1,11 @@
 import type { RateLimit } from "@domain/store/calls";
 import type { Instant } from "@domain/store/documents";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/values/durations";
 import { Timestamp } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { docAt, readDoc, transact } from "./firestore";
 
-const WINDOW_MS: Record<RateLimit["per"], number> = { minute: 60_000, hour: 3_600_000, day: 86_400_000 };
+const WINDOW_MS: Record<RateLimit["per"], number> = { minute: MINUTE_MS, hour: HOUR_MS, day: DAY_MS };
 
 interface RateLimitCounter {
   used: number;

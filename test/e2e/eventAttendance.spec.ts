@@ -1,8 +1,9 @@
 import { readFile } from "node:fs/promises";
 import type { Reminder } from "@context/services";
+import { HOUR_MS } from "@domain/values/durations";
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/browser";
-import { buildProfile, buildProfiles, HOUR_MS } from "../support/eventFixtures";
+import { buildProfile, buildProfiles } from "../support/eventFixtures";
 import { storeAttendees, storeEvent } from "../support/events";
 import { getButton, getTextField } from "../support/locators";
 import { makeMember } from "../support/members";

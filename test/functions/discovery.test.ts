@@ -1,5 +1,6 @@
 import { DEFAULT_FEED_FILTERS, type FeedFilters } from "@domain/discovery/feed";
 import { parseSearchTerms } from "@domain/discovery/search";
+import { DAY_MS } from "@domain/values/durations";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { countBuildsByPart, countFollows } from "@lib/discovery/readBuilds";
 import { readDiscoverFeed, readFollowingFeed } from "@lib/discovery/readFeed";
@@ -19,7 +20,7 @@ let viewer: Member;
 let classic: Vehicle;
 let popular: Vehicle;
 
-const getDaysAgo = (days: number) => Date.now() - days * 86_400_000;
+const getDaysAgo = (days: number) => Date.now() - days * DAY_MS;
 const listNicknames = (page: { items: Pick<Vehicle, "nickname">[] }) =>
   page.items.map(({ nickname }) => nickname);
 const readDiscover = (filters: Partial<FeedFilters> = {}) =>

@@ -1,15 +1,10 @@
 import { paths } from "@domain/store/paths";
+import { DAY_MS } from "@domain/values/durations";
 import { expireEvents } from "@functions/events/expireEvents";
 import { updateEvent } from "@functions/events/saveEvent";
 import { expect, test } from "vitest";
 import { collectionAt, readDocs } from "../support/admin";
-import {
-  buildEventInput,
-  buildProfile,
-  buildProfiles,
-  DAY_MS,
-  getTimesInDays,
-} from "../support/eventFixtures";
+import { buildEventInput, buildProfile, buildProfiles, getTimesInDays } from "../support/eventFixtures";
 import { readEvent, storeAttendees, storeEvent } from "../support/events";
 
 const host = buildProfile();

@@ -9,12 +9,13 @@ import {
 import type { CarEvent } from "@domain/events/event";
 import { RADII_MILES } from "@domain/events/filter";
 import { getDistanceMiles } from "@domain/events/geo";
+import { HOUR_MS } from "@domain/values/durations";
 import { findEvents } from "@functions/events/findEvents";
 import { range, sortBy } from "es-toolkit";
 import fc from "fast-check";
 import { beforeAll, describe, expect, test } from "vitest";
 import { clientOf, type Client } from "../support/clients";
-import { buildProfile, getDestination, getTimesInDays, HOUR_MS } from "../support/eventFixtures";
+import { buildProfile, getDestination, getTimesInDays } from "../support/eventFixtures";
 import { storeAttendees, storeEvent, storeEvents } from "../support/events";
 import { makeMember, type Member } from "../support/members";
 

@@ -1,5 +1,6 @@
 import { locatePhoto, photoDirectories, type PhotoLocation } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
+import { DAY_MS } from "@domain/values/durations";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { beforeEach, expect, test, vi } from "vitest";
 import {
@@ -54,7 +55,7 @@ test("a photo of a vehicle that was never saved is removed", async () => {
 });
 
 test("an unreferenced photo is kept during the grace period", async () => {
-  const url = await createUpload("vehicle", GRACE_PERIOD_MS - 86_400_000);
+  const url = await createUpload("vehicle", GRACE_PERIOD_MS - DAY_MS);
   await sweepUnusedPhotos(media);
   expect(await isStored(url)).toBe(true);
 });

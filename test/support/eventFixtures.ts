@@ -4,15 +4,13 @@ import type { Profile } from "@domain/accounts/profile";
 import type { EventInput } from "@domain/events/calls";
 import type { CarEvent } from "@domain/events/event";
 import { MILES_PER_DEGREE, type Coordinates } from "@domain/events/geo";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/values/durations";
 import { buildEvent } from "@functions/events/saveEvent";
 import { range } from "es-toolkit";
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** Returns the times of a three-hour event that starts `days` from now, on a whole minute. */
 export function getTimesInDays(days: number) {
-  const starts_at = Math.floor((Date.now() + days * DAY_MS) / 60_000) * 60_000;
+  const starts_at = Math.floor((Date.now() + days * DAY_MS) / MINUTE_MS) * MINUTE_MS;
   return { starts_at, ends_at: starts_at + 3 * HOUR_MS };
 }
 

@@ -4,6 +4,7 @@ import { createHistory, getPeriods } from "../../build-log/periods";
 import { UNKNOWN_TIME, type PartRecord, type RecordCost } from "../../build-log/record";
 import type { Part } from "../../catalog/part";
 import type { Instant } from "../../store/documents";
+import { MINUTE_MS } from "../../values/durations";
 import type { ImportKey } from "./calls";
 import type { ImportEntry } from "./entry";
 
@@ -23,7 +24,7 @@ export interface ImportContext extends ImportKey {
 
 function getStateTime({ state, date }: ImportEntry, { now, utc_offset_minutes }: ImportContext): Instant {
   if (state !== "ordered") return now;
-  return date ? Date.parse(`${date}T12:00:00Z`) - utc_offset_minutes * 60_000 : UNKNOWN_TIME;
+  return date ? Date.parse(`${date}T12:00:00Z`) - utc_offset_minutes * MINUTE_MS : UNKNOWN_TIME;
 }
 
 /** Builds the two documents of `entry`. `part` is null for a one-off. */

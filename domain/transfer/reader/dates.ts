@@ -1,4 +1,5 @@
 import { daySchema, type Day } from "../../values/days";
+import { DAY_MS } from "../../values/durations";
 
 export const DATE_ORDERS = ["mdy", "dmy"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -40,7 +41,6 @@ const TIME_OF_DAY = /(?:T|,? )\d\d?:\d\d.*$/;
 /** A spreadsheet stores a date as the days since this one. The pattern covers 1954 to 2064. */
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SERIAL_NUMBER = /^([2-5]\d{4})(?:[.,]\d+)?$/;
-const DAY_MS = 86_400_000;
 
 /** A two-digit year is read as at most this many years ahead. */
 const MAX_YEARS_AHEAD = 5;

@@ -3,6 +3,7 @@ import { promisify } from "node:util";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS } from "@domain/accounts/emailCode";
 import type { Instant } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
+import { MINUTE_MS } from "@domain/values/durations";
 import { Timestamp } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { docAt, readDoc, transact } from "../../shared/firestore";
@@ -38,7 +39,7 @@ export async function storeCode(email: string, code: string): Promise<void> {
     salt,
     hash: await hashCode(code, salt),
     attempt_count: 0,
-    expires_at: Timestamp.fromMillis(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
+    expires_at: Timestamp.fromMillis(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   });
 }
 

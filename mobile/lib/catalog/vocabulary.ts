@@ -1,5 +1,6 @@
 import { parseVocabulary, type StoredVocabulary, type Vocabulary } from "@domain/catalog/search/vocabulary";
 import { paths } from "@domain/store/paths";
+import { HOUR_MS } from "@domain/values/durations";
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import { readDoc } from "../data/firestore";
 import { queryClient } from "../data/queryClient";
@@ -10,7 +11,7 @@ const EMPTY_VOCABULARY: Vocabulary = new Map();
 const vocabularyQuery = queryOptions({
   queryKey: ["vocabulary"],
   queryFn: async () => parseVocabulary(await readDoc<StoredVocabulary>(paths.vocabulary)),
-  staleTime: 60 * 60_000,
+  staleTime: HOUR_MS,
   gcTime: Infinity,
 });
 

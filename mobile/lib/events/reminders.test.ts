@@ -1,6 +1,7 @@
 import { provideServices, type Permission, type Reminder, type Services } from "@context/services";
+import { DAY_MS, HOUR_MS } from "@domain/values/durations";
 import { beforeEach, expect, test } from "vitest";
-import { buildTestEvent, DAY_MS, getTimesInDays, HOUR_MS } from "../../../test/support/eventFixtures";
+import { buildTestEvent, getTimesInDays } from "../../../test/support/eventFixtures";
 import { discardAllReminders, discardReminder, setReminder, syncReminders } from "./reminders";
 
 const event = buildTestEvent();

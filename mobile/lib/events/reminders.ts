@@ -1,12 +1,12 @@
 import { getServices, type Reminder } from "@context/services";
 import { formatLocation, type CarEvent } from "@domain/events/event";
 import { formatSchedule } from "@domain/events/schedule";
+import { HOUR_MS } from "@domain/values/durations";
 import { useQuery } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import { queryClient } from "../data/queryClient";
 
 const REMINDERS_KEY = ["reminders"];
-const HOUR_MS = 3_600_000;
 
 /** How many hours before the start a reminder can fire. */
 export const LEAD_HOURS = [1, 24] as const;

@@ -1,6 +1,7 @@
 import { useMe } from "@context/session";
 import type { Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
+import { MINUTE_MS } from "@domain/values/durations";
 import { deleteVehicleCall } from "@domain/vehicles/calls";
 import {
   listActiveVehicles,
@@ -36,7 +37,7 @@ async function readGarage(uid: string): Promise<Vehicle[]> {
 /** All of the member's own vehicles, newest first. It is read once a start; their own changes are applied to it. */
 export function useGarage(): Loadable<Vehicle[]> {
   const { id } = useMe();
-  return useQuery({ queryKey: GARAGE_KEY, queryFn: () => readGarage(id), staleTime: 30 * 60_000 });
+  return useQuery({ queryKey: GARAGE_KEY, queryFn: () => readGarage(id), staleTime: 30 * MINUTE_MS });
 }
 
 /** Inserts or replaces `vehicle` in the cached garage. */

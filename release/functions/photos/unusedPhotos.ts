@@ -1,13 +1,14 @@
 import { posix } from "node:path";
 import { locatePhoto, type PhotoLocation } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
+import { DAY_MS } from "@domain/values/durations";
 import type { MediaCleaner } from "@functions/services";
 import { collectionAt, docAt, readDocs } from "@functions/shared/firestore";
 import { groupBy } from "es-toolkit";
 import { getFirestore, Timestamp, type DocumentReference } from "firebase-admin/firestore";
 
 /** A form uploads photos before it is saved, and a suspended app can keep a form open for days. */
-export const GRACE_PERIOD_MS = 30 * 86_400_000;
+export const GRACE_PERIOD_MS = 30 * DAY_MS;
 const MAX_UPLOADS_PER_SWEEP = 1000;
 
 type StoredUrls = string | string[] | null | undefined;

@@ -9,6 +9,7 @@ import {
   yearOf,
   type Day,
 } from "@domain/values/days";
+import { DAY_MS } from "@domain/values/durations";
 import { formatDollars, formatMoney } from "@domain/values/money";
 import { countOf } from "@domain/values/numbers";
 import { compact } from "es-toolkit";
@@ -20,7 +21,6 @@ import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { LineChart } from "../LineChart";
 
-const DAY_MS = 86_400_000;
 /** The chart starts this long before the first purchase, so that its first step is visible. */
 const LEAD_IN_MS = 21 * DAY_MS;
 /** Shorter ranges are labelled by day, and longer ones by month. */
