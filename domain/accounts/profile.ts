@@ -15,6 +15,9 @@ export interface Profile {
   created_at: Instant;
 }
 
+/** The fields that identify a user in lists and in other documents. */
+export type ProfileSummary = Pick<Profile, "id" | "handle" | "avatar_url">;
+
 /** A suspension hides the garage without changing `garage_public`, so lifting it restores the owner's choice. */
 export function isGarageVisible(profile: Profile | null): boolean {
   return profile !== null && profile.garage_public && !profile.suspended;

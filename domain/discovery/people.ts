@@ -1,11 +1,9 @@
 import { uniqBy } from "es-toolkit";
-import type { Profile } from "../accounts/profile";
+import type { ProfileSummary } from "../accounts/profile";
 import type { BuildSummary } from "./build";
 import { matchesHandle } from "./search";
 
 export const MAX_PEOPLE_RESULTS = 4;
-
-export type Person = Pick<Profile, "id" | "handle" | "avatar_url">;
 
 type OwnerFields = Pick<BuildSummary, "owner_id" | "owner_handle" | "owner_avatar_url">;
 
@@ -14,10 +12,10 @@ type OwnerFields = Pick<BuildSummary, "owner_id" | "owner_handle" | "owner_avata
  * "maya" finds boxer_maya, which a prefix query cannot.
  */
 export function mergePeopleResults(
-  prefixMatches: Person[],
+  prefixMatches: ProfileSummary[],
   builds: OwnerFields[],
   terms: string[],
-): Person[] {
+): ProfileSummary[] {
   const owners = builds
     .filter(({ owner_handle }) => matchesHandle(owner_handle, terms))
     .map((build) => ({ id: build.owner_id, handle: build.owner_handle, avatar_url: build.owner_avatar_url }));

@@ -1,4 +1,4 @@
-import type { Profile } from "@domain/accounts/profile";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import type { Attendance } from "@domain/events/attendance";
 import { buildHandleKeys, buildPlateKeys } from "@domain/events/attendeeSearch";
 import type { JoinRequest } from "@domain/events/calls";
@@ -10,8 +10,6 @@ import { Timestamp, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { docAt, readDoc } from "../shared/firestore";
 import { runAttendanceTransaction } from "./attendanceTransaction";
-
-type Member = Pick<Profile, "id" | "handle" | "avatar_url">;
 
 /** Holds every rule about who may take a spot at `event`. */
 async function assertMayJoin(transaction: Transaction, event: CarEvent, uid: string): Promise<void> {
@@ -25,7 +23,10 @@ async function assertMayJoin(transaction: Transaction, event: CarEvent, uid: str
   if (isFull(event)) throw new HttpsError("failed-precondition", "This event is full.");
 }
 
-export function buildAttendanceDocument(event: CarEvent, member: Member): Record<keyof Attendance, unknown> {
+export function buildAttendanceDocument(
+  event: CarEvent,
+  member: ProfileSummary,
+): Record<keyof Attendance, unknown> {
   return {
     id: docAt(paths.attendance(event.id, member.id)).id,
     event_id: event.id,
@@ -44,7 +45,7 @@ export function buildPlateDocument(uid: string, { plate, plate_region }: Plate):
 
 /** Idempotent: for a member who already attends, it only replaces the plate. */
 export function joinEvent(
-  member: Member,
+  member: ProfileSummary,
   { event_id, plate, plate_region = null }: JoinRequest,
 ): Promise<CarEvent> {
   const attendee = { event_id, user_id: member.id };

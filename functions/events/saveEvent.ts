@@ -1,4 +1,4 @@
-import type { Profile } from "@domain/accounts/profile";
+import type { Profile, ProfileSummary } from "@domain/accounts/profile";
 import type { EventInput } from "@domain/events/calls";
 import { getEventPhase, isClosed, type CarEvent, type EventFields } from "@domain/events/event";
 import { findViolation, hasPlaceChanged, hasTimeChanged, PHASE_MESSAGES } from "@domain/events/eventRules";
@@ -11,8 +11,6 @@ import { docAt, readDoc, transact } from "../shared/firestore";
 import { assertHost, requireEvent, toEventDocument } from "./eventStore";
 
 const PLATE_RETENTION_MS = PLATE_RETENTION_DAYS * DAY_MS;
-
-type Host = Pick<Profile, "id" | "handle" | "avatar_url">;
 
 function getDerivedFields(fields: EventFields): Pick<CarEvent, "geohash" | "plates_expire_at"> {
   return {
@@ -27,7 +25,7 @@ function assertValid(fields: EventFields, existing: CarEvent | null): void {
 }
 
 /** Builds a new event without validating `input`. */
-export function buildEvent(host: Host, input: EventInput): CarEvent {
+export function buildEvent(host: ProfileSummary, input: EventInput): CarEvent {
   return {
     ...input,
     ...getDerivedFields(input),
@@ -54,7 +52,7 @@ function applyEdit(existing: CarEvent, uid: string, input: EventInput): CarEvent
 }
 
 /** Idempotent: a retry with the same `input.id` updates the event that the first call created. */
-export function createEvent(host: Host, input: EventInput): Promise<CarEvent> {
+export function createEvent(host: ProfileSummary, input: EventInput): Promise<CarEvent> {
   return transact(async (transaction) => {
     const existing = await readDoc<CarEvent>(paths.event(input.id), transaction);
     if (!existing) assertValid(input, null);

@@ -1,4 +1,4 @@
-import type { Profile } from "@domain/accounts/profile";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import type { Notification } from "@domain/notifications/notification";
 import { buildPushPayload } from "@domain/notifications/push";
 import { paths } from "@domain/store/paths";
@@ -18,7 +18,7 @@ export interface NotificationDraft extends Pick<
   "user_id" | "kind" | "cause" | "target_type" | "target_id" | "subject" | "detail"
 > {
   /** Null for moderators, who are anonymous. */
-  actor: Pick<Profile, "id" | "handle" | "avatar_url"> | null;
+  actor: ProfileSummary | null;
 }
 
 type NewNotification = Omit<Notification, "created_at">;

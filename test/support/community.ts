@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { Profile } from "@domain/accounts/profile";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import type { Comment } from "@domain/comments/comment";
 import type { Follow } from "@domain/discovery/follow";
 import type { Notification } from "@domain/notifications/notification";
 import { paths } from "@domain/store/paths";
 import type { NotificationDraft } from "@functions/notifications/sendNotifications";
 import { collectionAt, docAt, readDocs } from "./admin";
-
-type Author = Pick<Profile, "id" | "handle" | "avatar_url">;
 
 /** Without `vehicle.activity_at`, the follow has the current time there, as when the app writes it. */
 export async function createFollow(
@@ -30,7 +28,7 @@ export async function createFollow(
 }
 
 export function buildComment(
-  author: Author,
+  author: ProfileSummary,
   vehicle: { id: string },
   overrides: Partial<Comment> = {},
 ): Comment {
@@ -50,7 +48,7 @@ export function buildComment(
 }
 
 export async function createComment(
-  author: Author,
+  author: ProfileSummary,
   vehicle: { id: string },
   overrides: Partial<Comment> = {},
 ) {

@@ -1,6 +1,6 @@
 // Builders that need no emulator, so unit tests can import them too.
 import { randomUUID } from "node:crypto";
-import type { Profile } from "@domain/accounts/profile";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import type { EventInput } from "@domain/events/calls";
 import type { CarEvent } from "@domain/events/event";
 import { MILES_PER_DEGREE, type Coordinates } from "@domain/events/geo";
@@ -35,7 +35,7 @@ export function buildEventInput(overrides: Partial<EventInput> = {}): EventInput
 }
 
 /** Returns a profile that has no account or document, for handlers that are called in-process. */
-export function buildProfile(): Pick<Profile, "id" | "handle" | "avatar_url"> {
+export function buildProfile(): ProfileSummary {
   const id = randomUUID();
   return { id, handle: `driver_${id.slice(0, 8)}`, avatar_url: null };
 }

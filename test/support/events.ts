@@ -1,4 +1,4 @@
-import type { Profile } from "@domain/accounts/profile";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import type { EventInput } from "@domain/events/calls";
 import type { CarEvent } from "@domain/events/event";
 import type { Notification } from "@domain/notifications/notification";
@@ -13,7 +13,6 @@ import { buildEventInput } from "./eventFixtures";
 
 const BATCH_SIZE = 400;
 
-type Host = Pick<Profile, "id" | "handle" | "avatar_url">;
 type EventOverrides = Partial<EventInput & Pick<CarEvent, "status">>;
 
 async function storeDocuments(documents: [path: string, fields: object][]) {
@@ -25,7 +24,10 @@ async function storeDocuments(documents: [path: string, fields: object][]) {
 }
 
 /** Stores events without validation, so they may be in the past. */
-export async function storeEvents(host: Host, overridesList: EventOverrides[]): Promise<CarEvent[]> {
+export async function storeEvents(
+  host: ProfileSummary,
+  overridesList: EventOverrides[],
+): Promise<CarEvent[]> {
   const events = overridesList.map(({ status = "scheduled", ...input }) => ({
     ...buildEvent(host, buildEventInput(input)),
     status,
@@ -34,7 +36,7 @@ export async function storeEvents(host: Host, overridesList: EventOverrides[]): 
   return events;
 }
 
-export async function storeEvent(host: Host, overrides: EventOverrides = {}): Promise<CarEvent> {
+export async function storeEvent(host: ProfileSummary, overrides: EventOverrides = {}): Promise<CarEvent> {
   const [event] = await storeEvents(host, [overrides]);
   return event as CarEvent;
 }
@@ -43,7 +45,7 @@ export async function storeEvent(host: Host, overrides: EventOverrides = {}): Pr
  * Sets the attendees of an event that has none, without validation. If the event requires plates,
  * the attendee at index N gets the plate "CAR N".
  */
-export async function storeAttendees(event: CarEvent, attendees: Host[]) {
+export async function storeAttendees(event: CarEvent, attendees: ProfileSummary[]) {
   await storeDocuments(
     attendees.map((attendee) => [
       paths.attendance(event.id, attendee.id),

@@ -1,5 +1,5 @@
 import { CARD_PADDING } from "@constants/layout";
-import type { Person } from "@domain/discovery/people";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import { useSearchResults } from "@lib/discovery/search";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -16,7 +16,7 @@ import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
 import { BuildRow } from "./BuildRow";
 
-function PersonRow({ person: { handle, avatar_url } }: { person: Person }): ReactElement {
+function PersonRow({ person: { handle, avatar_url } }: { person: ProfileSummary }): ReactElement {
   return (
     <Tap role="link" style={styles.person} onPress={() => router.navigate(`/users/${handle}`)}>
       <Avatar handle={handle} url={avatar_url} />

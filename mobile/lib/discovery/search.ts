@@ -1,7 +1,8 @@
 import { useVisibleItems } from "@context/hiddenAuthors";
 import { useMe } from "@context/session";
+import type { ProfileSummary } from "@domain/accounts/profile";
 import type { FollowableBuild } from "@domain/discovery/build";
-import { mergePeopleResults, type Person } from "@domain/discovery/people";
+import { mergePeopleResults } from "@domain/discovery/people";
 import { parseHandlePrefix, parseSearchTerms } from "@domain/discovery/search";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { Paged } from "../data/loadable";
@@ -17,7 +18,7 @@ queryClient.setQueryDefaults(BUILD_SEARCH_KEY, { placeholderData: keepPreviousDa
 
 interface SearchResults {
   builds: Paged<FollowableBuild>;
-  people: Person[];
+  people: ProfileSummary[];
 }
 
 export function useSearchResults(searchText: string): SearchResults {
