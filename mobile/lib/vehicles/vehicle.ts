@@ -1,3 +1,4 @@
+import { idSchema } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { toActiveVehicle, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
 import { useQuery } from "@tanstack/react-query";
@@ -8,8 +9,9 @@ import { evictCachedBuild } from "../discovery/buildCache";
 import { evictOwnVehicle, cacheOwnVehicle, useGarage } from "./garage";
 import { getVisitedVehicleKey } from "./visitedVehicle";
 
-/** Returns null if the vehicle is missing, is being deleted or is private. */
+/** Returns null if `id` is malformed, or if the vehicle is missing, being deleted or private. */
 async function readVehicle(id: string): Promise<Vehicle | null> {
+  if (!idSchema.safeParse(id).success) return null;
   try {
     return toActiveVehicle(await readDoc<StoredVehicle>(paths.vehicle(id)));
   } catch (error) {
