@@ -6,12 +6,19 @@ import { PAGE_SIZE } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { keyBy } from "es-toolkit";
 import { orderBy, query, where, type QueryConstraint } from "firebase/firestore";
-import { collectionAt, readAll, readDoc, readPage, type Page } from "../data/firestore";
+import {
+  BULK_PAGE_SIZE,
+  collectionAt,
+  readAll,
+  readDoc,
+  readPage,
+  readToEnd,
+  type Page,
+} from "../data/firestore";
 
 /** The order of the parts list ("installed" sorts first), so that the first page is the first screenful. */
 const DISPLAY_ORDER = [orderBy("state"), orderBy("category_order"), orderBy("brand"), orderBy("name")];
 const VISITOR_FILTERS = [where("status", "in", PUBLIC_STATUSES), where("state", "in", PUBLIC_STATES)];
-const BULK_PAGE_SIZE = 300;
 
 /** Receives the first page of a long log before the rest is requested. */
 type FirstPageListener = (partialLog: BuildLog) => void;
@@ -22,10 +29,6 @@ function readFirstRecords(vehicleId: string, filters: QueryConstraint[]): Promis
     PAGE_SIZE,
     BULK_PAGE_SIZE,
   );
-}
-
-async function readToEnd<Item>({ items, readNext }: Page<Item>): Promise<Item[]> {
-  return readNext ? items.concat(await readToEnd(await readNext())) : items;
 }
 
 function readMilestones(vehicleId: string): Promise<Milestone[]> {

@@ -16,8 +16,8 @@ import {
 } from "firebase/firestore";
 import { sendRead, sendWrite } from "./request";
 
-/** For the pages after the first, when a whole list is wanted. */
-const BULK_PAGE_SIZE = 300;
+/** The page pageSize for reading a whole list. */
+export const BULK_PAGE_SIZE = 300;
 
 export interface Page<Item> {
   items: Item[];
@@ -38,16 +38,16 @@ export async function readDoc<Document>(path: string): Promise<Document | null> 
   return fields ? fromStored<Document>(fields) : null;
 }
 
-/** Asks the server only: offline, a plain `getDocs` succeeds with an empty list. */
+/** Reads from the server only: offline, a plain `getDocs` succeeds with an empty list. */
 export async function readPage<Item>(
-  matching: Query,
-  size = PAGE_SIZE,
-  nextSize = size,
+  baseQuery: Query,
+  pageSize = PAGE_SIZE,
+  nextPageSize = pageSize,
 ): Promise<Page<Item>> {
-  const { docs } = await sendRead(() => getDocsFromServer(query(matching, limit(size))));
+  const { docs } = await sendRead(() => getDocsFromServer(query(baseQuery, limit(pageSize))));
   const items = docs.map((snapshot) => fromStored<Item>(snapshot.data()));
-  if (docs.length < size) return { items };
-  return { items, readNext: () => readPage(query(matching, startAfter(docs.at(-1))), nextSize) };
+  if (docs.length < pageSize) return { items };
+  return { items, readNext: () => readPage(query(baseQuery, startAfter(docs.at(-1))), nextPageSize) };
 }
 
 /** The same pages with each one's items converted, filtered or looked up. */
@@ -61,16 +61,19 @@ export async function mapPage<From, To>(
   };
 }
 
-/** Reads a whole list. A long one reports its first screenful early, so that it opens as fast as a short one. */
-export async function readAll<Item>(matching: Query, onScreenful?: (items: Item[]) => void): Promise<Item[]> {
-  let page = await readPage<Item>(matching, PAGE_SIZE, BULK_PAGE_SIZE);
-  if (page.readNext) onScreenful?.(page.items);
-  const items = [...page.items];
-  while (page.readNext) {
-    page = await page.readNext();
-    items.push(...page.items);
-  }
-  return items;
+/** Returns the items of a page and of every page after it. */
+export async function readToEnd<Item>({ items, readNext }: Page<Item>): Promise<Item[]> {
+  return readNext ? items.concat(await readToEnd(await readNext())) : items;
+}
+
+/** Reads every match. If there is more than one page, `onFirstPage` receives the first before the rest is read. */
+export async function readAll<Item>(
+  baseQuery: Query,
+  onFirstPage?: (items: Item[]) => void,
+): Promise<Item[]> {
+  const page = await readPage<Item>(baseQuery, PAGE_SIZE, BULK_PAGE_SIZE);
+  if (page.readNext) onFirstPage?.(page.items);
+  return readToEnd(page);
 }
 
 /** Writes one or more documents, all or none. */
