@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit";
 import { HANDLE_LENGTH } from "../accounts/profile";
-import { squash, wordsOf } from "../values/text";
+import { listTokenPrefixes, squash, wordsOf } from "../values/text";
 import { spellMake } from "../vehicles/makes";
 import modelsByMake from "../vehicles/modelsByMake.json";
 import type { Vehicle } from "../vehicles/vehicle";
@@ -17,13 +17,9 @@ export const MAX_SEARCH_TERMS = 12;
 
 const ALIASES_BY_MAKE = new Map(Object.entries(modelsByMake).map(([make, { aliases }]) => [make, aliases]));
 
-/** Splits by code point, because half of a surrogate pair is not a valid field name. */
-function takeKeyCharacters(word: string): string[] {
-  return [...word].slice(0, MAX_KEY_LENGTH);
-}
-
+/** Counts code points, because half of a surrogate pair is not a valid field name. */
 function truncateKey(word: string): string {
-  return takeKeyCharacters(word).join("");
+  return [...word].slice(0, MAX_KEY_LENGTH).join("");
 }
 
 /** Splits "RX-7 TypeR" into rx, 7, type and r. */
@@ -31,12 +27,8 @@ function tokenizeName(name: string): string[] {
   return wordsOf(name.replace(/([a-z])([A-Z])/g, "$1 $2")).flatMap((word) => word.match(/\d+|\D+/g) ?? []);
 }
 
-/** Returns every prefix that starts at a token of `name`, without punctuation: r, rx, rx7 and 7 for "RX-7". */
 function listPrefixes(name: string): string[] {
-  return tokenizeName(name).flatMap((_, tokenIndex, tokens) => {
-    const characters = takeKeyCharacters(tokens.slice(tokenIndex).join(""));
-    return characters.map((_, index) => characters.slice(0, index + 1).join(""));
-  });
+  return listTokenPrefixes(tokenizeName(name), MAX_KEY_LENGTH);
 }
 
 /** Returns 1998, 199, 98, 1990s and 90s for 1998. */

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 import { formatCount } from "./numbers";
 
@@ -17,6 +18,18 @@ export function wordsOf(text: string): string[] {
 /** Folded letters and digits alone, so that "RX-7" and "rx 7" compare equal. */
 export function squash(text: string): string {
   return wordsOf(text).join("");
+}
+
+/**
+ * Returns every substring of the joined `tokens` that starts at a token: r, rx, rx7 and 7 for ["rx", "7"].
+ * `maxLength` counts code points, so that no surrogate pair is split.
+ */
+export function listTokenPrefixes(tokens: string[], maxLength = Infinity): string[] {
+  const prefixes = tokens.flatMap((_token, tokenIndex) => {
+    const characters = [...tokens.slice(tokenIndex).join("")].slice(0, maxLength);
+    return characters.map((_character, index) => characters.slice(0, index + 1).join(""));
+  });
+  return uniq(prefixes);
 }
 
 function boundedText(max: number): z.ZodString {
