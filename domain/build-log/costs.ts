@@ -69,8 +69,13 @@ function getPaidRecords(log: BuildLog): PartRecord[] {
   return log.records.filter(({ state }) => PAID_STATES.includes(state));
 }
 
+/** A blank cost counts as zero. */
+export function sumCostCents(log: BuildLog, records: PartRecord[]): number {
+  return sumBy(records, (record) => getCostCents(log, record) ?? 0);
+}
+
 export function sumSpentCents(log: BuildLog): number {
-  return sumBy(getPaidRecords(log), (record) => getCostCents(log, record) ?? 0);
+  return sumCostCents(log, getPaidRecords(log));
 }
 
 export function summarizeCosts(log: BuildLog): CostSummary {

@@ -1,5 +1,6 @@
 import { PALETTES } from "@constants/colors";
 import { LOGO_PATH } from "@constants/logo";
+import { sumCostCents } from "@domain/build-log/costs";
 import type { BuildLog } from "@domain/build-log/log";
 import { getMilestoneFigures, sortMilestones } from "@domain/build-log/milestone";
 import { filterByState } from "@domain/build-log/partList";
@@ -10,7 +11,7 @@ import { modelName, type Vehicle } from "@domain/vehicles/vehicle";
 import type { PrintAssets } from "@lib/transfer/printAssets";
 import { compact } from "es-toolkit";
 import { markup, type Markup } from "./markup";
-import { renderParts, sumCostCents } from "./renderParts";
+import { renderParts } from "./renderParts";
 import { renderTimeline } from "./renderTimeline";
 import { BUILD_SHEET_STYLES } from "./styles";
 

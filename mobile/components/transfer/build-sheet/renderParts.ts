@@ -1,4 +1,5 @@
 import { CATEGORY_STYLES } from "@constants/categories";
+import { sumCostCents } from "@domain/build-log/costs";
 import { getCostCents, type BuildLog } from "@domain/build-log/log";
 import { groupByCategory } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
@@ -6,15 +7,10 @@ import { splitFitment } from "@domain/catalog/fitment";
 import { formatDay } from "@domain/values/days";
 import { formatMoney } from "@domain/values/money";
 import { countOf } from "@domain/values/numbers";
-import { sumBy } from "es-toolkit";
 import { markup, type Markup } from "./markup";
 
 /** A table of up to this many rows is not split across pages. */
 export const MAX_UNBROKEN_ROWS = 6;
-
-export function sumCostCents(log: BuildLog, records: PartRecord[]): number {
-  return sumBy(records, (record) => getCostCents(log, record) ?? 0);
-}
 
 function renderRow(record: PartRecord, log: BuildLog, includeCosts: boolean): Markup {
   const costCents = getCostCents(log, record);
