@@ -4,9 +4,9 @@ import type { BuildSummary } from "@domain/discovery/build";
 import { vehicleName } from "@domain/vehicles/vehicle";
 import { useAction } from "@lib/data/useAction";
 import { setFollowed } from "@lib/discovery/follows";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import { Button, IconButton } from "../ui/Button";
 
 /** Below this window width, divided by the font scale, the label would leave no room for the build's name. */
@@ -22,7 +22,7 @@ interface Props {
 /** Renders nothing for the user's own build. */
 export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElement | null {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_LABELED_WIDTH);
   const uid = useMe().id;
   const follow = useAction((shouldFollow: boolean) => setFollowed(uid, build.id, shouldFollow));
   if (build.owner_id === uid) return null;
@@ -42,7 +42,7 @@ export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElem
     style: isFollowed && isOnPhoto && styles.outlined,
     onPress: toggleFollow,
   } as const;
-  return width / fontScale < MIN_LABELED_WIDTH ? (
+  return isNarrow ? (
     <IconButton label={accessibilityLabel} {...buttonProps} />
   ) : (
     <Button size="pill" label={label} aria-label={accessibilityLabel} {...buttonProps} />

@@ -1,13 +1,10 @@
+import { useIsNarrow } from "@utils/useIsNarrow";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
-
-/** Below this width, four values do not fit in the heading style. */
-const MIN_LARGE_VALUE_WIDTH = 360;
 
 export interface Stat {
   label: string;
@@ -17,7 +14,7 @@ export interface Stat {
 }
 
 export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
-  const variant = useSafeAreaFrame().width < MIN_LARGE_VALUE_WIDTH ? "cardTitle" : "heading";
+  const variant = useIsNarrow() ? "cardTitle" : "heading";
   return (
     <Row align="stretch">
       {stats.map(({ label, value, money }) => (

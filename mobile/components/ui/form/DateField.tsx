@@ -1,8 +1,8 @@
 import { getServices } from "@context/services";
 import { formatClock, formatDay } from "@domain/values/days";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { Field, type Bound, type FieldLook } from "./Field";
 import { PickedValue } from "./PickedValue";
 
@@ -10,9 +10,6 @@ const MODES = {
   date: { icon: "calendar-blank-outline", format: formatDay, prompt: "Choose a date" },
   time: { icon: "clock-outline", format: formatClock, prompt: "Choose a time" },
 } as const;
-
-/** On a narrower screen, a half-width field cannot fit both the icon and a date. */
-const MIN_ICON_SCREEN_WIDTH = 360;
 
 interface Props<Typed extends FieldValues, Value> extends Bound<Typed, Value>, FieldLook {
   mode?: keyof typeof MODES;
@@ -30,7 +27,8 @@ export function DateField<Typed extends FieldValues, Value>({
   const { DatePicker } = getServices();
   const { field, fieldState } = useController({ control, name });
   const { icon, format, prompt } = MODES[mode];
-  const hasIcon = useSafeAreaFrame().width >= MIN_ICON_SCREEN_WIDTH;
+  // On a narrow screen, a half-width field cannot fit both the icon and a date.
+  const hasIcon = !useIsNarrow();
   const value: string | null = field.value || null;
   return (
     <Field {...look} error={fieldState.error?.message}>
