@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { buildMatchKeys, partDetailsSchema, type Part } from "./part";
 import type { PartReader } from "./partFilter";
 
-export const MAX_DUPLICATES = 3;
+const MAX_DUPLICATES = 3;
 
 export const duplicateQuerySchema = partDetailsSchema.pick({ brand: true, name: true, part_number: true });
 export type DuplicateQuery = z.output<typeof duplicateQuerySchema>;

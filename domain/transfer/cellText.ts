@@ -3,7 +3,7 @@ const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 const PLACEHOLDER = /^(?:[$€£]?\s*[-–—?]+|n\/?a|none|null|tb[ad]|unknown)$/i;
 
 /** Whether `cell` stands for "no value", as "-" and "n/a" do. */
-export function isPlaceholder(cell: string): boolean {
+function isPlaceholder(cell: string): boolean {
   return PLACEHOLDER.test(cell);
 }
 

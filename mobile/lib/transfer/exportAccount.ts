@@ -40,7 +40,7 @@ export interface ExportSummary {
 }
 
 /** Holds one vehicle's log and one photo in memory at a time. */
-export async function writeAccountArchive(
+async function writeAccountArchive(
   profile: Profile,
   append: AppendBytes,
   { signal, onProgress }: ExportOptions,
