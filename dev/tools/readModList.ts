@@ -5,12 +5,12 @@ import { DATE_ORDERS } from "@domain/transfer/reader/dates";
 import { parseSourceFile } from "@domain/transfer/reader/parseSource";
 import { readModList } from "@domain/transfer/reader/readModList";
 import { pick } from "es-toolkit";
-import { InputError, runCommand } from "../../release/scripts/command";
+import { InputError, runScript } from "../../release/scripts/command";
 
 const USAGE = "Usage: npm run -s modlist:read -- FILE [--dates dmy|mdy]";
 const OUTPUT_KEYS = ["name", "brand", "part_number", "category", "date", "cost_cents", "notes"] as const;
 
-runCommand(async () => {
+runScript(async () => {
   const { values, positionals } = parseArgs({
     options: { dates: { type: "string" } },
     allowPositionals: true,

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Instant } from "../store/documents";
 import { daySchema } from "../values/days";
 import { eventFieldsSchema, getEventPlace, type CarEvent, type EventFields } from "./event";
-import { findViolation, type Violation } from "./eventRules";
+import { findViolation, type EventRuleViolation } from "./eventRules";
 import { placeSchema, type Place } from "./place";
 import { addDays, toDateTime, toInstant, toLocalTime } from "./schedule";
 
@@ -30,7 +30,7 @@ const inputSchema = eventFieldsSchema
 
 export type EventFormValues = z.input<typeof inputSchema>;
 
-const INPUT_BY_FIELD: Record<Violation["field"], keyof EventFormValues> = {
+const INPUT_BY_FIELD: Record<EventRuleViolation["field"], keyof EventFormValues> = {
   starts_at: "start_day",
   ends_at: "end_day",
   capacity: "capacity",
@@ -40,7 +40,7 @@ const INPUT_BY_FIELD: Record<Violation["field"], keyof EventFormValues> = {
 /** Returns the form's schema, which reads times in the place's time zone. `existing` is null for a new event. */
 export function createEventFormSchema(existing: CarEvent | null): z.ZodType<EventFields, EventFormValues> {
   return inputSchema.transform(({ place, start_day, start_time, end_day, end_time, ...rest }, context) => {
-    const reject = ({ field, message }: Violation): never => {
+    const reject = ({ field, message }: EventRuleViolation): never => {
       context.addIssue({ code: "custom", path: [INPUT_BY_FIELD[field]], message });
       return z.NEVER;
     };

@@ -18,7 +18,7 @@ export const PHASE_MESSAGES: Record<Exclude<EventPhase, "upcoming">, string> = {
 
 export const REMOVED_MESSAGE = "The host removed you from this event.";
 
-export interface Violation {
+export interface EventRuleViolation {
   field: "starts_at" | "ends_at" | "capacity" | "require_plate";
   message: string;
 }
@@ -28,7 +28,7 @@ export function findViolation(
   fields: EventFields,
   existing: CarEvent | null,
   now: Instant,
-): Violation | null {
+): EventRuleViolation | null {
   const { starts_at, ends_at, capacity, require_plate } = fields;
   // An event that has started stays editable as long as its start is unchanged.
   if (starts_at <= now && starts_at !== existing?.starts_at) {

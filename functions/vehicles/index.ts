@@ -17,7 +17,7 @@ export function createVehicleFunctions({ media }: ServerServices): FunctionSet {
         timeoutSeconds: 540,
       },
     ),
-    vehicleChanged: createWriteTrigger("vehicles/{vehicleId}", (change: Change<StoredVehicle>) =>
+    handleVehicleChange: createWriteTrigger("vehicles/{vehicleId}", (change: Change<StoredVehicle>) =>
       handleVehicleChange(media, change),
     ),
   };

@@ -3,7 +3,7 @@ import type { Hue } from "./colors";
 import type { IconName } from "./icons";
 
 /** A kind with a `hue` shows its icon on a tile. The others show it as a badge on the actor's avatar. */
-export const NOTIFICATION_LOOKS: Record<NotificationKind, { icon: IconName; hue?: Hue }> = {
+export const NOTIFICATION_STYLES: Record<NotificationKind, { icon: IconName; hue?: Hue }> = {
   follow: { icon: "plus" },
   comment: { icon: "message" },
   reply: { icon: "reply" },

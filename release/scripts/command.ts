@@ -13,7 +13,7 @@ function isArgumentError(error: unknown): error is Error {
   return error instanceof Error && "code" in error && String(error.code).startsWith("ERR_PARSE_ARGS");
 }
 
-export function runCommand(main: () => Promise<void>): void {
+export function runScript(main: () => Promise<void>): void {
   main().catch((error: unknown) => {
     console.error(error instanceof InputError || isArgumentError(error) ? error.message : error);
     process.exitCode = 1;

@@ -2,11 +2,11 @@ import { parseArgs } from "node:util";
 import { handleSchema } from "@domain/accounts/profile";
 import { setModeratorRole } from "@functions/moderation/moderatorRole";
 import { HttpsError } from "firebase-functions/https";
-import { connectToProject, InputError, runCommand } from "./command";
+import { connectToProject, InputError, runScript } from "./command";
 
 const USAGE = "Usage: npm run moderator:grant -- HANDLE --project ID [--revoke]";
 
-runCommand(async () => {
+runScript(async () => {
   const { values, positionals } = parseArgs({
     options: { project: { type: "string" }, revoke: { type: "boolean" } },
     allowPositionals: true,

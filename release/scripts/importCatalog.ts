@@ -6,7 +6,7 @@ import { MultiBar, Presets } from "cli-progress";
 import { FeedReader } from "./catalog/FeedReader";
 import { countLines } from "./catalog/readFeed";
 import type { BrandNames } from "./catalog/readPies";
-import { connectToProject, InputError, runCommand } from "./command";
+import { connectToProject, InputError, runScript } from "./command";
 
 const USAGE = `Usage: npm run catalog:import -- FILE… (--project ID | --dry-run) [options]
 
@@ -88,7 +88,7 @@ async function importParts(files: string[], brandNames: BrandNames, writer: Cata
   console.error(`Parts: ${formatCounts(writer.counts)}.`);
 }
 
-runCommand(async () => {
+runScript(async () => {
   const { values, positionals: files } = parseArgs({ options: OPTIONS, allowPositionals: true });
   if (values.help) return console.log(USAGE);
   if (files.length === 0) throw new InputError(USAGE);

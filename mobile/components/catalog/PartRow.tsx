@@ -11,7 +11,7 @@ import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 
-const STATUS_LOOKS: Record<PartRecord["status"], { label: string; icon: IconName; hue: Hue }> = {
+const STATUS_STYLES: Record<PartRecord["status"], { label: string; icon: IconName; hue: Hue }> = {
   verified: { label: "Verified", icon: "check-decagram", hue: "blue" },
   pending: { label: "Pending", icon: "clock-outline", hue: "amber" },
   rejected: { label: "Not verified", icon: "alert-circle-outline", hue: "red" },
@@ -19,7 +19,7 @@ const STATUS_LOOKS: Record<PartRecord["status"], { label: string; icon: IconName
 };
 
 export function PartStatusTag({ status }: Pick<PartRecord, "status">): ReactElement {
-  return <Tag {...STATUS_LOOKS[status]} />;
+  return <Tag {...STATUS_STYLES[status]} />;
 }
 
 /** A name of this length fits one line on the narrowest phone, which leaves the second line for its fitment. */

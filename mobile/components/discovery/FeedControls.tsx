@@ -13,7 +13,7 @@ import { InputFrame } from "../ui/InputBox";
 import { Row } from "../ui/Layout";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
-import { FeedFilterSheet, SORT_LOOKS } from "./FeedFilterSheet";
+import { FeedFilterSheet, SORT_STYLES } from "./FeedFilterSheet";
 
 export const SEARCH_PLACEHOLDER = "Search make, model or handle";
 
@@ -67,7 +67,7 @@ export function DiscoverControls({ filters, onChange }: DiscoverControlsProps): 
       />
       <ChipRow>
         {filters.sort !== DEFAULT_FEED_FILTERS.sort && (
-          <Chip opens selected label={SORT_LOOKS[filters.sort].label} onPress={openSheet} />
+          <Chip opens selected label={SORT_STYLES[filters.sort].label} onPress={openSheet} />
         )}
         {filters.era !== null && <Chip opens selected label={formatEra(filters.era)} onPress={openSheet} />}
         {[null, ...makes].map((make) => (

@@ -12,7 +12,7 @@ import { Sheet } from "../ui/Sheet";
 import { Field } from "../ui/form/Field";
 import { optionsOf } from "../ui/options";
 
-export const SORT_LOOKS: Record<FeedFilters["sort"], { label: string }> = {
+export const SORT_STYLES: Record<FeedFilters["sort"], { label: string }> = {
   personalized: { label: "For you" },
   recent: { label: "Recent" },
   popular: { label: "Popular" },
@@ -47,7 +47,7 @@ export function FeedFilterSheet({ filters, onApply, onClose }: Props): ReactElem
     <Sheet title="Sort and filter" footer={footer} onClose={onClose}>
       <Segmented
         label="Sort"
-        options={optionsOf(SORT_LOOKS)}
+        options={optionsOf(SORT_STYLES)}
         value={draft.sort}
         onChange={(sort) => updateDraft({ sort })}
       />

@@ -1,5 +1,5 @@
 import { CARD_PADDING, RADIUS } from "@constants/layout";
-import { NOTIFICATION_LOOKS } from "@constants/notifications";
+import { NOTIFICATION_STYLES } from "@constants/notifications";
 import { themedStyles } from "@context/theme";
 import { buildMessage } from "@domain/notifications/message";
 import type { Notification } from "@domain/notifications/notification";
@@ -33,7 +33,7 @@ function openNotification(notification: Notification): void {
 
 function NotificationIcon({ notification: { kind, actor_handle, actor_avatar_url } }: Props): ReactElement {
   const styles = useStyles();
-  const { icon, hue } = NOTIFICATION_LOOKS[kind];
+  const { icon, hue } = NOTIFICATION_STYLES[kind];
   if (hue || !actor_handle) return <IconTile name={icon} hue={hue} size={ICON_SIZE} round />;
   return (
     <View>

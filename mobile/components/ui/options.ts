@@ -15,7 +15,7 @@ export interface Choice<Value> {
   onChange(value: Value): void;
 }
 
-/** The options of a table such as CATEGORY_LOOKS, in its order. */
+/** The options of a table such as CATEGORY_STYLES, in its order. */
 export function optionsOf<Value extends string>(
   looks: Record<Value, Omit<Option<Value>, "value">>,
 ): Option<Value>[] {
