@@ -6,6 +6,6 @@ export interface Demo {
   /** The demo is dated from the moment it is seeded. Negative days lie ahead. */
   daysAgo(days: number): Instant;
   photos: DemoPhotos;
-  /** The folder given with --catalog. */
-  catalogFolder?: string;
+  /** The directory given with --catalog. */
+  catalogDirectory?: string;
 }

@@ -7,7 +7,7 @@ import { memoize } from "es-toolkit";
 import sharp, { type Sharp } from "sharp";
 import type { Renditions } from "../../release/functions/photos/PhotoStorage";
 import { makeRenditions } from "../../release/functions/photos/renditions";
-import { diskPhotoStorage } from "../stand-ins/diskPhotoStorage";
+import { createDiskPhotoStorage } from "../stand-ins/diskPhotoStorage";
 import type { Stack } from "../tools/stack/layout";
 import { Problem } from "../tools/stack/lifetime";
 import { draw } from "./drawing";
@@ -18,17 +18,17 @@ const AVATAR_EDGE = 320;
 
 /** Each method stores new photos and returns their URLs. Records never share one: deleting a record deletes its photos. */
 export interface DemoPhotos {
-  /** Every picture of a vehicle, the cover first. */
-  gallery(vehicle: DemoVehicle): Promise<string[]>;
-  /** One of those pictures again, for a milestone or a part. `index` wraps around. */
-  snapshot(vehicle: DemoVehicle, index: number): Promise<string>;
-  avatar(vehicle: DemoVehicle): Promise<string>;
-  /** Any picture that sharp reads, SVG included, in one of `photoDirectories`. */
-  add(folder: string, picture: Buffer): Promise<string>;
+  /** Every image of a vehicle, the cover first. */
+  storeGallery(vehicle: DemoVehicle): Promise<string[]>;
+  /** One of those images again, for a milestone or a part. `index` wraps around. */
+  storeEntryPhoto(vehicle: DemoVehicle, index: number): Promise<string>;
+  storeAvatar(vehicle: DemoVehicle): Promise<string>;
+  /** Any image that sharp reads, SVG included, in one of `photoDirectories`. */
+  storeImage(directory: string, image: Buffer): Promise<string>;
 }
 
-async function render(picture: Sharp): Promise<Renditions> {
-  return makeRenditions(await picture.jpeg({ quality: 95 }).toBuffer());
+async function renderImage(image: Sharp): Promise<Renditions> {
+  return makeRenditions(await image.jpeg({ quality: 95 }).toBuffer());
 }
 
 function readPhoto(file: string): Promise<Renditions> {
@@ -37,43 +37,47 @@ function readPhoto(file: string): Promise<Renditions> {
   });
 }
 
-/** Takes a vehicle's pictures from `sourceFolder` where a file's name matches it, and draws the rest. */
-export function demoPhotos(stack: Stack, sourceFolder = ""): DemoPhotos {
-  const storage = diskPhotoStorage(stack.photoDirectory);
-  const matched = matchPhotos(sourceFolder ? readdirSync(sourceFolder) : [], VEHICLES);
+/** Takes a vehicle's images from `sourceDirectory` where a file's name matches it, and draws the rest. */
+export function createDemoPhotos(stack: Stack, sourceDirectory = ""): DemoPhotos {
+  const storage = createDiskPhotoStorage(stack.photoDirectory);
+  const filesByVehicleId = matchPhotos(sourceDirectory ? readdirSync(sourceDirectory) : [], VEHICLES);
 
-  const picturesOf = memoize(
+  const loadImages = memoize(
     ({ id, look }: DemoVehicle) => {
-      const files = matched.get(id)?.slice(0, VEHICLE_LIMITS.photos);
+      const files = filesByVehicleId.get(id)?.slice(0, VEHICLE_LIMITS.photos);
       return Promise.all(
-        files?.map((file) => readPhoto(join(sourceFolder, file))) ??
-          draw(look).map((svg) => render(sharp(svg))),
+        files?.map((file) => readPhoto(join(sourceDirectory, file))) ??
+          draw(look).map((svg) => renderImage(sharp(svg))),
       );
     },
     { getCacheKey: ({ id }) => id },
   );
 
-  async function pictureOf(vehicle: DemoVehicle, index: number): Promise<Renditions> {
-    const pictures = await picturesOf(vehicle);
-    return pictures[index % pictures.length] as Renditions;
+  async function loadImage(vehicle: DemoVehicle, index: number): Promise<Renditions> {
+    const images = await loadImages(vehicle);
+    return images[index % images.length] as Renditions;
   }
 
-  async function store(folder: string, renditions: Renditions): Promise<string> {
-    const path = `${folder}/${randomUUID()}`;
+  async function storePhoto(directory: string, renditions: Renditions): Promise<string> {
+    const path = `${directory}/${randomUUID()}`;
     await storage.save(path, renditions);
     return `${stack.photosUrl}/${path}`;
   }
 
-  const folderOf = ({ owner_id, id }: DemoVehicle): string => photoDirectories.vehicle(owner_id, id);
+  const getVehicleDirectory = ({ owner_id, id }: DemoVehicle): string =>
+    photoDirectories.vehicle(owner_id, id);
 
   return {
-    gallery: async (vehicle) =>
-      Promise.all((await picturesOf(vehicle)).map((picture) => store(folderOf(vehicle), picture))),
-    snapshot: async (vehicle, index) => store(folderOf(vehicle), await pictureOf(vehicle, index)),
-    async avatar(vehicle) {
-      const square = sharp((await pictureOf(vehicle, 0)).card).resize(AVATAR_EDGE, AVATAR_EDGE);
-      return store(photoDirectories.avatar(vehicle.owner_id), await render(square));
+    storeGallery: async (vehicle) =>
+      Promise.all(
+        (await loadImages(vehicle)).map((image) => storePhoto(getVehicleDirectory(vehicle), image)),
+      ),
+    storeEntryPhoto: async (vehicle, index) =>
+      storePhoto(getVehicleDirectory(vehicle), await loadImage(vehicle, index)),
+    async storeAvatar(vehicle) {
+      const square = sharp((await loadImage(vehicle, 0)).card).resize(AVATAR_EDGE, AVATAR_EDGE);
+      return storePhoto(photoDirectories.avatar(vehicle.owner_id), await renderImage(square));
     },
-    add: async (folder, picture) => store(folder, await render(sharp(picture))),
+    storeImage: async (directory, image) => storePhoto(directory, await renderImage(sharp(image))),
   };
 }

@@ -17,7 +17,7 @@ async function seedBuilder(demo: Demo, builder: Builder): Promise<void> {
   await docAt(paths.profile(id)).update({
     bio,
     is_moderator,
-    avatar_url: hasAvatar && firstVehicle ? await demo.photos.avatar(firstVehicle) : null,
+    avatar_url: hasAvatar && firstVehicle ? await demo.photos.storeAvatar(firstVehicle) : null,
     created_at: Timestamp.fromMillis(demo.daysAgo(firstVehicle?.addedDaysAgo ?? 0)),
   });
 }

@@ -12,12 +12,12 @@ async function seedVehicle(demo: Demo, vehicle: DemoVehicle): Promise<void> {
   const fields: Omit<StoredVehicle, "created_at" | "updated_at"> = {
     ...omit(vehicle, ["style", "addedDaysAgo", "look"]),
     is_public: BUILDERS.some(({ id, garage_public }) => id === vehicle.owner_id && garage_public),
-    photo_urls: await demo.photos.gallery(vehicle),
+    photo_urls: await demo.photos.storeGallery(vehicle),
     odometer_unit: vehicle.odometer_unit ?? "mi",
     previously_owned: vehicle.previously_owned ?? false,
   };
-  const added = Timestamp.fromMillis(demo.daysAgo(vehicle.addedDaysAgo));
-  await docAt(paths.vehicle(vehicle.id)).create({ ...fields, created_at: added, updated_at: added });
+  const createdAt = Timestamp.fromMillis(demo.daysAgo(vehicle.addedDaysAgo));
+  await docAt(paths.vehicle(vehicle.id)).create({ ...fields, created_at: createdAt, updated_at: createdAt });
   await updateVehicleListing(vehicle.id);
 }
 

@@ -1,7 +1,7 @@
 import { createFunctions } from "@functions/index";
 import type { ServerServices } from "@functions/services";
 import { initializeApp } from "firebase-admin/app";
-import { diskPhotoStorage } from "../stand-ins/diskPhotoStorage";
+import { createDiskPhotoStorage } from "../stand-ins/diskPhotoStorage";
 import { createMailbox } from "../stand-ins/mailbox";
 import { outboxPushSender } from "../stand-ins/outboxPushSender";
 import type { Stack } from "../tools/stack/layout";
@@ -16,7 +16,7 @@ disableKeepAlive();
 
 const services: ServerServices = {
   mail: createMailbox(STACK.mailFile),
-  media: diskPhotoStorage(STACK.photoDirectory),
+  media: createDiskPhotoStorage(STACK.photoDirectory),
   push: outboxPushSender,
 };
 

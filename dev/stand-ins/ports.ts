@@ -24,8 +24,8 @@ export const STACK_OFFSETS = { dev: 0, test: 10_000, bench: 20_000 } as const;
 export type StackName = keyof typeof STACK_OFFSETS;
 
 export function getPorts(offset: number): Ports {
-  const shifted = Object.entries(DEFAULT_PORTS).map(([name, port]) => [name, port + offset]);
-  return Object.fromEntries(shifted) as Ports;
+  const entries = Object.entries(DEFAULT_PORTS).map(([name, port]) => [name, port + offset]);
+  return Object.fromEntries(entries) as Ports;
 }
 
 /** An app finds its stack from the port that served it, so one build runs against any of them. */

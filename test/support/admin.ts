@@ -1,4 +1,4 @@
-import { diskPhotoStorage } from "../../dev/stand-ins/diskPhotoStorage";
+import { createDiskPhotoStorage } from "../../dev/stand-ins/diskPhotoStorage";
 import { connectAdmin } from "../../dev/tools/stack/environment";
 import { stack } from "./stack";
 
@@ -8,4 +8,4 @@ connectAdmin(stack);
 export { collectionAt, docAt, readDoc, readDocs } from "@functions/shared/firestore";
 
 /** The photos that the stack serves and its functions clean up. */
-export const media = diskPhotoStorage(stack.photoDirectory);
+export const media = createDiskPhotoStorage(stack.photoDirectory);

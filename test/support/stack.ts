@@ -1,4 +1,4 @@
 import { getStack } from "../../dev/tools/stack/layout";
 
-/** The stack that these helpers talk to. The benchmarks use them too, on a stack of their own. */
+/** The stack that test/support connects to. The benchmarks set STACK to use a separate one. */
 export const stack = getStack(process.env.STACK === "bench" ? "bench" : "test");

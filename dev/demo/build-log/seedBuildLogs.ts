@@ -57,7 +57,7 @@ async function seedRecord(demo: Demo, vehicle: DemoVehicle, row: RecordRow, inde
     quantity: row.quantity ?? 1,
     notes: row.notes,
     photo_urls: await Promise.all(
-      range(row.photo_count ?? 0).map((offset) => demo.photos.snapshot(vehicle, index + offset)),
+      range(row.photo_count ?? 0).map((offset) => demo.photos.storeEntryPhoto(vehicle, index + offset)),
     ),
     created_at: getLoggedAt(demo, vehicle, ages[0]),
     state_changed_at: getLoggedAt(demo, vehicle, ages.at(-1)),
@@ -72,7 +72,7 @@ async function seedRecord(demo: Demo, vehicle: DemoVehicle, row: RecordRow, inde
   };
   if (row.has_receipt) {
     const orderNumber = FIRST_ORDER_NUMBER + index;
-    cost.receipt_url = await demo.photos.add(
+    cost.receipt_url = await demo.photos.storeImage(
       photoDirectories.receipt(vehicle.owner_id, vehicle.id),
       drawReceipt(row, orderNumber),
     );
@@ -93,7 +93,7 @@ async function seedMilestone(
     ...pick(row, ["vehicle_id", "title", "type", "odometer", "note", "power_hp", "torque_lbft", "time_kind"]),
     happened_on: getPastDay(demo, row.days_ago),
     time_ms: row.time,
-    photo_url: row.has_photo ? await demo.photos.snapshot(vehicle, index + 1) : null,
+    photo_url: row.has_photo ? await demo.photos.storeEntryPhoto(vehicle, index + 1) : null,
     created_at: getLoggedAt(demo, vehicle, row.days_ago),
   });
 }

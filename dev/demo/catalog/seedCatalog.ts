@@ -4,10 +4,12 @@ import type { Demo } from "../Demo";
 import { generateParts } from "./generateParts";
 import { readCsvDirectory, STARTER_CATALOG_DIRECTORY } from "./starterCatalog";
 
-export async function seedCatalog({ catalogFolder }: Demo): Promise<void> {
+export async function seedCatalog({ catalogDirectory }: Demo): Promise<void> {
   const reader = new FeedReader();
   const starterParts = readCsvDirectory(STARTER_CATALOG_DIRECTORY, reader);
-  const extraParts = catalogFolder ? readCsvDirectory(catalogFolder, reader) : generateParts(starterParts);
+  const extraParts = catalogDirectory
+    ? readCsvDirectory(catalogDirectory, reader)
+    : generateParts(starterParts);
   await addVerifiedParts([...starterParts, ...extraParts]);
   if (reader.counts.rejected > 0) {
     console.log(

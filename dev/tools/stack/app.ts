@@ -19,8 +19,8 @@ export function startMetro(stack: Stack, entry: "dev/web" | "dev/phone", ...flag
     command: ["expo", "start", "--port", String(stack.ports.app), ...flags],
     ...getExpoOptions(entry),
     logFile: join(stack.directory, "metro.log"),
-    ready: /Waiting on http/,
-    shown: /error|failed|Unable to resolve/i,
+    readyPattern: /Waiting on http/,
+    forwardedPattern: /error|failed|Unable to resolve/i,
   });
 }
 

@@ -2,7 +2,7 @@ import { mkdir, rm } from "node:fs/promises";
 import cors from "cors";
 import express from "express";
 import { createPhotoApi } from "../../../release/functions/photos/photoApi";
-import { diskPhotoStorage } from "../../stand-ins/diskPhotoStorage";
+import { createDiskPhotoStorage } from "../../stand-ins/diskPhotoStorage";
 import { LOOPBACK, type StackName } from "../../stand-ins/ports";
 import { startEmulators } from "./emulators";
 import { connectAdmin } from "./environment";
@@ -36,7 +36,7 @@ export async function startBackend(
   connectAdmin(stack);
   const photos = express().use(
     cors({ maxAge: 3600 }),
-    createPhotoApi(diskPhotoStorage(stack.photoDirectory)),
+    createPhotoApi(createDiskPhotoStorage(stack.photoDirectory)),
   );
   await listen(photos, stack.ports.photos, host);
   return functionsBuild;

@@ -12,7 +12,7 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       "--disable-gpu",
       "--disable-quic",
-      // Every request beyond this machine fails. Firestore asks google.com for an image when it loses its connection.
+      // Every request to a host other than loopback fails. Firestore asks google.com for an image when it loses its connection.
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE ${LOOPBACK}`,
       "--no-proxy-server",
     ],

@@ -77,8 +77,8 @@ export async function startEmulators(stack: Stack, host: string): Promise<void> 
     cwd: stack.directory,
     env,
     logFile: join(stack.directory, "emulators.log"),
-    ready: /All emulators ready/,
-    shown: FORWARDED_LOG_PATTERN,
+    readyPattern: /All emulators ready/,
+    forwardedPattern: FORWARDED_LOG_PATTERN,
   });
   await warmFunctions(stack);
 }

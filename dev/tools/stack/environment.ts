@@ -2,7 +2,7 @@ import { getApps, initializeApp } from "firebase-admin/app";
 import { LOOPBACK, PROJECT_ID } from "../../stand-ins/ports";
 import type { Stack } from "./layout";
 
-/** Keeps Expo, the Firebase CLI and Google's libraries from calling anything beyond this machine. */
+/** Keeps Expo, the Firebase CLI and Google's libraries from contacting any host other than loopback. */
 export const LOOPBACK_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: "none",
   EXPO_OFFLINE: "1",

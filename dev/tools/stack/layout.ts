@@ -11,12 +11,12 @@ export interface Stack {
   photosUrl: string;
   /** Configuration, logs and temporary files. */
   directory: string;
-  /** Everything that users made: the three paths below. */
+  /** User data. It contains the next three paths. */
   dataDirectory: string;
   snapshotDirectory: string;
   photoDirectory: string;
   mailFile: string;
-  /** Not beneath `folder`, since the emulator watches no path with a hidden folder in it. */
+  /** Outside `directory`, because the emulator does not watch a path that contains a hidden directory. */
   functionsDirectory: string;
 }
 

@@ -38,7 +38,7 @@ function spawnProcess([program, ...args]: Command, { env, ...options }: Options)
     cwd: ROOT,
     ...options,
     env: { ...process.env, ...LOOPBACK_ENVIRONMENT, PATH, ...env },
-    // Out of the terminal's reach: the emulators must outlive Ctrl-C until their data is saved.
+    // A separate process group does not receive Ctrl-C, so the emulators run until their data is saved.
     detached: true,
   });
   onShutdown(() => stopProcess(child));
@@ -57,25 +57,31 @@ export async function runCommand(command: Command, options: Options = {}): Promi
 interface Service extends Omit<Options, "stdio"> {
   command: Command;
   logFile: string;
-  /** The line that says it has started. */
-  ready: RegExp;
-  /** The lines worth showing on the terminal too. */
-  shown: RegExp;
+  /** Matches the output line that signals a completed startup. */
+  readyPattern: RegExp;
+  /** Matches the output lines that are also printed to the terminal. */
+  forwardedPattern: RegExp;
 }
 
 /** Starts a program that runs as long as the tool does. If it stops first, the tool fails. */
-export function startService({ command, logFile, ready, shown, ...options }: Service): Promise<void> {
+export function startService({
+  command,
+  logFile,
+  readyPattern,
+  forwardedPattern,
+  ...options
+}: Service): Promise<void> {
   const child = spawnProcess(command, { ...options, stdio: "pipe" });
   const log = createWriteStream(logFile);
   child.on("exit", () => fail(new Problem(`${command[0]} stopped. See ${relative(ROOT, logFile)}.`)));
 
   return new Promise((resolve) => {
     for (const input of [child.stdout, child.stderr].filter((stream) => stream !== null)) {
-      createInterface({ input }).on("line", (styled) => {
-        const line = stripVTControlCharacters(styled);
+      createInterface({ input }).on("line", (rawLine) => {
+        const line = stripVTControlCharacters(rawLine);
         log.write(`${line}\n`);
-        if (shown.test(line) && !lifetime.aborted) console.log(line);
-        if (ready.test(line)) resolve();
+        if (forwardedPattern.test(line) && !lifetime.aborted) console.log(line);
+        if (readyPattern.test(line)) resolve();
       });
     }
   });
