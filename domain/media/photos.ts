@@ -5,7 +5,7 @@ export const PHOTO_TOO_LARGE = "is over 10 MB";
 export const PHOTO_EDGES = { full: 2048, card: 800 } as const;
 export type PhotoSize = keyof typeof PHOTO_EDGES;
 
-/** Every folder starts with its owner's uid. The kind decides who may see what is in it. */
+/** Every directory starts with its owner's uid. The kind decides who may see what is in it. */
 export const photoDirectories = {
   /** Anyone. */
   avatar: (uid: string): string => `${uid}/avatar`,
@@ -16,7 +16,7 @@ export const photoDirectories = {
 } as const;
 
 export interface PhotoLocation {
-  /** A folder and a random id. */
+  /** A directory and a random id. */
   path: string;
   ownerId: string;
   kind: keyof typeof photoDirectories;

@@ -7,11 +7,11 @@ import type { MediaCleaner } from "../services";
 import { deleteEach } from "../shared/eachPage";
 import { collectionAt, docAt, readDoc, transact } from "../shared/firestore";
 
-/** Removes a vehicle that is marked `deleting`. It goes last, so that nobody can claim its id and inherit the rest. */
+/** Erases a vehicle marked `deleting`. Its document is deleted last, so a reused id cannot inherit its subcollections. */
 export async function eraseVehicle(media: MediaCleaner, { id, owner_id }: StoredVehicle): Promise<void> {
-  const beneath = [paths.records, paths.costs, paths.milestones, paths.comments];
+  const subcollectionPaths = [paths.records, paths.costs, paths.milestones, paths.comments];
   await Promise.all([
-    ...beneath.map((path) => deleteEach(collectionAt(path(id)).select())),
+    ...subcollectionPaths.map((path) => deleteEach(collectionAt(path(id)).select())),
     deleteEach(collectionAt(paths.follows).where("vehicle_id", "==", id).select()),
     media.removeDirectory(photoDirectories.vehicle(owner_id, id)),
     media.removeDirectory(photoDirectories.receipt(owner_id, id)),

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import type { BuildOptions } from "esbuild";
 
-/** Cloud Functions takes one folder, so functions/ and domain/ go into one file. npm packages stay outside it. */
+/** Cloud Functions takes one directory, so functions/ and domain/ go into one file. npm packages stay outside it. */
 export const FUNCTIONS_BUNDLE = {
   bundle: true,
   packages: "external",

@@ -32,8 +32,8 @@ setInterval(showDueReminders, CHECK_EVERY_MS);
 export const notifications: DeviceNotifications = {
   getPermission,
   async requestPermission() {
-    const answer = await Notification.requestPermission();
-    return answer === "default" ? "undetermined" : answer;
+    const permission = await Notification.requestPermission();
+    return permission === "default" ? "undetermined" : permission;
   },
   listReminders: async () => stored(),
   setReminder: async (reminder) => replace(reminder.id, reminder),

@@ -8,9 +8,9 @@ import { useMemo } from "react";
 export function usePhotoSource(url: string, size: PhotoSize): ImageSource | null {
   const me = useMe();
   const photo = locatePhoto(url);
-  const guarded =
+  const requiresToken =
     photo?.ownerId === me.id && (photo.kind === "receipt" || (photo.kind === "vehicle" && !me.garage_public));
-  const token = useSession((session) => (guarded ? session.token : null));
+  const token = useSession((session) => (requiresToken ? session.token : null));
   const uri = getServices().media.address(url, size);
 
   return useMemo(() => {
