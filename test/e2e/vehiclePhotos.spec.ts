@@ -3,10 +3,10 @@ import sharp from "sharp";
 import { expect, test } from "../support/browser";
 import { getButton, getTextField } from "../support/locators";
 import { makeMember, type Member } from "../support/members";
+import { createImage } from "../support/photos";
 import { stack } from "../support/stack";
 import {
   addPhotos,
-  createImage,
   createJpegFile,
   createJpegFiles,
   fillVehicleForm,
@@ -32,6 +32,7 @@ async function readCoverMetadata() {
 test("a phone photo is stored upright, within 2,048 px and without EXIF data", async () => {
   const gps = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "37/1 48/1 0/1" } };
   const rotatedPhoto = await createImage(3000, 1500)
+    .jpeg()
     .withExif(gps)
     .withMetadata({ orientation: 6 })
     .toBuffer();
@@ -46,7 +47,7 @@ test("a phone photo is stored upright, within 2,048 px and without EXIF data", a
 test("Make cover moves a photo to the first position", async () => {
   await addPhotos(page, [
     ...(await createJpegFiles(1)),
-    createJpegFile("wide.jpg", await createImage(500).toBuffer()),
+    createJpegFile("wide.jpg", await createImage(500).jpeg().toBuffer()),
   ]);
 
   await getButton(page, "Arrange photo 2").click();

@@ -4,9 +4,10 @@ import { paths } from "@domain/store/paths";
 import { readParts } from "@functions/catalog/readParts";
 import { reviewPart } from "@functions/moderation/reviewPart";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
-import { collectionAt, docAt, readDoc, readDocs } from "../support/admin";
+import { docAt, readDoc } from "../support/admin";
 import { createRecord } from "../support/buildLog";
 import { clientOf, signedOutClient, type Client } from "../support/clients";
+import { readNotifications } from "../support/community";
 import { makeMember, type Member } from "../support/members";
 import { makePart } from "../support/parts";
 import {
@@ -26,8 +27,6 @@ let pending: PendingPartFixture;
 
 const sendReview = (decision?: ReviewDecision) =>
   client.call(reviewPartCall, buildReview(pending.part, decision));
-const readNotifications = () =>
-  readDocs(collectionAt(paths.notifications).where("user_id", "==", pending.owner.id));
 
 function submitCorrection(name: string) {
   const { owner, submission } = pending;
@@ -137,7 +136,7 @@ describe("a merge", () => {
 describe("the submitter is notified once", () => {
   test("of an approval", async () => {
     await sendReview();
-    expect(await readNotifications()).toMatchObject([
+    expect(await readNotifications(pending.owner)).toMatchObject([
       { kind: "part_approved", target_id: pending.part.id, actor_id: null },
     ]);
   });
@@ -145,14 +144,16 @@ describe("the submitter is notified once", () => {
   test("of a merge", async () => {
     const target = await makePart();
     await sendReview({ action: "merge", target_id: target.id });
-    expect(await readNotifications()).toMatchObject([{ kind: "part_merged", target_id: target.id }]);
+    expect(await readNotifications(pending.owner)).toMatchObject([
+      { kind: "part_merged", target_id: target.id },
+    ]);
   });
 
   test("of each rejection", async () => {
     await sendReview(REJECTION);
     await client.call(reviewPartCall, buildReview(await submitCorrection("Coilovers"), REJECTION));
     const expected = { kind: "part_rejected", target_id: pending.vehicle.id, detail: "Too vague" };
-    expect(await readNotifications()).toMatchObject([expected, expected]);
+    expect(await readNotifications(pending.owner)).toMatchObject([expected, expected]);
   });
 
   test("if the callable stops after its transaction", async () => {
@@ -167,7 +168,7 @@ describe("the submitter is notified once", () => {
       detail: null,
       actor: null,
     });
-    await expect.poll(readNotifications).toHaveLength(1);
+    await expect.poll(() => readNotifications(pending.owner)).toHaveLength(1);
   });
 });
 
@@ -179,7 +180,7 @@ test("of two concurrent reviews, one commits and the other is told", async () =>
   ]);
   const errors = results.flatMap((result) => (result.status === "rejected" ? result.reason.message : []));
   expect(errors).toEqual(["This part has already been reviewed."]);
-  expect(await readNotifications()).toHaveLength(1);
+  expect(await readNotifications(pending.owner)).toHaveLength(1);
 });
 
 test("a review of an outdated version is refused", async () => {

@@ -2,20 +2,16 @@ import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { expect, type Page } from "@playwright/test";
 import { range } from "es-toolkit";
-import sharp from "sharp";
 import { collectionAt, readDocs } from "./admin";
 import { getButton, getTextField } from "./locators";
-
-export function createImage(width = 320, height = 200) {
-  return sharp({ create: { width, height, channels: 3, background: "orange" } }).jpeg();
-}
+import { createImage } from "./photos";
 
 export function createJpegFile(name: string, buffer: Buffer) {
   return { name, buffer, mimeType: "image/jpeg" };
 }
 
 export async function createJpegFiles(fileCount: number) {
-  const buffer = await createImage().toBuffer();
+  const buffer = await createImage().jpeg().toBuffer();
   return range(fileCount).map((index) => createJpegFile(`${index}.jpg`, buffer));
 }
 
