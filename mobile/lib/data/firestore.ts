@@ -16,7 +16,7 @@ import {
 } from "firebase/firestore";
 import { sendRead, sendWrite } from "./request";
 
-/** The page pageSize for reading a whole list. */
+/** The page size for reading a whole list. */
 export const BULK_PAGE_SIZE = 300;
 
 export interface Page<Item> {
