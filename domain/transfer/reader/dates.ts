@@ -53,6 +53,8 @@ function expandYear(year: string): string {
 /** `month` is a number or an English name. */
 function buildDay(year = "", month = "", day = ""): Day | null {
   const monthNumber = Number(month) || MONTH_PREFIXES.indexOf(month.slice(0, 3).toLowerCase()) + 1;
+  // The common case for the wrong date order. A failed `safeParse` is slow, because it builds an error.
+  if (monthNumber > MONTH_PREFIXES.length) return null;
   const text = `${expandYear(year)}-${String(monthNumber).padStart(2, "0")}-${day.padStart(2, "0")}`;
   return daySchema.safeParse(text).data ?? null;
 }
