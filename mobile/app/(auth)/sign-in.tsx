@@ -1,48 +1,6 @@
-import { EmailField, PasswordField } from "@components/accounts/CredentialFields";
-import { FormIntro } from "@components/accounts/FormIntro";
-import { Button } from "@components/ui/Button";
-import { FormScreen } from "@components/ui/form/FormScreen";
-import { useForm } from "@components/ui/form/useForm";
-import { signInSchema } from "@domain/accounts/credentials";
-import { signIn } from "@lib/accounts/session";
-import { router } from "expo-router";
+import { SignInForm } from "@components/accounts/SignInForm";
 import type { ReactElement } from "react";
 
 export default function SignInRoute(): ReactElement {
-  const form = useForm(signInSchema, { email: "", password: "" });
-  const submit = form.submit(signIn);
-
-  function openWithEmail(pathname: "/reset-password" | "/email-code"): void {
-    router.navigate({ pathname, params: { email: form.getValues("email") } });
-  }
-
-  return (
-    <FormScreen
-      problem={form.problem}
-      footer={<Button label="Sign in" busy={form.saving} onPress={submit} />}
-    >
-      <FormIntro title="Welcome back" message="Your garage is where you left it." />
-      <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus("password")} />
-      <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
-      <Button
-        kind="link"
-        size="inline"
-        label="Forgot password?"
-        style={{ alignSelf: "flex-end" }}
-        onPress={() => openWithEmail("/reset-password")}
-      />
-      <Button
-        kind="secondary"
-        size="small"
-        label="Email me a code instead"
-        onPress={() => openWithEmail("/email-code")}
-      />
-      <Button
-        kind="link"
-        size="small"
-        label="New here? Start your garage"
-        onPress={() => router.replace("/sign-up")}
-      />
-    </FormScreen>
-  );
+  return <SignInForm />;
 }
