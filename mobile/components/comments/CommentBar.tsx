@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Notice } from "../ui/Notice";
-import { BottomBar } from "../ui/Screen";
+import { StickyBottomBar } from "../ui/StickyBottomBar";
 import { OnSheet } from "../ui/surface";
 import { CommentComposer } from "./CommentComposer";
 
@@ -14,23 +12,20 @@ interface Props {
 
 /** Pins the composer to the bottom of the screen, above the keyboard. */
 export function CommentBar({ vehicleId, canComment }: Props): ReactElement {
-  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: Math.max(0, bottom - 12) }} style={styles.bar}>
+    <StickyBottomBar style={styles.bar}>
       <OnSheet value>
-        <BottomBar>
-          {canComment ? (
-            <CommentComposer vehicleId={vehicleId} />
-          ) : (
-            <Notice
-              hue="neutral"
-              icon="lock-outline"
-              message="Comments are off while your garage is private."
-            />
-          )}
-        </BottomBar>
+        {canComment ? (
+          <CommentComposer vehicleId={vehicleId} />
+        ) : (
+          <Notice
+            hue="neutral"
+            icon="lock-outline"
+            message="Comments are off while your garage is private."
+          />
+        )}
       </OnSheet>
-    </KeyboardStickyView>
+    </StickyBottomBar>
   );
 }
 

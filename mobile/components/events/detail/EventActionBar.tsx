@@ -3,16 +3,11 @@ import { PHASE_MESSAGES, REMOVED_MESSAGE } from "@domain/events/eventRules";
 import type { EventDetail } from "@lib/events/eventDetail";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
-import { BottomBar } from "../../ui/Screen";
+import { StickyBottomBar } from "../../ui/StickyBottomBar";
 import { AttendeeControls } from "./AttendeeControls";
 import { JoinControls } from "./JoinControls";
-
-/** The space that remains between the bar's content and an open keyboard. */
-const KEYBOARD_GAP = 12;
 
 interface Props {
   detail: EventDetail;
@@ -51,12 +46,9 @@ function PrimaryAction({ detail: { event, role }, phase }: Props): ReactElement 
 }
 
 export function EventActionBar(props: Props): ReactElement {
-  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: Math.max(0, bottom - KEYBOARD_GAP) }}>
-      <BottomBar>
-        <PrimaryAction {...props} />
-      </BottomBar>
-    </KeyboardStickyView>
+    <StickyBottomBar>
+      <PrimaryAction {...props} />
+    </StickyBottomBar>
   );
 }

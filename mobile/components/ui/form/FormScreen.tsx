@@ -1,10 +1,10 @@
 import { GUTTER } from "@constants/layout";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Problem } from "../Notice";
-import { BottomBar, PushedHeader, Screen, type HeaderProps } from "../Screen";
+import { PushedHeader, Screen, type HeaderProps } from "../Screen";
+import { StickyBottomBar } from "../StickyBottomBar";
 import type { Exit } from "./useExit";
 
 interface Props extends HeaderProps {
@@ -18,7 +18,6 @@ interface Props extends HeaderProps {
 }
 
 export function FormScreen({ header, exit, problem, footer, children, ...titles }: Props): ReactElement {
-  const { bottom } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   return (
     <Screen>
@@ -30,15 +29,10 @@ export function FormScreen({ header, exit, problem, footer, children, ...titles 
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: Math.max(0, bottom - 12) }}
-        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
-      >
-        <BottomBar>
-          <Problem message={problem} />
-          {footer}
-        </BottomBar>
-      </KeyboardStickyView>
+      <StickyBottomBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+        <Problem message={problem} />
+        {footer}
+      </StickyBottomBar>
       {exit?.question}
     </Screen>
   );
