@@ -3,8 +3,8 @@ import { splitFitment } from "@domain/catalog/fitment";
 import type { Part } from "@domain/catalog/part";
 import { useAction } from "@lib/data/useAction";
 import { compact } from "es-toolkit";
+import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
 import { PartStatusTag } from "../catalog/PartRow";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/Icon";
@@ -18,7 +18,7 @@ export function PartFacts({ part }: { part: Part }): ReactElement {
   const { url } = part;
   const category = CATEGORY_STYLES[part.category];
   const { product, fitment } = splitFitment(part.name);
-  const openUrl = useAction((productUrl: string) => Linking.openURL(productUrl));
+  const openLink = useAction(openURL);
   return (
     <Column gap={10}>
       <Row gap={12}>
@@ -43,7 +43,7 @@ export function PartFacts({ part }: { part: Part }): ReactElement {
             size="inline"
             icon="open-in-new"
             label="Product page"
-            onPress={() => openUrl.mutate(url)}
+            onPress={() => openLink.mutate(url)}
           />
         )}
       </Column>
