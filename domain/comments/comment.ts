@@ -20,6 +20,9 @@ export interface Comment {
   deleted: boolean;
 }
 
+/** The update that removes a comment. Its document remains, because replies refer to it. */
+export const REMOVED_COMMENT_FIELDS = { deleted: true, body: "" } as const;
+
 export type CommentKey = Pick<Comment, "vehicle_id" | "id">;
 
 export const MAX_EXCERPT_LENGTH = 140;

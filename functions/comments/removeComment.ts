@@ -1,4 +1,4 @@
-import type { CommentKey } from "@domain/comments/comment";
+import { REMOVED_COMMENT_FIELDS, type CommentKey } from "@domain/comments/comment";
 import { paths } from "@domain/store/paths";
 import { HttpsError } from "firebase-functions/https";
 import { docAt, readDoc, transact } from "../shared/firestore";
@@ -8,7 +8,7 @@ import { readVehicle } from "../vehicles/readVehicle";
 export function eraseComment({ vehicle_id, id }: CommentKey): Promise<void> {
   const path = paths.comment(vehicle_id, id);
   return transact(async (transaction) => {
-    if (await readDoc(path, transaction)) transaction.update(docAt(path), { deleted: true, body: "" });
+    if (await readDoc(path, transaction)) transaction.update(docAt(path), REMOVED_COMMENT_FIELDS);
   });
 }
 

@@ -2,7 +2,7 @@ import type { CommentDraft } from "@context/commentDrafts";
 import { useVisibleItems } from "@context/hiddenAuthors";
 import type { Profile } from "@domain/accounts/profile";
 import { removeCommentCall } from "@domain/comments/calls";
-import { commentBodySchema, type Comment } from "@domain/comments/comment";
+import { commentBodySchema, REMOVED_COMMENT_FIELDS, type Comment } from "@domain/comments/comment";
 import { paths } from "@domain/store/paths";
 import { orderBy, query, serverTimestamp } from "firebase/firestore";
 import { useMemo } from "react";
@@ -45,7 +45,7 @@ export async function postComment(
 /** Only its author can write a comment, so the vehicle's owner removes it through a callable. */
 export async function removeComment(uid: string, { id, vehicle_id, author_id }: Comment): Promise<void> {
   if (author_id === uid) {
-    await commit((batch) => batch.update(docAt(paths.comment(vehicle_id, id)), { deleted: true, body: "" }));
+    await commit((batch) => batch.update(docAt(paths.comment(vehicle_id, id)), REMOVED_COMMENT_FIELDS));
   } else {
     await callFunction(removeCommentCall, { vehicle_id, id });
   }
