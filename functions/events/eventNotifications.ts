@@ -3,9 +3,7 @@ import { formatLocation, getEventPlace, type CarEvent } from "@domain/events/eve
 import { hasPlaceChanged, hasTimeChanged } from "@domain/events/eventRules";
 import { formatPlace } from "@domain/events/place";
 import { formatSchedule } from "@domain/events/schedule";
-import { MAX_FILTER_VALUES } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
-import { chunk } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
 import {
   sendNotifications,
@@ -14,6 +12,7 @@ import {
 } from "../notifications/sendNotifications";
 import { eachPage } from "../shared/eachPage";
 import { collectionAt, readDoc } from "../shared/firestore";
+import { forEachVehicleIdBatch } from "../vehicles/forEachVehicleIdBatch";
 
 type Message = Pick<NotificationDraft, "kind" | "cause" | "detail" | "actor">;
 
@@ -76,12 +75,8 @@ export async function announcePublicEvent(services: NotificationServices, eventI
     detail: `${formatSchedule(event)} · ${formatPlace(getEventPlace(event))}`,
     actor: host,
   };
-  const vehicles = collectionAt(paths.vehicles).where("owner_id", "==", host.id).select();
-  await eachPage(vehicles, async (page) => {
-    const vehicleIds = page.map(({ id }) => id);
-    for (const batch of chunk(vehicleIds, MAX_FILTER_VALUES)) {
-      const follows = collectionAt(paths.follows).where("vehicle_id", "in", batch);
-      await notifyRecipients(services, event, message, { query: follows, uidField: "follower_id" });
-    }
+  await forEachVehicleIdBatch(host.id, (vehicleIds) => {
+    const follows = collectionAt(paths.follows).where("vehicle_id", "in", vehicleIds);
+    return notifyRecipients(services, event, message, { query: follows, uidField: "follower_id" });
   });
 }
