@@ -4,7 +4,7 @@ import "./phoneColumn.css";
 import { createApp } from "@wrenchfolio/mobile/createApp";
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
-import { httpMediaStore } from "../../release/app/services/httpMediaStore";
+import { createHttpMediaStore } from "../../release/app/services/httpMediaStore";
 import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
 import { emulatorClients } from "../stand-ins/emulatorClients";
 import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
@@ -27,7 +27,7 @@ const firebase = emulatorClients({ host: LOOPBACK, ports, persistence: browserLo
 const App = createApp({
   operator: DEMO_OPERATOR,
   firebase,
-  media: httpMediaStore(`http://${LOOPBACK}:${ports.photos}`, firebase.auth, putFile),
+  media: createHttpMediaStore(`http://${LOOPBACK}:${ports.photos}`, firebase.auth, putFile),
   push: createOutboxPushReceiver(firebase),
   sessionStorage,
   DatePicker,

@@ -3,7 +3,7 @@ import { getReactNativePersistence } from "firebase/auth";
 import { Linking } from "react-native";
 import { DatePicker } from "./services/DatePicker";
 import { files } from "./services/files";
-import { httpMediaStore } from "./services/httpMediaStore";
+import { createHttpMediaStore } from "./services/httpMediaStore";
 import { maps } from "./services/maps";
 import { notifications } from "./services/notifications";
 import { printer } from "./services/printer";
@@ -22,7 +22,7 @@ export function createNativeServices(
   return {
     operator,
     firebase,
-    media: httpMediaStore(photosUrl, firebase.auth, putFile),
+    media: createHttpMediaStore(photosUrl, firebase.auth, putFile),
     sessionStorage,
     DatePicker,
     maps,

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { PhotoSize } from "@domain/media/photos";
 import sharp from "sharp";
-import { httpMediaStore, type PutFile } from "../../release/app/services/httpMediaStore";
+import { createHttpMediaStore, type PutFile } from "../../release/app/services/httpMediaStore";
 import type { Client } from "./clients";
 
 const putFile: PutFile = async ({ uri }, url, { headers, signal }) => {
@@ -12,7 +12,7 @@ const putFile: PutFile = async ({ uri }, url, { headers, signal }) => {
 
 /** The app's MediaStore on Node, authenticated as `client`. */
 export function createPhotoClient(baseUrl: string, { auth }: Client) {
-  const store = httpMediaStore(baseUrl, auth, putFile);
+  const store = createHttpMediaStore(baseUrl, auth, putFile);
 
   async function download(url: string, size: PhotoSize = "card") {
     const token = await auth.currentUser?.getIdToken();

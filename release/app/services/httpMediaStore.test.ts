@@ -1,13 +1,13 @@
 import { Refusal } from "@utils/Refusal";
 import { delay } from "es-toolkit";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { httpMediaStore, IDLE_TIMEOUT_MS, type PutFile } from "./httpMediaStore";
+import { createHttpMediaStore, IDLE_TIMEOUT_MS, type PutFile } from "./httpMediaStore";
 
 const BASE_URL = "https://photos.example.com";
 const PHOTO_PATH = "uid/avatar/one";
 
 function createStore(putFile: PutFile) {
-  return httpMediaStore(BASE_URL, { currentUser: null }, putFile);
+  return createHttpMediaStore(BASE_URL, { currentUser: null }, putFile);
 }
 
 function uploadPhoto(putFile: PutFile, onProgress?: (fraction: number) => void) {

@@ -42,7 +42,7 @@ async function runWithIdleTimeout<Result>(
 }
 
 /** The client of the photo API at `baseUrl`. */
-export function httpMediaStore(
+export function createHttpMediaStore(
   baseUrl: string,
   auth: Pick<Auth, "currentUser">,
   putFile: PutFile,
