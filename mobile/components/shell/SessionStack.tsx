@@ -21,9 +21,9 @@ function useStage(): Stage | undefined {
 /** The one guard: only the routes of the current stage exist. */
 export function SessionStack(): ReactElement | null {
   // Between two stages the earlier screen stays, and at launch that is the splash.
-  const known = useStage();
-  const [stage, setStage] = useState(known);
-  if (known && known !== stage) setStage(known);
+  const currentStage = useStage();
+  const [stage, setStage] = useState(currentStage);
+  if (currentStage && currentStage !== stage) setStage(currentStage);
   useLinkAfterSignIn(stage && stage === "member");
 
   useEffect(() => {

@@ -25,7 +25,7 @@ const UNITS = [
   { value: "km", label: "Kilometers" },
 ];
 
-function startingValues(vehicle?: Vehicle): z.input<typeof vehicleFormSchema> {
+function getDefaultValues(vehicle?: Vehicle): z.input<typeof vehicleFormSchema> {
   return {
     year: String(vehicle?.year ?? ""),
     make: vehicle?.make ?? "",
@@ -57,7 +57,7 @@ function DeleteVehicle({ vehicle, exit }: { vehicle: Vehicle; exit: Exit }): Rea
 export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
   const me = useMe();
   const id = useRecordId(vehicle);
-  const form = useForm(vehicleFormSchema, startingValues(vehicle));
+  const form = useForm(vehicleFormSchema, getDefaultValues(vehicle));
   const photos = usePhotoDraft(
     photoDirectories.vehicle(me.id, id),
     vehicle?.photo_urls ?? [],
@@ -67,8 +67,8 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
   const { control } = form;
   const [make, model] = useWatch({ control, name: ["make", "model"] });
 
-  const save = form.submit(async (typed) => {
-    const fields = { ...typed, photo_urls: await photos.finish() };
+  const saveVehicle = form.submit(async (values) => {
+    const fields = { ...values, photo_urls: await photos.finish() };
     await (vehicle ? editVehicle(vehicle, fields) : addVehicle(me, id, fields));
     exit.leave(() => (vehicle ? router.dismissTo : router.replace)(`/vehicles/${id}`));
   });
@@ -79,7 +79,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
       subtitle={vehicle ? vehicleName(vehicle) : "Year, make and model are all it takes"}
       exit={exit}
       problem={form.problem}
-      footer={<Button label="Save" busy={form.saving} onPress={save} />}
+      footer={<Button label="Save" busy={form.saving} onPress={saveVehicle} />}
     >
       <PhotosField label="Photos" optional hasCover draft={photos} />
       <TextField control={control} name="year" label="Year" placeholder="1998" inputMode="numeric" />

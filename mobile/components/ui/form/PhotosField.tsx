@@ -28,20 +28,20 @@ export function PhotosField({
 }: Props): ReactElement {
   const styles = useStyles();
   const { photos, limit } = draft;
-  const [arranging, setArranging] = useState<string | null>(null);
-  const position = photos.findIndex(({ id }) => id === arranging);
-  const problems = new Set([...draft.pickErrors, ...photos.flatMap(({ failure }) => failure ?? [])]);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedIndex = photos.findIndex(({ id }) => id === selectedId);
+  const errorMessages = new Set([...draft.pickErrors, ...photos.flatMap(({ failure }) => failure ?? [])]);
 
-  const moveTo = (target: number) => (): void => {
-    if (arranging) draft.move(arranging, target);
-    setArranging(null);
+  const createMoveHandler = (targetIndex: number) => (): void => {
+    if (selectedId) draft.move(selectedId, targetIndex);
+    setSelectedId(null);
   };
 
   return (
     <Field
       {...look}
       note={limit > 1 && photos.length > 0 ? `${photos.length} / ${limit}` : undefined}
-      error={[...problems].join("\n")}
+      error={[...errorMessages].join("\n")}
     >
       <Row wrap gap={0} style={styles.grid}>
         {photos.map((photo, index) => (
@@ -50,7 +50,7 @@ export function PhotosField({
               photo={photo}
               name={limit > 1 ? `photo ${index + 1}` : look.label.toLowerCase()}
               isCover={hasCover && index === 0}
-              onArrange={photos.length > 1 ? () => setArranging(photo.id) : undefined}
+              onArrange={photos.length > 1 ? () => setSelectedId(photo.id) : undefined}
               onRetry={() => draft.retry(photo.id)}
               onRemove={() => draft.remove(photo.id)}
             />
@@ -70,17 +70,21 @@ export function PhotosField({
       {draft.permissionDenied && (
         <PermissionNotice message="Wrenchfolio needs access to your photos to add the ones you pick." />
       )}
-      {position >= 0 && (
-        <Sheet title={`Photo ${position + 1} of ${photos.length}`} onClose={() => setArranging(null)}>
+      {selectedIndex >= 0 && (
+        <Sheet title={`Photo ${selectedIndex + 1} of ${photos.length}`} onClose={() => setSelectedId(null)}>
           <Menu>
-            {hasCover && position > 0 && (
-              <MenuRow icon="star-outline" label="Make cover" onPress={moveTo(0)} />
+            {hasCover && selectedIndex > 0 && (
+              <MenuRow icon="star-outline" label="Make cover" onPress={createMoveHandler(0)} />
             )}
-            {position > 0 && (
-              <MenuRow icon="arrow-left" label="Move earlier" onPress={moveTo(position - 1)} />
+            {selectedIndex > 0 && (
+              <MenuRow
+                icon="arrow-left"
+                label="Move earlier"
+                onPress={createMoveHandler(selectedIndex - 1)}
+              />
             )}
-            {position < photos.length - 1 && (
-              <MenuRow icon="arrow-right" label="Move later" onPress={moveTo(position + 1)} />
+            {selectedIndex < photos.length - 1 && (
+              <MenuRow icon="arrow-right" label="Move later" onPress={createMoveHandler(selectedIndex + 1)} />
             )}
           </Menu>
         </Sheet>
