@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type ViewStyle } from "react-native";
 import { Icon } from "./Icon";
 import { square } from "./Layout";
-import { Tap, type TapProps } from "./Tap";
+import { ScalingTap, type TapProps } from "./Tap";
 import { Text } from "./Text";
 
 type Kind = "primary" | "secondary" | "tinted" | "danger" | "link" | "onPhoto";
@@ -64,7 +64,7 @@ export function Button({
   const colors = useColors();
   const { foreground } = KINDS[kind];
   return (
-    <Tap
+    <ScalingTap
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
@@ -80,7 +80,7 @@ export function Button({
       <Text variant={size === "large" ? "button" : "strong"} tone={foreground} centered>
         {label}
       </Text>
-    </Tap>
+    </ScalingTap>
   );
 }
 
@@ -101,7 +101,7 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   return (
-    <Tap
+    <ScalingTap
       aria-label={label}
       drawnSize={size}
       style={[square(size, RADIUS.full), useSurface(kind), style]}
@@ -112,7 +112,7 @@ export function IconButton({
         size={Math.min(Math.round(size * 0.58), MAX_ICON_SIZE)}
         tone={KINDS[kind].foreground}
       />
-    </Tap>
+    </ScalingTap>
   );
 }
 

@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactElement, ReactNode } from "react";
 import { Icon } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
@@ -21,9 +20,13 @@ interface Props extends Omit<TapProps, "children"> {
 }
 
 export function Checkbox({ label, isChecked, onChange, ...tap }: Props): ReactElement {
-  const toggle = (): void => {
-    void selectionAsync();
-    onChange(!isChecked);
-  };
-  return <Tap role="checkbox" aria-label={label} aria-checked={isChecked} onPress={toggle} {...tap} />;
+  return (
+    <Tap
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      {...tap}
+    />
+  );
 }

@@ -1,8 +1,8 @@
 import type { Tone } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { CARD_PADDING, RADIUS } from "@constants/layout";
+import { TRANSITION_TIMING } from "@constants/motion";
 import { themedStyles } from "@context/theme";
-import { selectionAsync } from "expo-haptics";
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -71,17 +71,13 @@ export interface SwitchRowProps extends Words {
 
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const slid = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? 20 : 0, { duration: 150 }) }],
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? 20 : 0, TRANSITION_TIMING) }],
   }));
-  const flip = (): void => {
-    void selectionAsync();
-    onChange(!value);
-  };
   return (
-    <BaseRow role="switch" aria-checked={value} onPress={flip} {...row}>
+    <BaseRow role="switch" aria-checked={value} onPress={() => onChange(!value)} {...row}>
       <View style={[styles.track, value && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, slid]} />
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </BaseRow>
   );

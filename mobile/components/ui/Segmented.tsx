@@ -1,45 +1,49 @@
 import { RADIUS } from "@constants/layout";
 import { themedStyles } from "@context/theme";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 import type { Choice } from "./options";
 import { useWellColor } from "./surface";
+import { useSlidingIndicator } from "./useSlidingIndicator";
 
 const HEIGHT = 36;
 
 export function Segmented<Value>({ label, options, value, onChange }: Choice<Value>): ReactElement {
   const styles = useStyles();
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const indicator = useSlidingIndicator(selectedIndex);
   return (
-    <Row
-      role="tablist"
-      aria-label={label}
-      gap={0}
-      style={[styles.track, { backgroundColor: useWellColor() }]}
-    >
-      {options.map((option) => {
-        const selected = option.value === value;
-        const tone = selected ? "white" : "text2";
-        return (
-          <Tap
-            key={option.label}
-            role="tab"
-            aria-label={option.label}
-            aria-selected={selected}
-            drawnSize={HEIGHT}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
-            <Text variant="strong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {option.label}
-            </Text>
-          </Tap>
-        );
-      })}
-    </Row>
+    <View style={[styles.track, { backgroundColor: useWellColor() }]}>
+      <Row role="tablist" aria-label={label} gap={0} align="stretch">
+        <Animated.View style={[styles.indicator, styles.selected, indicator.style]} />
+        {options.map((option, index) => {
+          const isSelected = index === selectedIndex;
+          const tone = isSelected ? "white" : "text2";
+          return (
+            <Tap
+              key={option.label}
+              role="tab"
+              aria-label={option.label}
+              aria-selected={isSelected}
+              drawnSize={HEIGHT}
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent }) => indicator.setItemLayout(index, nativeEvent.layout)}
+              style={[styles.segment, isSelected && !indicator.isMeasured && styles.selected]}
+            >
+              {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
+              <Text variant="strong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {option.label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </Row>
+    </View>
   );
 }
 
@@ -56,5 +60,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 8,
     borderRadius: RADIUS.tag,
   },
+  indicator: { position: "absolute", top: 0, bottom: 0, left: 0, borderRadius: RADIUS.tag },
   selected: { backgroundColor: colors.accent },
 }));

@@ -8,7 +8,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Carousel } from "react-native-reanimated-carousel";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { IconButton } from "../ui/Button";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
+import { PageDots } from "../ui/PageDots";
 import { Photo } from "../ui/Photo";
 import { PhotoViewer } from "../ui/PhotoViewer";
 import { Scrim } from "../ui/Scrim";
@@ -84,13 +85,7 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Scrim kind="hero" />
       </View>
       <Column style={styles.titles}>
-        {urls.length > 1 && (
-          <Row gap={4} style={styles.dots}>
-            {urls.map((url, index) => (
-              <View key={url} style={[styles.dot, index === activeIndex && styles.activeDot]} />
-            ))}
-          </Row>
-        )}
+        {urls.length > 1 && <PageDots count={urls.length} activeIndex={activeIndex} />}
         <Text
           role="heading"
           variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
@@ -130,7 +125,4 @@ const useStyles = themedStyles((colors) => ({
   galleryButton: { position: "absolute", right: GUTTER - 6, bottom: 14 },
   // The display style's line height is too tight for descenders.
   name: { paddingBottom: 3 },
-  dots: { paddingBottom: 4 },
-  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.white, opacity: 0.5 },
-  activeDot: { width: 18, opacity: 1 },
 }));

@@ -1,6 +1,5 @@
 import { CARD_PADDING, TAP_SIZE } from "@constants/layout";
 import { themedStyles } from "@context/theme";
-import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { Card } from "../Card";
@@ -25,10 +24,6 @@ export function RadioListField<Typed extends FieldValues, Value>({
   const styles = useStyles();
   const backgroundColor = useWellColor();
   const { field, fieldState } = useController({ control, name });
-  const selectValue = (value: string): void => {
-    void selectionAsync();
-    field.onChange(value);
-  };
   return (
     <Field {...look} error={fieldState.error?.message}>
       <Card flush role="radiogroup" aria-label={look.label} style={{ backgroundColor }}>
@@ -40,7 +35,7 @@ export function RadioListField<Typed extends FieldValues, Value>({
               role="radio"
               aria-label={label}
               aria-checked={isChecked}
-              onPress={() => selectValue(value)}
+              onPress={() => field.onChange(value)}
               style={[styles.row, index > 0 && styles.divided, isChecked && styles.checked]}
             >
               <Text variant="strong">{label}</Text>

@@ -1,6 +1,7 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { describeProblem } from "@lib/data/problems";
 import { randomUUID } from "expo-crypto";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useRef, useState } from "react";
 import {
   useForm as useHookForm,
@@ -17,6 +18,10 @@ export interface Form<Typed extends FieldValues, Value> extends UseFormReturn<Ty
   problem: string | null;
   /** A press handler that validates and saves, once however often it is tapped. */
   submit(save: (value: Value) => unknown): () => void;
+}
+
+function playErrorHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Error);
 }
 
 /** Every form: its schema turns what was typed into what is stored. */
@@ -37,8 +42,11 @@ export function useForm<Typed extends FieldValues, Value>(
     isSubmitting.current = true;
     setProblem(null);
     void form
-      .handleSubmit((value) => save(value))()
-      .catch((error: unknown) => setProblem(describeProblem(error)))
+      .handleSubmit((value) => save(value), playErrorHaptic)()
+      .catch((error: unknown) => {
+        setProblem(describeProblem(error));
+        playErrorHaptic();
+      })
       .finally(() => (isSubmitting.current = false));
   };
 
