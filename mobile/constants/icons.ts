@@ -1,3 +1,4 @@
-import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type glyphMap from "@assets/icons/glyphMap.json";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** Run `npm run icons:build` after using a new name from Material Design Icons. */
+export type IconName = keyof typeof glyphMap;

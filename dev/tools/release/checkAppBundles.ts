@@ -13,6 +13,8 @@ const OUTPUT_DIRECTORY = join(ROOT, ENTRY_DIRECTORY, "dist");
 /** Paths in the source maps are relative to the workspace root. */
 const DEVELOPMENT_SOURCE = /^\/(dev|test|bench)\//;
 
+const MAX_ASSET_BYTES = 2_200_000;
+
 type Platform = "ios" | "android";
 
 interface ExportMetadata {
@@ -25,8 +27,12 @@ function listFiles(directory: string, extension: string): string[] {
     .map((name) => join(OUTPUT_DIRECTORY, directory, name));
 }
 
-function formatTotalSize(files: string[]): string {
-  return `${(sumBy(files, (file) => statSync(file).size) / 1e6).toFixed(2)} MB`;
+function sumFileSizes(files: string[]): number {
+  return sumBy(files, (file) => statSync(file).size);
+}
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
 function readSourcePaths(sourceMapFile: string): string[] {
@@ -52,12 +58,21 @@ function checkBundle(platform: Platform): void {
   if (developmentSources.length > 0) {
     throw new Problem(`The ${platform} bundle contains development code: ${developmentSources.join(", ")}.`);
   }
-  const size = formatTotalSize(listFiles(directory, ".hbc"));
+  const size = formatMegabytes(sumFileSizes(listFiles(directory, ".hbc")));
   console.log(`${platform} Hermes bundle: ${size}, ${sources.length} modules, none from dev/`);
-  console.log(`${platform} fonts and images: ${formatTotalSize(listAssetFiles(platform))}`);
 }
 
-/** Exports the iOS and Android bundles, checks their sources and prints their sizes. */
+function checkAssets(platform: Platform): void {
+  const assetBytes = sumFileSizes(listAssetFiles(platform));
+  console.log(`${platform} fonts and images: ${formatMegabytes(assetBytes)}`);
+  if (assetBytes > MAX_ASSET_BYTES) {
+    throw new Problem(
+      `The ${platform} fonts and images exceed the budget of ${formatMegabytes(MAX_ASSET_BYTES)}.`,
+    );
+  }
+}
+
+/** Exports the iOS and Android bundles, prints their sizes, and checks their sources and the asset budget. */
 export async function checkAppBundles(): Promise<void> {
   const { cwd, env } = getExpoOptions(ENTRY_DIRECTORY);
   // The bundles are inspected and never run, so every setting gets a placeholder value.
@@ -67,6 +82,8 @@ export async function checkAppBundles(): Promise<void> {
     env: { ...env, ...settings },
     stdio: ["ignore", "ignore", "inherit"],
   });
-  checkBundle("ios");
-  checkBundle("android");
+  for (const platform of ["ios", "android"] as const) {
+    checkBundle(platform);
+    checkAssets(platform);
+  }
 }

@@ -3,7 +3,6 @@ import regular from "@assets/fonts/Barlow-Regular.ttf";
 import semibold from "@assets/fonts/Barlow-SemiBold.ttf";
 import { FONTS } from "@constants/typography";
 import { useColors, useScheme } from "@context/theme";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { queryClient } from "@lib/data/queryClient";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
@@ -13,13 +12,14 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { ICON_FONT_FILES } from "../ui/Icon";
 import { Toasts } from "../ui/Toasts";
 
 const FONT_FILES = {
   [FONTS.regular]: regular,
   [FONTS.semibold]: semibold,
   [FONTS.heavy]: heavy,
-  ...MaterialCommunityIcons.font,
+  ...ICON_FONT_FILES,
 };
 
 /** What every screen stands on: fonts, theme, server state, gestures, the keyboard and toasts. */

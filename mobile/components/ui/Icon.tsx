@@ -1,11 +1,17 @@
+import glyphMap from "@assets/icons/glyphMap.json";
+import iconFont from "@assets/icons/icons.ttf";
 import { getHueTones, type Hue, type Tone } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { RADIUS } from "@constants/layout";
 import { useColors } from "@context/theme";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import createIconSet from "@expo/vector-icons/createIconSet";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { square } from "./Layout";
+
+const Glyph = createIconSet(glyphMap, "wrenchfolio-icons", iconFont);
+
+export const ICON_FONT_FILES = Glyph.font;
 
 export function Icon({
   name,
@@ -16,7 +22,7 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactElement {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[tone]} />;
+  return <Glyph aria-hidden name={name} size={size} color={useColors()[tone]} />;
 }
 
 interface TileProps {
