@@ -1,7 +1,7 @@
 import { GUTTER } from "@constants/layout";
 import { themedStyles } from "@context/theme";
 import { useRef, useState, type ReactElement } from "react";
-import { Modal, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
@@ -10,6 +10,7 @@ import { Column, Row } from "./Layout";
 import { LightStatusBar } from "./LightStatusBar";
 import { Photo } from "./Photo";
 import { Scrim } from "./Scrim";
+import { StackableModal } from "./StackableModal";
 import { Text } from "./Text";
 
 interface Props {
@@ -26,7 +27,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Photos" onRequestClose={onClose}>
+    <StackableModal label="Photos" onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <LightStatusBar />
         <Gallery
@@ -76,7 +77,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
           />
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </StackableModal>
   );
 }
 

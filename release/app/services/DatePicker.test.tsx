@@ -4,6 +4,8 @@ import { Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { DatePicker } from "./DatePicker";
 
+jest.useFakeTimers();
+
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 async function openPicker(mode: "date" | "time", value: string | null) {
@@ -16,6 +18,7 @@ async function openPicker(mode: "date" | "time", value: string | null) {
     </SafeAreaInsetsContext>,
   );
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Starts" })));
+  if (Platform.OS === "ios") await screen.findByRole("button", { name: "Done" });
   return onChange;
 }
 

@@ -22,10 +22,10 @@ interface Props {
   onClose(): void;
 }
 
-export function PlateRegionSheet({ onSelect, onClose }: Props): ReactElement {
+function RegionSearch({ onSelect }: Pick<Props, "onSelect">): ReactElement {
   const [text, setText] = useState("");
   return (
-    <Sheet tall title="Where is the plate from?" onClose={onClose}>
+    <>
       <Column style={styles.section}>
         <SearchBox placeholder="State" value={text} onChangeText={setText} />
       </Column>
@@ -36,6 +36,14 @@ export function PlateRegionSheet({ onSelect, onClose }: Props): ReactElement {
           ))}
         </Menu>
       </ScrollView>
+    </>
+  );
+}
+
+export function PlateRegionSheet({ onSelect, onClose }: Props): ReactElement {
+  return (
+    <Sheet tall title="Where is the plate from?" onClose={onClose}>
+      <RegionSearch onSelect={onSelect} />
     </Sheet>
   );
 }

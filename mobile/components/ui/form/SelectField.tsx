@@ -1,7 +1,7 @@
 import { themedStyles } from "@context/theme";
 import { Picker } from "@react-native-picker/picker";
 import { useState, type ReactElement } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import { useController, useWatch, type FieldValues } from "react-hook-form";
 import { Platform, View } from "react-native";
 import { Button } from "../Button";
 import { Sheet } from "../Sheet";
@@ -19,13 +19,40 @@ interface Props<Typed extends FieldValues, Value> extends Bound<Typed, Value>, F
   options: readonly Option<string>[];
 }
 
+/** Watches the value itself: the iOS wheel spins back if `selectedValue` arrives a render late. */
+function OptionPicker<Typed extends FieldValues, Value>({
+  control,
+  name,
+  options,
+  label,
+  onChange,
+}: Props<Typed, Value> & { onChange(value: string): void }): ReactElement {
+  const styles = useStyles();
+  const fieldValue = useWatch({ control, name });
+  const selectedOption = options.find(({ value }) => value === fieldValue);
+  return (
+    <Picker
+      // The native pickers ignore `aria-label`.
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={selectedOption?.value ?? ""}
+      onValueChange={(value) => onChange(value)}
+      style={!IS_WHEEL && styles.unseen}
+      itemStyle={styles.item}
+    >
+      {(selectedOption ? options : [{ value: "", label: PROMPT }, ...options]).map((option) => (
+        <Picker.Item key={option.value} value={option.value} label={option.label} />
+      ))}
+    </Picker>
+  );
+}
+
 export function SelectField<Typed extends FieldValues, Value>({
   control,
   name,
   options,
   ...look
 }: Props<Typed, Value>): ReactElement {
-  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const chosen = options.find((option) => option.value === field.value);
@@ -41,18 +68,7 @@ export function SelectField<Typed extends FieldValues, Value>({
     />
   );
   const picker = (
-    <Picker
-      aria-label={look.label}
-      prompt={look.label}
-      selectedValue={chosen?.value ?? ""}
-      onValueChange={(value) => field.onChange(value)}
-      style={!IS_WHEEL && styles.unseen}
-      itemStyle={styles.item}
-    >
-      {(chosen ? options : [{ value: "", label: PROMPT }, ...options]).map(({ value, label }) => (
-        <Picker.Item key={value} value={value} label={label} />
-      ))}
-    </Picker>
+    <OptionPicker {...{ control, name, options }} label={look.label} onChange={field.onChange} />
   );
 
   return (
