@@ -3,7 +3,7 @@ import { useColors } from "@context/theme";
 import { shownData, type Paged } from "@lib/data/loadable";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from "react";
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from "react-native";
+import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
 import { ErrorState } from "./EmptyState";
 import { RowsSkeleton } from "./Skeleton";
@@ -11,7 +11,7 @@ import { RowsSkeleton } from "./Skeleton";
 /** Fewer items than this may not fill the screen, and then nobody could scroll to ask for more. */
 const MIN_SCROLLABLE_ITEM_COUNT = 8;
 
-type ForwardedProp = "getItemType" | "numColumns" | "onScroll" | "onScrollBeginDrag";
+type ForwardedProp = "getItemType" | "numColumns" | "onScroll";
 
 interface Props<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
   source: Paged<Item>;
@@ -23,6 +23,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
   skeleton?: ReactElement;
   empty: ReactElement;
   gap?: Space;
+  /** The height of a bar that covers the top of the list, which the refresh indicator must clear. */
+  refreshOffset?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -35,6 +37,7 @@ export function List<Item extends { id: string }>({
   skeleton = <RowsSkeleton />,
   empty,
   gap = 0,
+  refreshOffset,
   ...props
 }: Props<Item>): ReactElement {
   const colors = useColors();
@@ -75,9 +78,19 @@ export function List<Item extends { id: string }>({
       }
       onEndReached={error ? undefined : loadMore}
       onEndReachedThreshold={1.5}
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.text3} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={refresh}
+          tintColor={colors.text3}
+          colors={[colors.blue]}
+          progressBackgroundColor={colors.raised}
+          progressViewOffset={refreshOffset}
+        />
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       {...props}

@@ -18,6 +18,8 @@ export function ScrollScreen({ header, footer, children, ...headerProps }: Props
     <Screen>
       {header ?? <PushedHeader {...headerProps} />}
       <ScrollView
+        // Otherwise it captures the first tap in a descendant sheet whose keyboard is open.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom }}
       >
         {children}

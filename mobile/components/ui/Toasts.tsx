@@ -1,6 +1,7 @@
 import { GUTTER } from "@constants/layout";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { Card } from "./Card";
@@ -26,9 +27,12 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
 
 const CONFIG = { success: renderToast, error: renderToast };
 
-/** Where `toastDone` and `toastProblem` appear: above the tab bar and any bottom button. */
+/** Where `toastDone` and `toastProblem` appear: above the tab bar or keyboard, and any bottom button. */
 export function Toasts(): ReactElement {
-  return <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 140} />;
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
+  return <Toast config={CONFIG} position="bottom" bottomOffset={bottomInset + 140} />;
 }
 
 const styles = StyleSheet.create({ toast: { maxWidth: 360, marginHorizontal: GUTTER, paddingVertical: 10 } });

@@ -90,6 +90,7 @@ export function VehiclePage({ vehicle, sections, footer, children }: Props): Rea
         header={header}
         footer={section === sections[0] ? footer : undefined}
         empty={section.empty}
+        refreshOffset={barHeight}
         getItemType={(row) => row.type}
         renderItem={(row) => row.element}
         onScroll={({ nativeEvent: { contentOffset } }) => {

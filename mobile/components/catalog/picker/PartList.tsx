@@ -4,7 +4,7 @@ import type { Vehicle } from "@domain/vehicles/vehicle";
 import { useBuildLog } from "@lib/build-log/log";
 import { compact } from "es-toolkit";
 import type { ComponentProps, ReactElement } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { CardSlice } from "../../ui/Card";
 import { IconTile } from "../../ui/Icon";
 import { Row } from "../../ui/Layout";
@@ -69,7 +69,6 @@ export function PartList({ vehicle, onSelect, ...listProps }: Props): ReactEleme
   return (
     <List
       {...listProps}
-      onScrollBeginDrag={Keyboard.dismiss}
       renderItem={(part, position) => (
         <CardSlice {...position}>
           <ResultRow part={part} logTag={findLogTag(part)} onPress={() => onSelect(part)} />
