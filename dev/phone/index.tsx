@@ -1,5 +1,6 @@
 import { createApp } from "@wrenchfolio/mobile/createApp";
 import { authPersistence, createNativeServices } from "@wrenchfolio/release-app/nativeServices";
+import { syncNativeAppearance } from "@wrenchfolio/release-app/services/appearance";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
@@ -18,4 +19,5 @@ const App = createApp({
   push: createOutboxPushReceiver(firebase),
 });
 
+syncNativeAppearance();
 registerRootComponent(withDemoSignIn(App, firebase.auth));

@@ -6,6 +6,7 @@ import { initializeApp, type FirebaseOptions } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
 import { getFunctions } from "firebase/functions";
 import { authPersistence, createNativeServices } from "./nativeServices";
+import { syncNativeAppearance } from "./services/appearance";
 import { createFirestore } from "./services/firestore";
 
 const app = initializeApp(Constants.expoConfig?.extra?.firebase as FirebaseOptions);
@@ -17,4 +18,5 @@ const firebase = {
 const photosUrl = `https://${firebase.functions.region}-${app.options.projectId}.cloudfunctions.net/photos`;
 const operator = Constants.expoConfig?.extra?.operator as Operator;
 
+syncNativeAppearance();
 registerRootComponent(createApp(createNativeServices(firebase, photosUrl, operator)));
