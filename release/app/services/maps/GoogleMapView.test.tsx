@@ -19,12 +19,18 @@ function buildMap(props: Partial<MapViewProps> = {}) {
 function renderReadyMap(props?: Partial<MapViewProps>) {
   render(buildMap(props));
   fireEvent(screen.UNSAFE_getByType(MapView), "mapReady");
-  animateToRegion.mockClear();
 }
+
+beforeEach(() => animateToRegion.mockClear());
 
 test("the map uses the Google provider", () => {
   renderReadyMap();
   expect(screen.UNSAFE_getByType(MapView).props.provider).toBe("google");
+});
+
+test("the initial camera is not animated", () => {
+  renderReadyMap();
+  expect(animateToRegion).not.toHaveBeenCalled();
 });
 
 test("a new camera moves the map to a region that spans its diameter", () => {

@@ -7,6 +7,7 @@ import {
   type Circle,
   type Coordinates,
 } from "@domain/events/geo";
+import { isEqual } from "es-toolkit";
 import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, {
@@ -80,8 +81,13 @@ export function GoogleMapView({
   const animationMs = CAMERA_ANIMATION_MS[useReducedMotion() ? "reduced" : "normal"];
 
   const { lat, lng, radius_miles } = camera;
+  const appliedRegion = useRef(toRegion(camera));
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(toRegion({ lat, lng, radius_miles }), animationMs);
+    const region = toRegion({ lat, lng, radius_miles });
+    // Android can report `onMapReady` before layout, where `animateToRegion` throws and `initialRegion` does not.
+    if (!isReady || isEqual(region, appliedRegion.current)) return;
+    appliedRegion.current = region;
+    mapRef.current?.animateToRegion(region, animationMs);
   }, [isReady, lat, lng, radius_miles, animationMs]);
 
   return (
