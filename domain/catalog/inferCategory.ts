@@ -43,5 +43,6 @@ function matchSize(words: string[]): Category | null {
 export function inferCategory(text: string): Category | null {
   const [product = ""] = splitFitment(text).product.split(QUALIFIER);
   const words = listStems(text);
-  return matchLastKeyword(listStems(product)) ?? matchSize(words) ?? matchLastKeyword(words);
+  const productWords = product === text ? words : listStems(product);
+  return matchLastKeyword(productWords) ?? matchSize(words) ?? matchLastKeyword(words);
 }

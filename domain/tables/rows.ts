@@ -33,12 +33,16 @@ function cleanCell(cell: string): string {
 
 /** Papa Parse recognizes a quoted cell only if no space separates it from its delimiter. */
 function trimQuotedCells(text: string, delimiter: string): string {
+  if (!/ "|" /.test(text)) return text;
   return text.replace(new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*") *`, "g"), "$1$2");
 }
 
 /** Returns null unless `text` is exactly one well-formed row. */
 export function parseCells(text: string, delimiter: string): string[] | null {
-  const { data, errors } = Papa.parse<string[]>(trimQuotedCells(text, delimiter), { delimiter, newline: "\n" });
+  const { data, errors } = Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
+    delimiter,
+    newline: "\n",
+  });
   return errors.length > 0 || data.length > 1 ? null : (data[0] ?? []).map(cleanCell);
 }
 

@@ -17,6 +17,6 @@ export function tokenize(text: string): { words: string[]; years: string[] } {
 
 /** A word with a digit is returned unchanged: the "s" of "acr2245s" is not a plural. */
 export function singularize(word: string): string {
-  if (word.length < 4 || /\d|(?:ss|us|is)$/.test(word)) return word;
+  if (word.length < 4 || !word.endsWith("s") || /\d|(?:ss|us|is)$/.test(word)) return word;
   return word.replace(/(..)ies$/, "$1y").replace(/(ch|sh|x|ss)es$|s$/, "$1");
 }

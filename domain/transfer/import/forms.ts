@@ -1,10 +1,8 @@
 import { z } from "zod";
-import { parsedField } from "../../values/parsed";
 import { FIELD_LABELS, FIELDS } from "../fields";
-import { parseSourceText } from "../reader/parseSource";
 
 export const pasteFormSchema = z.object({
-  source: z.string().regex(/\S/, "Paste your list here, or choose a file").pipe(parsedField(parseSourceText)),
+  source: z.string().regex(/\S/, "Paste your list here, or choose a file"),
 });
 
 /** The form value of a column that fills no field. */

@@ -14,7 +14,10 @@ export interface MappedRow extends SourceRow {
 
 /** Several columns can fill the private notes. Those that the owner added are prefixed with their header. */
 function mapCells(cells: string[], source: Source, fields: ColumnFields): FieldTexts {
-  const getText = (column: number): string => unescapeCell(cells[column] ?? "");
+  const getText = (column: number): string => {
+    const cell = cells[column];
+    return cell ? unescapeCell(cell) : "";
+  };
   const notes = fields.flatMap((field, column) => {
     if (field !== "notes" || getText(column) === "") return [];
     return source.fields[column] === "notes"

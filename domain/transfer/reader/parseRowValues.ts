@@ -99,6 +99,7 @@ class RowParser {
   }
 
   parseEarlierPeriods(): string[] {
+    if (this.texts.earlier_periods === "") return [];
     const periods = this.texts.earlier_periods.split(/\s+/).filter(Boolean);
     if (earlierPeriodsSchema.safeParse(periods).success) return periods;
     this.addError("earlier_periods", "Write each period like 2022-04-01/2022-11-15");

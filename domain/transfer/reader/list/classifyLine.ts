@@ -1,3 +1,4 @@
+import { once } from "es-toolkit";
 import { inferCategory } from "../../../catalog/inferCategory";
 import { isKnownHeader } from "../headers";
 import { isPlainHeading, isSectionName, isTotalLabel } from "../headings";
@@ -27,11 +28,12 @@ export function isListTitle(firstName: string, precedesHeading: boolean): boolea
   return (precedesHeading || MODEL_YEAR.test(firstName)) && !inferCategory(firstName);
 }
 
-function isHeading(line: ListLine, name: string, nextLine: ListLine | undefined): boolean {
+function isHeading(line: ListLine, getName: () => string, nextLine: ListLine | undefined): boolean {
   if (line.isTitle) return true;
   const hasChildren = nextLine?.hasBullet === true && (!line.hasBullet || nextLine.indent > line.indent);
-  if (hasChildren && isSectionName(name)) return true;
+  if (hasChildren && isSectionName(getName())) return true;
   if (countPrices(line.text) > 0) return false;
+  const name = getName();
   if (line.text.endsWith(":")) return !line.hasBullet || isSectionName(name);
   if (line.hasBullet) return false;
   if (line.isEmphasized) return isSectionName(name) || nextLine?.isEmphasized === false;
@@ -45,13 +47,14 @@ function isHeading(line: ListLine, name: string, nextLine: ListLine | undefined)
 
 /** Returns why `line` is not a part, or null if it holds one or more. */
 export function classifyLine(line: ListLine, nextLine: ListLine | undefined): SkipReason | null {
-  const { name } = parseItem(line.text);
+  // `parseItem` is the slowest step of an import, and most priced lines are classified without it.
+  const getName = once(() => parseItem(line.text).name);
   const hasPrice = countPrices(line.text) > 0;
   if (isTotalLabel(getTextBeforePrice(line.text))) return "subtotal";
   if (!line.hasBullet && !line.isTitle) {
-    if (hasPrice && name === "" && line.followsBlankLine) return "subtotal";
-    if (!hasPrice && (name === "" || PROSE_PATTERNS.some((pattern) => pattern.test(line.text))))
+    if (hasPrice && line.followsBlankLine && getName() === "") return "subtotal";
+    if (!hasPrice && (getName() === "" || PROSE_PATTERNS.some((pattern) => pattern.test(line.text))))
       return "text";
   }
-  return isHeading(line, name, nextLine) ? "heading" : null;
+  return isHeading(line, getName, nextLine) ? "heading" : null;
 }

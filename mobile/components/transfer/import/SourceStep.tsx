@@ -1,10 +1,12 @@
 import { IMPORT_LIMITS } from "@domain/transfer/limits";
+import { parseSourceText } from "@domain/transfer/reader/parseSource";
 import type { Source } from "@domain/transfer/reader/source";
 import { formatCount } from "@domain/values/numbers";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { describeProblem } from "@lib/data/problems";
 import { pickSource } from "@lib/transfer/pickSource";
 import { useMutation } from "@tanstack/react-query";
+import { delay } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { formatVehicleLabel } from "../../catalog/formatVehicleLabel";
@@ -23,23 +25,31 @@ const EXAMPLE_LIST = `Suspension:
 Wheels:
 - 4x Enkei RPF1 17x9 +35`;
 
+const SPINNER_RENDER_MS = 50;
+
 const LIMITS_TEXT = `up to ${formatCount(IMPORT_LIMITS.rows)} parts and ${IMPORT_LIMITS.bytes / 1024 ** 2} MB`;
 
 interface Props {
   vehicle: Vehicle;
-  form: Form<{ source: string }, { source: Source }>;
+  form: Form<{ source: string }, { source: string }>;
   onRead(source: Source): void;
 }
 
 export function SourceStep({ vehicle, form, onRead }: Props): ReactElement {
   const picker = useMutation({ mutationFn: pickSource, onSuccess: (source) => source && onRead(source) });
+  // Parsing takes too long for the schema, which runs on each keystroke after the first submit.
+  const previewText = form.submit(async ({ source: text }) => {
+    // Lets the button's native spinner appear before parsing blocks the JavaScript thread.
+    await delay(SPINNER_RENDER_MS);
+    const source = parseSourceText(text);
+    if ("problem" in source) form.setError("source", { message: source.problem });
+    else onRead(source.value);
+  });
   return (
     <FormScreen
       header={<PushedHeader closes title="Import parts" subtitle={`to ${formatVehicleLabel(vehicle)}`} />}
       problem={form.problem}
-      footer={
-        <Button label="Preview" busy={form.saving} onPress={form.submit(({ source }) => onRead(source))} />
-      }
+      footer={<Button label="Preview" busy={form.saving || picker.isPending} onPress={previewText} />}
     >
       <Menu>
         <MenuRow
