@@ -1,6 +1,6 @@
 import { PALETTES, type Palette, type Scheme } from "@constants/colors";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -13,10 +13,18 @@ export const useThemeChoice = create<{ choice: ThemeChoice }>()(
   }),
 );
 
+function getSystemScheme(): Scheme {
+  return Appearance.getColorScheme() === "light" ? "light" : "dark";
+}
+
+// One subscription for the app, instead of one per `useColorScheme` call, so that all components switch together.
+const useSystemScheme = create(getSystemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(getSystemScheme()));
+
 export function useScheme(): Scheme {
   const { choice } = useThemeChoice();
-  const system = useColorScheme() === "light" ? "light" : "dark";
-  return choice === "system" ? system : choice;
+  const systemScheme = useSystemScheme();
+  return choice === "system" ? systemScheme : choice;
 }
 
 export function useColors(): Palette {
