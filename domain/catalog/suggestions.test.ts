@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { fitsModelYear, rankSuggestedPartIds } from "./suggestions";
+import { fitsModelYear, rankSuggestedPartIds, sortByFitment } from "./suggestions";
 
 const createBuild = (year: number, ...part_ids: string[]) => ({ id: `build-${year}`, year, part_ids });
 
@@ -25,4 +25,23 @@ test.each([
   ["Intake", true],
 ])("fitsModelYear of %j for 2022 is %s", (name, expected) => {
   expect(fitsModelYear({ name }, 2022)).toBe(expected);
+});
+
+describe("sortByFitment", () => {
+  function sortNames(...names: string[]) {
+    const parts = names.map((name) => ({ name }));
+    return sortByFitment(parts, { year: 2022, model: "WRX" }).map(({ name }) => name);
+  }
+
+  test("puts a part for the vehicle's model and year first", () => {
+    expect(sortNames("Intake", "Intake 2022+ BRZ", "Intake 2022+ WRX")[0]).toBe("Intake 2022+ WRX");
+  });
+
+  test("puts a part for other years of the model last", () => {
+    expect(sortNames("Intake 2008-2014 WRX", "Intake")).toEqual(["Intake", "Intake 2008-2014 WRX"]);
+  });
+
+  test("keeps the order of parts without a fitment", () => {
+    expect(sortNames("Seat", "Gauge")).toEqual(["Seat", "Gauge"]);
+  });
 });

@@ -1,4 +1,4 @@
-import { countBy, difference, sortBy, uniq } from "es-toolkit";
+import { countBy, difference, isSubset, partition, sortBy, uniq } from "es-toolkit";
 import type { Vehicle } from "../vehicles/vehicle";
 import { tokenize } from "./search/tokenize";
 
@@ -22,4 +22,17 @@ export function rankSuggestedPartIds(vehicle: Build, otherBuilds: Build[]): stri
 export function fitsModelYear(part: { name: string }, year: number): boolean {
   const { years } = tokenize(part.name);
   return years.length === 0 || years.includes(String(year));
+}
+
+/** Puts the parts that name the vehicle's model first, and those for other model years last. Ties keep their order. */
+export function sortByFitment<Item extends { name: string }>(
+  parts: Item[],
+  vehicle: Pick<Vehicle, "year" | "model">,
+): Item[] {
+  const modelWords = tokenize(vehicle.model).words;
+  const [candidates, otherYearParts] = partition(parts, (part) => fitsModelYear(part, vehicle.year));
+  const [modelParts, otherParts] = partition(candidates, ({ name }) =>
+    isSubset(tokenize(name).words, modelWords),
+  );
+  return [...modelParts, ...otherParts, ...otherYearParts];
 }

@@ -4,11 +4,11 @@ import { buildModelKey } from "@domain/discovery/listing";
 import { paths } from "@domain/store/paths";
 import { withFigures, type StoredVehicle, type Vehicle } from "@domain/vehicles/vehicle";
 import { useQuery } from "@tanstack/react-query";
-import { sortBy } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { orderBy, query, where } from "firebase/firestore";
 import { collectionAt, readPage } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
-import { buildPartsQuery } from "./searchCatalog";
+import { readPart } from "../discovery/part";
 
 const SAMPLED_BUILD_COUNT = 20;
 const MAX_SUGGESTIONS = 15;
@@ -24,12 +24,9 @@ async function readSuggestedParts(vehicle: Vehicle): Promise<Part[]> {
     SAMPLED_BUILD_COUNT,
   );
   const partIds = rankSuggestedPartIds(vehicle, builds.items.map(withFigures)).slice(0, MAX_SUGGESTIONS);
-  if (partIds.length === 0) return [];
-  const { items } = await readPage<Part>(query(buildPartsQuery({}), where("id", "in", partIds)));
-  return sortBy(
-    items.filter((part) => fitsModelYear(part, vehicle.year)),
-    [({ id }) => partIds.indexOf(id)],
-  );
+  // Reads by id cost the same as an `in` query, for which the emulator takes seconds on a large catalog.
+  const parts = compact(await Promise.all(partIds.map(readPart)));
+  return parts.filter((part) => part.status === "verified" && fitsModelYear(part, vehicle.year));
 }
 
 /** The parts that the most followed public builds of the same model run. */

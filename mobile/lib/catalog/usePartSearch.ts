@@ -3,7 +3,9 @@ import type { Part, StoredPart } from "@domain/catalog/part";
 import { matchesFilter } from "@domain/catalog/partFilter";
 import { findRelaxedSearch } from "@domain/catalog/search/relaxSearch";
 import { planQueries, type PartSearch } from "@domain/catalog/search/runSearch";
+import { sortByFitment } from "@domain/catalog/suggestions";
 import { paths } from "@domain/store/paths";
+import type { Vehicle } from "@domain/vehicles/vehicle";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { query, where } from "firebase/firestore";
 import { useMemo } from "react";
@@ -22,8 +24,17 @@ export interface PartSearchResults extends Paged<Part> {
   isOutdated: boolean;
 }
 
+interface PartSearchOptions {
+  enabled?: boolean;
+  /** Sorts by fitment to this vehicle. Each page is sorted separately, so loading the next one moves no row. */
+  vehicle?: Vehicle;
+}
+
 /** Each search has its own cache entry, so a late response never replaces a newer one. */
-export function usePartSearch(search: PartSearch, { enabled = true } = {}): PartSearchResults {
+export function usePartSearch(
+  search: PartSearch,
+  { enabled = true, vehicle }: PartSearchOptions = {},
+): PartSearchResults {
   const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey: [CATALOG_KEY, "search", search],
     queryFn: ({ pageParam }): Promise<SearchPage> => pageParam?.() ?? searchCatalog(search),
@@ -35,7 +46,10 @@ export function usePartSearch(search: PartSearch, { enabled = true } = {}): Part
     enabled,
   });
   return {
-    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    data: useMemo(
+      () => data?.pages.flatMap(({ items }) => (vehicle ? sortByFitment(items, vehicle) : items)),
+      [data, vehicle],
+    ),
     error,
     refetch,
     loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,

@@ -7,7 +7,7 @@ import type { Loadable } from "../data/loadable";
 import { isDenied } from "../data/problems";
 
 /** Returns null for a missing part and for another user's unverified part: the rules deny both alike. */
-async function readPart(id: string): Promise<Part | null> {
+export async function readPart(id: string): Promise<Part | null> {
   if (!idSchema.safeParse(id).success) return null;
   try {
     return await readDoc<Part>(paths.part(id));

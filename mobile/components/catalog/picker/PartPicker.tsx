@@ -31,7 +31,7 @@ interface Props extends PartSelectionProps {
 /** The search box, its filters and the list of parts below them. */
 export function PartPicker({ vehicle, state, inputRef, fallbackAction, onSelect }: Props): ReactElement {
   const { search, isIdle } = state;
-  const catalogResults = usePartSearch(search, { enabled: !isIdle });
+  const catalogResults = usePartSearch(search, { enabled: !isIdle, vehicle });
   const pendingParts = useOwnPendingParts(search);
   const { data: verifiedParts } = catalogResults;
   const results = {
