@@ -66,7 +66,7 @@ export function InstallSheet({
   );
   const header = (
     <PartHeading part={part} lines={2}>
-      {isAlreadyLogged && <Tag label="Already in this log" />}
+      {isAlreadyLogged && <Tag label="Already in this build" />}
     </PartHeading>
   );
   return (

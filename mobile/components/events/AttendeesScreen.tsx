@@ -88,7 +88,7 @@ export function AttendeesScreen({ detail }: { detail: EventDetail }): ReactEleme
       title="Nobody has joined yet"
       message="Share the link to get the word out."
     >
-      <ShareButton kind="primary" title={event.title} route={`/events/${event.id}`} />
+      <ShareButton label="Share event" title={event.title} route={`/events/${event.id}`} />
     </EmptyState>
   );
 

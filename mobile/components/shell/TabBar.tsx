@@ -8,11 +8,21 @@ import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
 
-const TABS: { name: string; label: string; idle: IconName; active: IconName; size?: number }[] = [
+interface Tab {
+  name: string;
+  label: string;
+  idle: IconName;
+  active: IconName;
+  size?: number;
+  /** For a label that is wider than a fifth of the narrowest screen. */
+  minWidth?: number;
+}
+
+const TABS: Tab[] = [
   { name: "index", label: "Feed", idle: "view-dashboard-outline", active: "view-dashboard" },
   { name: "garage", label: "Garage", idle: "garage-variant", active: "garage-variant", size: 31 },
   { name: "events", label: "Events", idle: "calendar-month-outline", active: "calendar-month" },
-  { name: "notifications", label: "Notifications", idle: "bell-outline", active: "bell" },
+  { name: "notifications", label: "Notifications", idle: "bell-outline", active: "bell", minWidth: 74 },
   { name: "profile", label: "Profile", idle: "account-circle-outline", active: "account-circle" },
 ];
 
@@ -21,27 +31,27 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, label, idle, active, size = 26 }) => {
-        const route = state.routes.find((each) => each.name === name);
+      {TABS.map(({ name, label, idle, active, size = 26, minWidth }) => {
+        const route = state.routes.find((candidate) => candidate.name === name);
         if (!route) return null;
-        const selected = route === state.routes[state.index];
-        const tone = selected ? "blue" : "text3";
+        const isSelected = route === state.routes[state.index];
+        const tone = isSelected ? "blue" : "text3";
         const badge = descriptors[route.key]?.options.tabBarBadge;
-        const open = (): void => {
+        const openTab = (): void => {
           navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-          if (!selected) navigation.navigate(name);
+          if (!isSelected) navigation.navigate(name);
         };
         return (
           <Tap
             key={name}
             role="tab"
-            aria-selected={selected}
+            aria-selected={isSelected}
             aria-label={badge ? `${label}, ${badge} unread` : label}
-            onPress={open}
-            style={styles.tab}
+            onPress={openTab}
+            style={[styles.tab, { minWidth }]}
           >
             <View style={styles.icon}>
-              <Icon name={selected ? active : idle} size={size} tone={tone} />
+              <Icon name={isSelected ? active : idle} size={size} tone={tone} />
             </View>
             <Text variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {label}
@@ -62,7 +72,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  tab: { flexGrow: 1, minWidth: 56, alignItems: "center", paddingTop: 5, paddingBottom: 4 },
+  tab: { flex: 1, alignItems: "center", paddingTop: 5, paddingBottom: 4 },
   icon: { height: 31, justifyContent: "center" },
   badge: {
     position: "absolute",

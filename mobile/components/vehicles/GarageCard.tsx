@@ -36,26 +36,28 @@ export function GarageCard({ vehicle, totals }: { vehicle: Vehicle; totals?: Bui
           <VehicleCover vehicle={vehicle} />
           <Scrim kind="card" />
           <Row>{vehicle.previously_owned && <Tag icon="history" label="Previously owned" />}</Row>
-          <Row align="flex-end">
-            <Column grow>
-              <Text variant="heading" tone="white" numberOfLines={1}>
-                {vehicleName(vehicle)}
-              </Text>
-              {specs !== "" && (
-                <Text variant="detailStrong" tone="photoText2" numberOfLines={1}>
-                  {specs}
-                </Text>
+          <Column>
+            <Text variant="heading" tone="white" numberOfLines={1}>
+              {vehicleName(vehicle)}
+            </Text>
+            <Row>
+              <Column grow>
+                {specs !== "" && (
+                  <Text variant="detailStrong" tone="photoText2" numberOfLines={1}>
+                    {specs}
+                  </Text>
+                )}
+              </Column>
+              {totals && totals.spent_cents > 0 && (
+                <Row gap={4}>
+                  <Icon name="lock" size={14} tone="photoMoney" />
+                  <Text variant="cardTitle" tone="photoMoney">
+                    {formatDollars(totals.spent_cents)}
+                  </Text>
+                </Row>
               )}
-            </Column>
-            {totals && totals.spent_cents > 0 && (
-              <Row gap={4}>
-                <Icon name="lock" size={14} tone="photoMoney" />
-                <Text variant="cardTitle" tone="photoMoney">
-                  {formatDollars(totals.spent_cents)}
-                </Text>
-              </Row>
-            )}
-          </Row>
+            </Row>
+          </Column>
         </View>
         <Row spread wrap gap={4} style={styles.counts}>
           <Count icon="wrench-outline" count={(totals ?? vehicle).part_count} noun="part" />

@@ -1,4 +1,5 @@
 import { GUTTER, TAP_SIZE } from "@constants/layout";
+import type { TypeVariant } from "@constants/typography";
 import { themedStyles } from "@context/theme";
 import { specLine, vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { router } from "expo-router";
@@ -20,10 +21,17 @@ import { VehicleCover } from "./VehicleCover";
 const PHOTO_ASPECT = 4 / 3;
 /** Extra height below the photo, so that the title does not cover the vehicle. */
 const TITLE_BAND_HEIGHT = 44;
-const MAX_LARGE_NAME_LENGTH = 14;
+const MAX_DISPLAY_NAME_LENGTH = 14;
+const MAX_TITLE_NAME_LENGTH = 24;
 
 export function useHeroHeight(): number {
   return useSafeAreaFrame().width / PHOTO_ASPECT + TITLE_BAND_HEIGHT;
+}
+
+/** A longer name gets a smaller variant, so that it fits two lines at 320 points. */
+function getNameVariant(name: string): TypeVariant {
+  if (name.length <= MAX_DISPLAY_NAME_LENGTH) return "display";
+  return name.length <= MAX_TITLE_NAME_LENGTH ? "title" : "heading";
 }
 
 function Slide({ url, label, onOpen }: { url: string; label: string; onOpen(): void }): ReactElement {
@@ -88,7 +96,7 @@ export function VehicleHero({ vehicle }: { vehicle: Vehicle }): ReactElement {
         {urls.length > 1 && <PageDots count={urls.length} activeIndex={activeIndex} />}
         <Text
           role="heading"
-          variant={name.length > MAX_LARGE_NAME_LENGTH ? "title" : "display"}
+          variant={getNameVariant(name)}
           tone="white"
           numberOfLines={2}
           style={styles.name}

@@ -9,7 +9,6 @@ import { EmptyState } from "../../ui/EmptyState";
 import { FloatingButton } from "../../ui/FloatingButton";
 import { Row } from "../../ui/Layout";
 import type { SectionRow, VehicleSection } from "../../vehicles/section";
-import { AddMilestoneButton } from "./AddMilestoneButton";
 import { PartsHeader } from "./PartsHeader";
 import { createCategoryRows, createUnfittedRows } from "./recordRows";
 
@@ -59,7 +58,12 @@ export function usePartsSection(vehicle: Vehicle): VehicleSection {
     ),
     pinned: isOwner && (
       <>
-        <AddMilestoneButton vehicleId={vehicle.id} />
+        <FloatingButton
+          isSecondary
+          icon="flag-plus"
+          label="Add milestone"
+          onPress={() => router.navigate(`/vehicles/${vehicle.id}/milestones/new`)}
+        />
         <FloatingButton icon="wrench" label="Add part" onPress={openPicker} />
       </>
     ),

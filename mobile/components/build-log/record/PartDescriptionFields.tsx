@@ -20,7 +20,7 @@ export function PartDescriptionFields<Values extends { part: PartDescriptionValu
   });
   return (
     <>
-      <TextField {...bindField("name")} label="Name" placeholder="Home-made aluminum skid plate" />
+      <TextField {...bindField("name")} label="Name" placeholder="Homemade aluminum skid plate" />
       <SelectField {...bindField("category")} label="Category" options={optionsOf(CATEGORY_STYLES)} />
       <Row gap={12} align="flex-start">
         <TextField {...bindField("brand")} label="Source" placeholder="Junkyard" optional grow />

@@ -66,7 +66,7 @@ export function AddPartScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
             <Text variant="cardTitle">{"Can't find it?"}</Text>
             <Tap drawnSize={18} onPress={openOneOffForm}>
               <Text variant="detailStrong" tone="blue">
-                Log a one-off
+                Add a one-off
               </Text>
             </Tap>
           </Column>

@@ -17,6 +17,8 @@ import { getStatusTags } from "../eventTags";
 
 /** A longer description follows the time and the place, so that it cannot push them off the screen. */
 const MAX_LEAD_LENGTH = 140;
+/** A longer title uses the smaller text variant, for the same reason. */
+const MAX_LARGE_TITLE_LENGTH = 40;
 
 function InfoRow({
   icon,
@@ -69,7 +71,7 @@ export function EventSummary({ detail, now }: { detail: EventDetail; now: Instan
         ))}
       </Row>
       <Column gap={4}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}>
           {event.title}
         </Text>
         {isDescriptionShort && description}

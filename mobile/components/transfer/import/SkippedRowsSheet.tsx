@@ -18,7 +18,7 @@ export function SkippedRowsSheet({ draft, onClose }: { draft: ImportDraft; onClo
   return (
     <ListSheet
       title="Headings and totals"
-      description="These rows don't look like parts. Tick any that is one."
+      description="These rows don't look like parts. Select any that are."
       items={draft.modList.skippedRows}
       renderItem={({ index, number, label, reason }) => {
         const isRestored = restoredIndexes.includes(index);
