@@ -10,8 +10,9 @@ import { range } from "es-toolkit";
 import { collectionAt, readDoc, readDocs } from "../support/admin";
 import { expect, goOffline, goOnline, test } from "../support/browser";
 import { createMilestone, createRecord } from "../support/buildLog";
-import { getButton, getTextField } from "../support/locators";
+import { getButton, getLink, getTextField } from "../support/locators";
 import { makeMember, type Member } from "../support/members";
+import { getPartSearchBox } from "../support/partPicker";
 import { makePart } from "../support/parts";
 import { createJpegFiles } from "../support/vehicleForm";
 import { makeVehicle } from "../support/vehicles";
@@ -31,10 +32,6 @@ function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
-function getLink(page: Page, name: string | RegExp) {
-  return page.getByRole("link", { name });
-}
-
 function getGroup(page: Page, name: string) {
   return page.getByRole("group", { name, exact: true });
 }
@@ -45,7 +42,7 @@ function openTab(page: Page, name: string) {
 
 async function pickPart(page: Page, part: Part) {
   await getButton(page, "Add part").click();
-  await page.getByRole("searchbox", { name: "Search parts" }).fill(part.brand);
+  await getPartSearchBox(page).fill(part.brand);
   await page.getByRole("button", { name: new RegExp(`${part.brand}.*${part.name}`) }).click();
 }
 

@@ -8,12 +8,11 @@ import { collectionAt, docAt, readDoc, readDocs } from "../support/admin";
 import { expect, goOffline, test } from "../support/browser";
 import { createMilestone, createRecord } from "../support/buildLog";
 import { createComment, createFollow } from "../support/community";
-import { getButton } from "../support/locators";
+import { getButton, getLink } from "../support/locators";
 import { makeMember, unique } from "../support/members";
 import { makePart } from "../support/parts";
 import { makeVehicle } from "../support/vehicles";
 
-const getLink = (page: Page, name: string) => page.getByRole("link", { name });
 const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
 const readDeviceStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 

@@ -7,3 +7,7 @@ export function getButton(scope: Page | Locator, name: string) {
 export function getTextField(scope: Page | Locator, name: string) {
   return scope.getByRole("textbox", { name, exact: true });
 }
+
+export function getLink(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole("link", { name });
+}
