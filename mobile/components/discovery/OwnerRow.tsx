@@ -1,6 +1,7 @@
 import { countOf } from "@domain/values/numbers";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { useIsFollowed } from "@lib/discovery/follows";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -13,6 +14,7 @@ import { FollowButton } from "./FollowButton";
 /** The owner, follower count and Follow button of another user's vehicle. */
 export function OwnerRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { owner_handle, owner_avatar_url, follower_count } = vehicle;
+  const isNarrow = useIsNarrow();
   const followState = useIsFollowed(vehicle.id);
   // Following is idempotent, so the button can offer it even if the current state failed to load.
   const isFollowed = followState.data ?? (followState.error ? false : undefined);
@@ -23,7 +25,8 @@ export function OwnerRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Column grow>
           <Text variant="strong" numberOfLines={1}>{`@${owner_handle}`}</Text>
           <Text variant="detail" tone="text2" numberOfLines={1}>
-            {`${countOf(follower_count, "follower")} on this build`}
+            {countOf(follower_count, "follower")}
+            {!isNarrow && " on this build"}
           </Text>
         </Column>
       </Tap>
