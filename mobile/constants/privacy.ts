@@ -14,14 +14,14 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     title: "Your account",
     paragraphs: [
       "We keep your email, your handle, when you joined and accepted the guidelines, and any picture or bio you add. A password is stored only as a hash.",
-      "Anyone signed in can see your handle, picture and bio. Members and moderators never see your email.",
+      "Anyone signed in can see your handle, picture, bio and join date, and whether you're a moderator or suspended. Members and moderators never see your email.",
     ],
   },
   {
     icon: "garage-variant",
     title: "Your garage",
     paragraphs: [
-      "While it's public, anyone signed in can see your vehicles, milestones and photos, and the parts you've installed or removed with their notes. While it's private, only you can.",
+      "While it's public, anyone signed in can see your vehicles, milestones and photos, and the parts you've installed or removed with their notes. While it's private, no other member or moderator can.",
       "Costs, receipts, private notes, and planned or ordered parts are never shown on your public build.",
       "Moderators see a custom part you submit, with your handle, even if your garage is private. If they approve it, it joins the catalog without your name.",
     ],
@@ -54,7 +54,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     icon: "shield-check-outline",
     title: "Reports and blocks",
     paragraphs: [
-      "Only moderators can read a report. It holds your account's ID, your reason and a copy of the reported text, and is deleted once it's reviewed.",
+      "Only moderators can read a report. It holds your account's ID, what you wrote and a copy of the reported text, and is deleted once it's reviewed.",
       "We don't notify someone you block, but they can work it out, because your content disappears for them too.",
     ],
   },

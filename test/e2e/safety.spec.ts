@@ -154,7 +154,7 @@ test("blocking hides a user until they are unblocked in Settings", async ({ sign
   await getButton(page, `Unblock @${other.handle}`).click();
   await expect(page.getByText("Nobody is blocked")).toBeVisible();
   await page.goto(`/vehicles/${id}`);
-  await expect(page.getByText(nickname)).toBeVisible();
+  await expect(page.getByRole("heading", { name: nickname })).toBeVisible();
 });
 
 test("a blocked user no longer sees the blocker's comments, attendance or events", async ({ signIn }) => {
@@ -173,4 +173,22 @@ test("a blocked user no longer sees the blocker's comments, attendance or events
   await expect(page.getByText(`@${blocker.handle}`)).toBeHidden();
   await page.goto(`/events/${(await storeEvent(blocker, { is_public: false })).id}`);
   await expect(page.getByText("This isn't available")).toBeVisible();
+});
+
+test("a moderator can open the build of a user who blocked them", async ({ signIn }) => {
+  const [moderator, blocker, blocked] = await Promise.all([
+    makeMember({ moderator: true }),
+    makeMember(),
+    makeMember(),
+  ]);
+  const { id } = await makeVehicle(blocker, { nickname: "Under Review" });
+  await blockUser(blocker, { user_id: moderator.id });
+  await blockUser(moderator, { user_id: blocked.id });
+  // Once this shows, both blocks are in the offline copy that the next start uses.
+  const page = await signIn(moderator, `/users/${blocked.handle}`);
+  await expect(page.getByText(`You blocked @${blocked.handle}`)).toBeVisible();
+
+  await page.goto(`/vehicles/${id}`);
+
+  await expect(page.getByRole("heading", { name: "Under Review" })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { CARD_GAP } from "@constants/layout";
-import { useBlocks } from "@lib/safety/blocks";
+import { selectOwnBlocks, useBlocks } from "@lib/safety/blocks";
 import { goBack } from "@utils/navigation";
 import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
@@ -17,12 +17,8 @@ import { UnblockButton } from "./UnblockButton";
 /** Lists the users whom the signed-in user has blocked. */
 export function BlockList(): ReactElement {
   const { data, error, refetch } = useBlocks({ enabled: true });
-  const ownBlocks = data?.filter(({ is_blocker }) => is_blocker);
-  const source = {
-    data: ownBlocks && sortBy(ownBlocks, [({ handle }) => handle.toLowerCase()]),
-    error,
-    refetch,
-  };
+  const ownBlocks = data && sortBy(selectOwnBlocks(data), [({ handle }) => handle.toLowerCase()]);
+  const source = { data: ownBlocks, error, refetch };
   return (
     <List
       source={source}

@@ -16,15 +16,21 @@ import { invalidateEventLists } from "../events/eventLists";
 
 const BLOCKS_KEY = mirroredKey("essential", "blocks");
 
+export function selectOwnBlocks(blocks: Block[]): Block[] {
+  return blocks.filter(({ is_blocker }) => is_blocker);
+}
+
 /**
  * Returns the user's blocks in both directions. `listenToBlocks` supplies them, so this makes no request of its
  * own unless `enabled`, which a screen needs to report a connection error.
  */
 export function useBlocks({ enabled = false } = {}): Loadable<Block[]> {
-  const uid = useMe().id;
+  const { id: uid, is_moderator } = useMe();
   return useQuery({
     queryKey: BLOCKS_KEY,
     queryFn: () => readAll<Block>(collectionAt(paths.blocks(uid))),
+    // Otherwise a user could hide reported content from review by blocking the moderators.
+    select: is_moderator ? selectOwnBlocks : undefined,
     enabled,
   });
 }
