@@ -22,9 +22,9 @@ function removeFollowsAndComments({ ownerId, actorId }: UserPair): Promise<void>
     for (const ids of chunk(vehicleIds, MAX_IN_FILTER_VALUES)) {
       await deleteEach(follows.where("vehicle_id", "in", ids).select());
       // Otherwise they would stay public on a vehicle whose owner can no longer see or remove them.
-      await writeEach(comments.where("vehicle_id", "in", ids).select(), (batch, { ref }) =>
-        batch.update(ref, { deleted: true, body: "" }),
-      );
+      await writeEach(comments.where("vehicle_id", "in", ids).select("deleted"), (batch, comment) => {
+        if (!comment.get("deleted")) batch.update(comment.ref, { deleted: true, body: "" });
+      });
     }
   });
 }
