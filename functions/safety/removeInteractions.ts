@@ -1,12 +1,11 @@
+import { REMOVED_COMMENT_FIELDS } from "@domain/comments/comment";
 import { paths } from "@domain/store/paths";
-import { chunk } from "es-toolkit";
 import { getFirestore } from "firebase-admin/firestore";
 import { queryCommentsByAuthor } from "../comments/queryCommentsByAuthor";
 import { removeAttendance } from "../events/removeAttendance";
 import { deleteEach, eachPage, writeEach } from "../shared/eachPage";
 import { collectionAt, docAt } from "../shared/firestore";
-
-const MAX_IN_FILTER_VALUES = 30;
+import { forEachVehicleIdBatch } from "../vehicles/forEachVehicleIdBatch";
 
 interface UserPair {
   ownerId: string;
@@ -14,18 +13,14 @@ interface UserPair {
 }
 
 function removeFollowsAndComments({ ownerId, actorId }: UserPair): Promise<void> {
-  const vehicles = collectionAt(paths.vehicles).where("owner_id", "==", ownerId);
   const follows = collectionAt(paths.follows).where("follower_id", "==", actorId);
   const comments = queryCommentsByAuthor(actorId);
-  return eachPage(vehicles.select(), async (page) => {
-    const vehicleIds = page.map(({ id }) => id);
-    for (const ids of chunk(vehicleIds, MAX_IN_FILTER_VALUES)) {
-      await deleteEach(follows.where("vehicle_id", "in", ids).select());
-      // Otherwise they would stay public on a vehicle whose owner can no longer see or remove them.
-      await writeEach(comments.where("vehicle_id", "in", ids).select("deleted"), (batch, comment) => {
-        if (!comment.get("deleted")) batch.update(comment.ref, { deleted: true, body: "" });
-      });
-    }
+  return forEachVehicleIdBatch(ownerId, async (vehicleIds) => {
+    await deleteEach(follows.where("vehicle_id", "in", vehicleIds).select());
+    // Otherwise they would stay public on a vehicle whose owner can no longer see or remove them.
+    await writeEach(comments.where("vehicle_id", "in", vehicleIds).select("deleted"), (batch, comment) => {
+      if (!comment.get("deleted")) batch.update(comment.ref, REMOVED_COMMENT_FIELDS);
+    });
   });
 }
 

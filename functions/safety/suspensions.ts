@@ -54,7 +54,7 @@ async function withdrawFromEvents(uid: string): Promise<void> {
   );
 }
 
-/** Applies the current suspension state to comments, events and notifications. `sweepGarage` handles vehicles. */
+/** Applies the current suspension state to comments, events and notifications. `finishVisibilityChange` handles vehicles. */
 export async function syncSuspension(uid: string): Promise<void> {
   if (!(await readDoc(paths.suspension(uid)))) return restoreComments(uid);
   await withholdComments(uid);

@@ -1,10 +1,11 @@
 // Each page's transaction reads the suspension again, so concurrent runs converge on its latest state.
-import type { Comment } from "@domain/comments/comment";
+import { REMOVED_COMMENT_FIELDS, type Comment } from "@domain/comments/comment";
 import { paths } from "@domain/store/paths";
+import { compact } from "es-toolkit";
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { queryCommentsByAuthor } from "../comments/queryCommentsByAuthor";
 import { eachPage } from "../shared/eachPage";
-import { collectionAt, contentOf, docAt, readDoc, transact } from "../shared/firestore";
+import { collectionAt, docAt, readDoc, readDocsByPath, transact } from "../shared/firestore";
 
 type WithheldComment = Pick<Comment, "id" | "vehicle_id" | "body">;
 
@@ -12,8 +13,8 @@ async function readExisting<Document>(
   transaction: Transaction,
   page: { ref: DocumentReference }[],
 ): Promise<Document[]> {
-  const snapshots = await transaction.getAll(...page.map(({ ref }) => ref));
-  return snapshots.flatMap((snapshot) => contentOf<Document>(snapshot) ?? []);
+  const documentPaths = page.map(({ ref }) => ref.path);
+  return compact(await readDocsByPath<Document>(documentPaths, transaction));
 }
 
 /** Marks the comments of `uid` as removed, and moves their text to documents that no client can read. */
@@ -25,7 +26,7 @@ export function withholdComments(uid: string): Promise<void> {
         if (deleted) continue;
         const withheld: WithheldComment = { id, vehicle_id, body };
         transaction.set(docAt(paths.withheldComment(uid, vehicle_id, id)), withheld);
-        transaction.update(docAt(paths.comment(vehicle_id, id)), { deleted: true, body: "" });
+        transaction.update(docAt(paths.comment(vehicle_id, id)), REMOVED_COMMENT_FIELDS);
       }
     }),
   );
