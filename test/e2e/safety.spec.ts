@@ -1,5 +1,6 @@
 import { blockUser } from "@functions/safety/blocks";
 import { suspendUser } from "@functions/safety/suspensions";
+import { DEMO_OPERATOR } from "../../dev/stand-ins/demoOperator";
 import { expect, goOffline, goOnline, test } from "../support/browser";
 import { createComment } from "../support/community";
 import { storeAttendees, storeEvent } from "../support/events";
@@ -15,7 +16,7 @@ test("the guidelines and the privacy page are readable before sign-up", async ({
   await getButton(page, "Back").click();
 
   await page.getByRole("link", { name: "Privacy" }).click();
-  await expect(page.getByText("support@wrenchfolio.test")).toBeVisible();
+  await expect(page.getByText(DEMO_OPERATOR.email)).toBeVisible();
 });
 
 test("sign-up requires the guidelines and an acceptable handle", async ({ signIn }) => {
