@@ -38,12 +38,19 @@ export function NewProfileForm(): ReactElement {
       setError("handle", { message: describeProblem(error) }, { shouldFocus: true });
     }
   });
+  // The checkbox is in the footer, so that it and its error are visible without scrolling.
+  const footer = (
+    <>
+      <CheckboxField
+        control={control}
+        name="accepted_guidelines"
+        label="I agree to the community guidelines"
+      />
+      <Button label="Open my garage" busy={saving} onPress={saveProfile} />
+    </>
+  );
   return (
-    <FormScreen
-      header={<Column style={{ height: 24 }} />}
-      problem={problem}
-      footer={<Button label="Open my garage" busy={saving} onPress={saveProfile} />}
-    >
+    <FormScreen header={<Column style={{ height: 24 }} />} problem={problem} footer={footer}>
       <FormIntro
         title="Pick your handle"
         message="It goes on your builds and comments, and it's yours for good."
@@ -65,11 +72,6 @@ export function NewProfileForm(): ReactElement {
         label="Your garage"
         hint="You can change this any time"
         options={VISIBILITIES}
-      />
-      <CheckboxField
-        control={control}
-        name="accepted_guidelines"
-        label="I agree to the community guidelines"
       />
       <PolicyLinks />
       <Row>
