@@ -6,6 +6,7 @@ import { buildCost, buildMilestone, buildRecord } from "../support/buildLogFixtu
 export const SAMPLE_ID = "sample";
 export const SAMPLE_DAY = "2024-05-04";
 export const VISITOR_ID = "visitor";
+export const SUSPENDED_ID = "suspended";
 
 const id = SAMPLE_ID;
 const created_at = Date.now();
@@ -65,6 +66,13 @@ const event = {
 export const DOCUMENTS: Record<string, object> = {
   [paths.profile(id)]: buildProfile(id),
   [paths.profile(VISITOR_ID)]: buildProfile(VISITOR_ID),
+  [paths.profile(SUSPENDED_ID)]: { ...buildProfile(SUSPENDED_ID), suspended: true },
+  [paths.suspension(SUSPENDED_ID)]: {
+    id: SUSPENDED_ID,
+    handle: SUSPENDED_ID,
+    violation: "spam",
+    suspended_at: 0,
+  },
   [paths.vehicle(id)]: {
     id,
     owner_id: id,

@@ -7,7 +7,7 @@ import { queryClient } from "@lib/data/queryClient";
 import { act, renderRouter, screen } from "expo-router/testing-library";
 import { DEMO_OPERATOR } from "../../dev/stand-ins/demoOperator";
 import { createNativeServices } from "../../release/app/nativeServices";
-import { SAMPLE_DAY, SAMPLE_ID, VISITOR_ID } from "./documents";
+import { SAMPLE_DAY, SAMPLE_ID, SUSPENDED_ID, VISITOR_ID } from "./documents";
 
 jest.mock("firebase/firestore", () => ({
   ...jest.requireActual("firebase/firestore"),
@@ -95,6 +95,21 @@ describe("signed out", () => {
 test.each(authPaths)("%s redirects a member to the feed", async (path) => {
   await renderRoute(path, SAMPLE_ID);
   expect(screen).toHavePathname("/");
+});
+
+test.each(listRoutePaths("about"))("/about%s renders while signed out", async (path) => {
+  await renderRoute(`/about${path}`, null);
+  expect(screen).toHavePathname(`/about${path}`);
+});
+
+test.each([SAMPLE_ID, SUSPENDED_ID, "new-account"])("/delete-account renders for the uid %s", async (uid) => {
+  await renderRoute("/delete-account", uid);
+  expect(screen.getByRole("heading", { name: "Delete account" })).toBeOnTheScreen();
+});
+
+test("a suspended account is redirected to the reason for its suspension", async () => {
+  await renderRoute("/garage", SUSPENDED_ID);
+  expect(screen.getByText("No spam or scams")).toBeOnTheScreen();
 });
 
 test("an account without a profile is redirected to the first run", async () => {
