@@ -5,6 +5,7 @@ import { getServices } from "@context/services";
 import { useColors } from "@context/theme";
 import { useOnline } from "@lib/data/connection";
 import { shownData, type Loadable } from "@lib/data/loadable";
+import { useIosAnnouncement } from "@utils/useIosAnnouncement";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "./Icon";
@@ -53,6 +54,7 @@ export function Notice({ hue, icon, title, message, action }: Props): ReactEleme
 }
 
 export function Problem({ message }: { message: string | null | undefined }): ReactElement | null {
+  useIosAnnouncement(message);
   return message ? <Notice hue="red" icon="alert-circle-outline" message={message} /> : null;
 }
 

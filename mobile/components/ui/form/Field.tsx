@@ -1,4 +1,5 @@
 import type { IconName } from "@constants/icons";
+import { useIosAnnouncement } from "@utils/useIosAnnouncement";
 import type { ReactElement, ReactNode } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { Icon } from "../Icon";
@@ -34,6 +35,7 @@ export function Field({
   error,
   children,
 }: FieldLook & { error?: string; children: ReactNode }): ReactElement {
+  useIosAnnouncement(error);
   const aside = note ?? (optional ? "Optional" : undefined);
   return (
     <Column gap={6} grow={grow}>
