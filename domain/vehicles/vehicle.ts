@@ -115,9 +115,10 @@ export function vehicleName(vehicle: Named): string {
   return vehicle.nickname ?? modelName(vehicle);
 }
 
-/** What `vehicleName` leaves unsaid: "2022 Subaru WRX Premium · 31,480 mi". */
+/** The details that `vehicleName` omits: "2022 Subaru WRX Premium · 31,480 mi". A no-break space precedes the unit. */
 export function specLine(vehicle: Named & Pick<Vehicle, "odometer" | "odometer_unit">): string {
   const identity = [vehicle.nickname && modelName(vehicle), vehicle.trim].filter(Boolean).join(" ");
-  const reading = vehicle.odometer !== null && `${formatCount(vehicle.odometer)} ${vehicle.odometer_unit}`;
+  const reading =
+    vehicle.odometer !== null && `${formatCount(vehicle.odometer)}\u00A0${vehicle.odometer_unit}`;
   return [identity, reading].filter(Boolean).join(" · ");
 }

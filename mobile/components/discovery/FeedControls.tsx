@@ -15,7 +15,9 @@ import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
 import { FeedFilterSheet, SORT_STYLES } from "./FeedFilterSheet";
 
-export const SEARCH_PLACEHOLDER = "Search make, model or handle";
+export const SEARCH_LABEL = "Search make, model or handle";
+/** Shorter than `SEARCH_LABEL`, so that it fits at 320 points. */
+export const SEARCH_PLACEHOLDER = "Make, model or handle";
 
 const MAKE_CHIP_COUNT = 12;
 const POPULAR_MAKES = suggestMakes("");
@@ -24,7 +26,7 @@ const POPULAR_MAKES = suggestMakes("");
 function SearchRow(button: ComponentProps<typeof IconButton>): ReactElement {
   return (
     <Row>
-      <Tap aria-label={SEARCH_PLACEHOLDER} style={styles.search} onPress={() => router.navigate("/search")}>
+      <Tap aria-label={SEARCH_LABEL} style={styles.search} onPress={() => router.navigate("/search")}>
         <InputFrame icon="magnify">
           <Text tone="text3" numberOfLines={1} style={styles.placeholder}>
             {SEARCH_PLACEHOLDER}

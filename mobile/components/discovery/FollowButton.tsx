@@ -17,10 +17,12 @@ interface Props {
   /** Undefined while loading, which disables the button. */
   isFollowed: boolean | undefined;
   isOnPhoto?: boolean;
+  /** Keeps the label below `MIN_LABELED_WIDTH`. */
+  isAlwaysLabeled?: boolean;
 }
 
 /** Renders nothing for the user's own build. */
-export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElement | null {
+export function FollowButton({ build, isFollowed, isOnPhoto, isAlwaysLabeled }: Props): ReactElement | null {
   const styles = useStyles();
   const isNarrow = useIsNarrow(MIN_LABELED_WIDTH);
   const uid = useMe().id;
@@ -42,7 +44,7 @@ export function FollowButton({ build, isFollowed, isOnPhoto }: Props): ReactElem
     style: isFollowed && isOnPhoto && styles.outlined,
     onPress: toggleFollow,
   } as const;
-  return isNarrow ? (
+  return isNarrow && !isAlwaysLabeled ? (
     <IconButton label={accessibilityLabel} {...buttonProps} />
   ) : (
     <Button size="pill" label={label} aria-label={accessibilityLabel} {...buttonProps} />

@@ -8,7 +8,7 @@ import { IconButton } from "../ui/Button";
 import { SearchBox } from "../ui/InputBox";
 import { Column, Row } from "../ui/Layout";
 import { Screen } from "../ui/Screen";
-import { SEARCH_PLACEHOLDER } from "./FeedControls";
+import { SEARCH_LABEL, SEARCH_PLACEHOLDER } from "./FeedControls";
 import { SearchHints } from "./SearchHints";
 import { SearchResults } from "./SearchResults";
 
@@ -24,6 +24,7 @@ export function SearchScreen(): ReactElement {
         <Column grow>
           <SearchBox
             autoFocus
+            aria-label={SEARCH_LABEL}
             placeholder={SEARCH_PLACEHOLDER}
             value={inputText}
             onChangeText={setInputText}

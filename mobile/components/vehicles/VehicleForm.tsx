@@ -96,7 +96,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
         control={control}
         name="model"
         label="Model"
-        placeholder="Supra"
+        placeholder={make === "" ? "Supra" : undefined}
         autoCapitalize="words"
         autoCorrect={false}
         suggestions={suggestModels(make, model)}
