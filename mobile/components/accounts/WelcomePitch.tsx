@@ -1,5 +1,6 @@
 import picture from "@assets/images/welcome.jpg";
 import { themedStyles, useColors } from "@context/theme";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
@@ -11,11 +12,12 @@ import { Logo } from "../ui/Logo";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 
-/** What the app is, above the ways in. */
+/** The welcome illustration and tagline. `children` are the sign-up and sign-in actions. */
 export function WelcomePitch({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { photoShade } = useColors();
   const { bottom } = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   return (
     <Screen bleed>
       <LightStatusBar />
@@ -36,9 +38,9 @@ export function WelcomePitch({ children }: { children: ReactNode }): ReactElemen
             </Row>
           </LinearGradient>
         </View>
-        <Column gap={24} style={[styles.words, { paddingBottom: bottom + 20 }]}>
+        <Column gap={24} style={[styles.content, { paddingBottom: bottom + 20 }]}>
           <Column gap={8}>
-            <Text role="heading" variant="display">
+            <Text role="heading" variant={isNarrow ? "title" : "display"}>
               {"Every part.\nEvery milestone."}
             </Text>
             <Text variant="lead" tone="text2">
@@ -56,5 +58,5 @@ const useStyles = themedStyles((colors) => ({
   page: { flexGrow: 1 },
   picture: { flex: 1, minHeight: 240, justifyContent: "flex-end", backgroundColor: colors.photoShade },
   fade: { paddingHorizontal: 20, paddingTop: 40, paddingBottom: 12 },
-  words: { paddingHorizontal: 20, paddingTop: 14 },
+  content: { paddingHorizontal: 20, paddingTop: 14 },
 }));

@@ -40,7 +40,8 @@ const useStyles = themedStyles((colors) => ({
   },
   padded: { padding: CARD_PADDING },
   dashed: { backgroundColor: colors.canvas, borderColor: colors.edge, borderStyle: "dashed" },
-  continued: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  continuing: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  continued: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  // The divider is the next row's top border. FlashList can overlap rows by a point, which hides a bottom border.
+  continuing: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { height: 1, backgroundColor: colors.line },
 }));

@@ -30,4 +30,5 @@ export function PickedValue({ icon, text, placeholder, invalid, chevron }: Props
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: 12 } });
+// The fixed line height gives the value and the placeholder the height of a text field.
+const styles = StyleSheet.create({ text: { flex: 1, lineHeight: 20, paddingVertical: 12 } });
