@@ -5,6 +5,7 @@ import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
 import type { Change } from "../shared/triggers";
 import { eraseVehicle } from "./deleteVehicle";
+import { readVehicle } from "./readVehicle";
 import { updateVehicleListing } from "./updateVehicleListing";
 
 const LISTING_SOURCE_FIELDS = ["year", "make", "model", "trim", "nickname"] as const;
@@ -14,8 +15,11 @@ export async function handleVehicleChange(
   { before, after }: Change<StoredVehicle>,
 ): Promise<void> {
   if (!after) return;
-  // Completes a deletion whose call was interrupted.
-  if (after.deleting) return eraseVehicle(media, after);
+  if (after.deleting) {
+    // Completes an interrupted deletion, unless the event is redelivered after a new vehicle took the id.
+    if (!(await readVehicle(after.id))) await eraseVehicle(media, after);
+    return;
+  }
 
   if (LISTING_SOURCE_FIELDS.some((field) => before?.[field] !== after[field]))
     await updateVehicleListing(after.id);
