@@ -1,3 +1,4 @@
+import { resetCache } from "@lib/accounts/session";
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
 import { Button } from "../ui/Button";
@@ -14,7 +15,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
           title="Wrenchfolio stalled"
           message="Everything you saved is safe. Start it up again."
         >
-          <Button label="Restart" icon="refresh" onPress={() => void retry()} />
+          <Button label="Restart" icon="refresh" onPress={() => void resetCache().then(retry)} />
         </EmptyState>
       </Column>
     </Screen>

@@ -2,7 +2,7 @@ import { useAccountState, type Account } from "@context/account";
 import { getServices } from "@context/services";
 import { useSession } from "@context/session";
 import type { Credentials } from "@domain/accounts/credentials";
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { toastProblem } from "@utils/toast";
 import {
   createUserWithEmailAndPassword,
@@ -11,12 +11,12 @@ import {
   signInWithEmailAndPassword,
   type User,
 } from "firebase/auth";
-import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { switchMirror } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
 import { sendRead, sendWrite } from "../data/request";
 import { validateSession } from "../data/validateSession";
 import { discardAllReminders } from "../events/reminders";
+import { clearPhotoCache } from "../media/clearPhotoCache";
 import { clearPushToken } from "../notifications/pushToken";
 
 const LAST_UID_KEY = "last-uid";
@@ -24,8 +24,27 @@ const LAST_UID_KEY = "last-uid";
 /** Leads the uid in `useSession` while that user's offline cache is loading. */
 let targetUid: string | null | undefined;
 
+/** A full or failing device storage must not interrupt a sign-in or a sign-out. */
+function logStorageFailure(error: unknown): void {
+  console.warn("Failed to update the device storage", error);
+}
+
+function storeLastUid(uid: string | null): Promise<void> {
+  const { sessionStorage } = getServices();
+  const update = uid ? sessionStorage.setItem(LAST_UID_KEY, uid) : sessionStorage.removeItem(LAST_UID_KEY);
+  return update.catch(logStorageFailure);
+}
+
+/** Clears the user data that the device does not keep per uid. */
+function clearSharedDeviceData(): void {
+  void discardAllReminders();
+  clearPhotoCache().catch(logStorageFailure);
+}
+
 async function switchUser(uid: string | null): Promise<void> {
   if (uid === targetUid) return;
+  // A signed-out start clears too, because the app can be closed while its session is expired.
+  if (targetUid || !uid) clearSharedDeviceData();
   targetUid = uid;
   // Unmounts the previous user's screens first, so that none of them refills the cache.
   if (useSession.getState().uid) useSession.setState({ uid: null, token: null });
@@ -41,23 +60,21 @@ function getAccount({ email, emailVerified, providerData }: User): Account {
 /** Keeps the screens mounted under a sign-in prompt, so that unsaved input survives. */
 async function suspendSession(): Promise<void> {
   useAccountState.setState({ prompt: "sessionExpired" });
-  // Without a token the rules would reject, and so terminate, every snapshot listener.
-  void disableNetwork(getServices().firebase.db);
   // The next start must not show this user's cached data.
-  await getServices().sessionStorage.removeItem(LAST_UID_KEY);
+  await storeLastUid(null);
 }
 
 function resumeSession(): void {
   if (useAccountState.getState().prompt !== "sessionExpired") return;
   useAccountState.setState({ prompt: null });
-  void enableNetwork(getServices().firebase.db).then(() => queryClient.invalidateQueries());
+  void queryClient.invalidateQueries();
 }
 
 async function handleSignedIn(user: User): Promise<void> {
   useAccountState.setState({ account: getAccount(user) });
   await switchUser(user.uid);
   resumeSession();
-  await getServices().sessionStorage.setItem(LAST_UID_KEY, user.uid);
+  await storeLastUid(user.uid);
   // An expired token cannot be refreshed offline. Auth notifies again after the refresh.
   const token = await user.getIdToken().catch(() => null);
   if (token && user.uid === targetUid) useSession.setState({ token });
@@ -66,8 +83,7 @@ async function handleSignedIn(user: User): Promise<void> {
 async function clearSession(): Promise<void> {
   await switchUser(null);
   resumeSession();
-  await getServices().sessionStorage.removeItem(LAST_UID_KEY);
-  await discardAllReminders();
+  await storeLastUid(null);
 }
 
 async function handleSignedOut(): Promise<void> {
@@ -87,6 +103,16 @@ export async function startSession(): Promise<void> {
   focusManager.subscribe((isFocused) => {
     if (isFocused) void validateSession();
   });
+}
+
+/**
+ * Empties the query cache and its offline copy, so that cached data of an unexpected shape cannot crash every
+ * start. Does nothing offline, where the data could not be read again.
+ */
+export async function resetCache(): Promise<void> {
+  if (!targetUid || !onlineManager.isOnline()) return;
+  await switchMirror(null);
+  await switchMirror(targetUid);
 }
 
 export async function signUp({ email, password }: Credentials): Promise<void> {

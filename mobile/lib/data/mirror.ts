@@ -28,6 +28,8 @@ function inTurn(step: () => Promise<void>): Promise<void> {
 async function restore(store: Store, tier: Tier): Promise<void> {
   for (const entry of await store.load(tier)) {
     const { key, data } = entry.value;
+    // A corrupt entry can still be valid JSON.
+    if (!Array.isArray(key)) continue;
     openedAt.set(hashKey(key), entry.openedAt);
     showEarly(key, data);
   }
