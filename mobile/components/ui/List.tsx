@@ -25,6 +25,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
   gap?: Space;
   /** The height of a bar that covers the top of the list, which the refresh indicator must clear. */
   refreshOffset?: number;
+  /** Keeps a scroll offset reachable when there are few items. */
+  minContentHeight?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -38,6 +40,7 @@ export function List<Item extends { id: string }>({
   empty,
   gap = 0,
   refreshOffset,
+  minContentHeight,
   ...props
 }: Props<Item>): ReactElement {
   const colors = useColors();
@@ -92,7 +95,7 @@ export function List<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { minHeight: minContentHeight }]}
       {...props}
     />
   );

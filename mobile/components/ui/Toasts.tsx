@@ -1,6 +1,6 @@
 import { GUTTER } from "@constants/layout";
+import { themedStyles } from "@context/theme";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
@@ -9,20 +9,20 @@ import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
-  if (!isVisible) return null;
+function ToastCard({ isError, message }: { isError: boolean; message?: string }): ReactElement {
+  const styles = useStyles();
   return (
-    <Card role="status" style={styles.toast}>
+    <Card role="status" style={[styles.toast, isError ? styles.error : styles.success]}>
       <Row>
-        {type === "error" ? (
-          <Icon name="alert-circle" tone="red" />
-        ) : (
-          <Icon name="check-circle" tone="green" />
-        )}
-        <Text variant="strong">{text1}</Text>
+        {isError ? <Icon name="alert-circle" tone="red" /> : <Icon name="check-circle" tone="green" />}
+        <Text variant="strong">{message}</Text>
       </Row>
     </Card>
   );
+}
+
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+  return isVisible ? <ToastCard isError={type === "error"} message={text1} /> : null;
 }
 
 const CONFIG = { success: renderToast, error: renderToast };
@@ -35,4 +35,8 @@ export function Toasts(): ReactElement {
   return <Toast config={CONFIG} position="bottom" bottomOffset={bottomInset + 140} />;
 }
 
-const styles = StyleSheet.create({ toast: { maxWidth: 360, marginHorizontal: GUTTER, paddingVertical: 10 } });
+const useStyles = themedStyles((colors) => ({
+  toast: { maxWidth: 360, marginHorizontal: GUTTER, paddingVertical: 10 },
+  success: { backgroundColor: colors.greenTint, borderColor: colors.green },
+  error: { backgroundColor: colors.redTint, borderColor: colors.red },
+}));

@@ -4,7 +4,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
 import { ConnectionBanner } from "../ui/Notice";
@@ -35,6 +35,7 @@ export function VehiclePage({ vehicle, sections, footer, children }: Props): Rea
   const source = { ...section.rows, refetch: () => Promise.all([refetchVehicle(), section.rows.refetch()]) };
 
   const listRef = useRef<FlashListRef<SectionRow>>(null);
+  const screenHeight = useSafeAreaFrame().height;
   const barHeight = useSafeAreaInsets().top + VEHICLE_BAR_HEIGHT;
   const solidBarOffset = useHeroHeight() - HERO_TITLE_HEIGHT - barHeight;
   const [segmentsOffset, setSegmentsOffset] = useState<number | null>(null);
@@ -91,6 +92,8 @@ export function VehiclePage({ vehicle, sections, footer, children }: Props): Rea
         footer={section === sections[0] ? footer : undefined}
         empty={section.empty}
         refreshOffset={barHeight}
+        // Otherwise switching to a short section would jump back to the hero.
+        minContentHeight={(segmentsOffset ?? 0) + screenHeight}
         getItemType={(row) => row.type}
         renderItem={(row) => row.element}
         onScroll={({ nativeEvent: { contentOffset } }) => {
