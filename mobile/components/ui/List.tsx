@@ -15,7 +15,7 @@ type ForwardedProp = "getItemType" | "numColumns" | "onScroll";
 
 interface Props<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
   source: Paged<Item>;
-  /** `place` is what a `CardSlice` needs. */
+  /** `position` is what a `CardSlice` needs. */
   renderItem(item: Item, position: { first: boolean; last: boolean }, index: number): ReactElement;
   header?: ReactElement;
   /** Follows the last item. */
