@@ -69,7 +69,7 @@ describe("display names", () => {
     };
     expect([vehicleName(vehicle), specLine(vehicle)]).toEqual([
       "Smokey",
-      "1998 Toyota Supra Turbo · 88,200 km",
+      "1998 Toyota Supra Turbo · 88,200\u00A0km",
     ]);
   });
 });

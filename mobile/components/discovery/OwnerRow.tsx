@@ -30,7 +30,7 @@ export function OwnerRow({ vehicle }: { vehicle: Vehicle }): ReactElement {
           </Text>
         </Column>
       </Tap>
-      <FollowButton build={vehicle} isFollowed={isFollowed} />
+      <FollowButton isAlwaysLabeled build={vehicle} isFollowed={isFollowed} />
     </Row>
   );
 }
