@@ -52,7 +52,7 @@ export function PreviewHeader({ draft }: { draft: ImportDraft }): ReactElement {
         <Notice
           hue="blue"
           icon="check-all"
-          message={`Unticked ${countOf(loggedCount, "part")} already in this build.`}
+          message={`Left out ${countOf(loggedCount, "part")} already in this build.`}
         />
       )}
       {rows.length > 0 && (
@@ -62,7 +62,7 @@ export function PreviewHeader({ draft }: { draft: ImportDraft }): ReactElement {
               <Button
                 kind="link"
                 size="inline"
-                label="Tick all"
+                label="Select all"
                 onPress={() => draft.setSelected(newRows, true)}
               />
             ) : (
@@ -70,7 +70,7 @@ export function PreviewHeader({ draft }: { draft: ImportDraft }): ReactElement {
                 <Button
                   kind="link"
                   size="inline"
-                  label="Untick all"
+                  label="Deselect all"
                   onPress={() => draft.setSelected(rows, false)}
                 />
               )
