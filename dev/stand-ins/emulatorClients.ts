@@ -16,7 +16,12 @@ interface EmulatorOptions {
   appName?: string;
 }
 
-export function emulatorClients({ host, ports, persistence, appName }: EmulatorOptions): FirebaseClients {
+export function createEmulatorClients({
+  host,
+  ports,
+  persistence,
+  appName,
+}: EmulatorOptions): FirebaseClients {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: API_KEY }, appName);
   const auth = initializeAuth(app, { persistence });
   const db = createFirestore(app);

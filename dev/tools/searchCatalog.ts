@@ -5,14 +5,14 @@ import { searchCatalog } from "@lib/catalog/searchCatalog";
 import { pick } from "es-toolkit";
 import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 import { BUILDERS, DEMO_PASSWORD } from "../demo/builders";
-import { emulatorClients } from "../stand-ins/emulatorClients";
+import { createEmulatorClients } from "../stand-ins/emulatorClients";
 import { LOOPBACK } from "../stand-ins/ports";
 import { getStack } from "./stack/layout";
 import { Problem, runTool } from "./stack/lifetime";
 
 /** Signs in as an ordinary demo member, so that every search is subject to the rules. */
 async function connectAsMember(): Promise<void> {
-  const firebase = emulatorClients({
+  const firebase = createEmulatorClients({
     host: LOOPBACK,
     ports: getStack("dev").ports,
     persistence: inMemoryPersistence,

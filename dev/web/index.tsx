@@ -6,7 +6,7 @@ import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
 import { createHttpMediaStore } from "../../release/app/services/httpMediaStore";
 import { DEMO_OPERATOR } from "../stand-ins/demoOperator";
-import { emulatorClients } from "../stand-ins/emulatorClients";
+import { createEmulatorClients } from "../stand-ins/emulatorClients";
 import { createOutboxPushReceiver } from "../stand-ins/outboxPushReceiver";
 import { LOOPBACK, getPortOffset, getPorts, STACK_OFFSETS } from "../stand-ins/ports";
 import { withDemoSignIn } from "../stand-ins/withDemoSignIn";
@@ -22,7 +22,7 @@ import { sharing } from "./services/sharing";
 
 const offset = getPortOffset(Number(location.port));
 const ports = getPorts(offset);
-const firebase = emulatorClients({ host: LOOPBACK, ports, persistence: browserLocalPersistence });
+const firebase = createEmulatorClients({ host: LOOPBACK, ports, persistence: browserLocalPersistence });
 
 const App = createApp({
   operator: DEMO_OPERATOR,

@@ -4,7 +4,7 @@ import type { Call } from "@domain/store/calls";
 import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
 import { httpsCallable } from "firebase/functions";
-import { emulatorClients } from "../../dev/stand-ins/emulatorClients";
+import { createEmulatorClients } from "../../dev/stand-ins/emulatorClients";
 import { LOOPBACK } from "../../dev/stand-ins/ports";
 import type { Login } from "./members";
 import { stack } from "./stack";
@@ -18,7 +18,7 @@ export interface Client extends FirebaseClients {
 }
 
 export function signedOutClient(): Client {
-  const clients = emulatorClients({
+  const clients = createEmulatorClients({
     host: LOOPBACK,
     ports: stack.ports,
     persistence: inMemoryPersistence,
