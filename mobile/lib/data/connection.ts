@@ -1,23 +1,9 @@
 import { useAccountState } from "@context/account";
-import { getServices } from "@context/services";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
-import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-
-let isFirestoreEnabled = true;
-
-/**
- * Disables Firestore's network while offline, so that it reconnects without waiting for its backoff, and while
- * the session is expired, because the rules would reject, and so terminate, every snapshot listener.
- */
-function syncFirestoreNetwork(): void {
-  const shouldEnable = onlineManager.isOnline() && useAccountState.getState().prompt !== "sessionExpired";
-  if (shouldEnable === isFirestoreEnabled) return;
-  isFirestoreEnabled = shouldEnable;
-  void (shouldEnable ? enableNetwork : disableNetwork)(getServices().firebase.db);
-}
+import { syncFirestoreNetwork } from "./firestoreNetwork";
 
 function applyNetworkState({ isConnected }: NetworkState): void {
   onlineManager.setOnline(isConnected !== false);

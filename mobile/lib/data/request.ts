@@ -55,9 +55,15 @@ export function sendRead<Result>(startRequest: () => Promise<Result>): Promise<R
 }
 
 /** Applies the offline check and the timeout to a write, which must be idempotent: it can commit after the timeout. */
-export async function sendWrite<Result>(startRequest: () => Promise<Result>): Promise<Result> {
+export async function sendWrite<Result>(
+  startRequest: () => Promise<Result>,
+  onTimeout?: () => void,
+): Promise<Result> {
   if (!onlineManager.isOnline() && timedOutWrites.size > 0) throw new Refusal(PENDING_WRITE_MESSAGE);
-  return sendWithTimeout(startRequest, WRITE_TIMEOUT_MESSAGE, trackTimedOutWrite);
+  return sendWithTimeout(startRequest, WRITE_TIMEOUT_MESSAGE, (response) => {
+    trackTimedOutWrite(response);
+    onTimeout?.();
+  });
 }
 
 /**
