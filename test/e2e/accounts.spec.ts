@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/browser";
+import { readDeviceStorage } from "../support/faults";
 import { getButton, getTextField } from "../support/locators";
 import { makeLogin, makeMember, unique } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
@@ -9,8 +10,6 @@ async function submitCredentials(page: Page, email: string, password: string) {
   await page.getByLabel("Password", { exact: true }).fill(password);
   await page.keyboard.press("Enter");
 }
-
-const readDeviceStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test("sign-up creates a profile and a session that survives a restart", async ({ page }) => {
   await page.goto("/");

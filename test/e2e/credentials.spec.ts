@@ -6,6 +6,7 @@ import { getAuth } from "firebase-admin/auth";
 import { readDoc } from "../support/admin";
 import { expect, test } from "../support/browser";
 import { clientOf } from "../support/clients";
+import { readDeviceStorage } from "../support/faults";
 import { getButton, getTextField } from "../support/locators";
 import {
   createEmailAddress,
@@ -201,12 +202,11 @@ test("an account deleted elsewhere is signed out and wiped at the next start", a
   const member = await makeMember();
   await makeVehicle(member, { nickname: "Cached Project" });
   const page = await signIn(member, "/garage");
-  const readDeviceStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readDeviceStorage).toContain("Cached Project");
+  await expect.poll(() => readDeviceStorage(page)).toContain("Cached Project");
 
   await getAuth().deleteUser(member.id);
   await page.reload();
 
   await expect(page.getByText("Your session has ended. Sign in again.")).toBeVisible();
-  await expect.poll(readDeviceStorage).not.toContain("Cached Project");
+  await expect.poll(() => readDeviceStorage(page)).not.toContain("Cached Project");
 });
