@@ -14,6 +14,7 @@ import {
   type Query,
   type WriteBatch,
 } from "firebase/firestore";
+import { restartFirestoreNetwork } from "./firestoreNetwork";
 import { sendRead, sendWrite } from "./request";
 
 /** The page size for reading a whole list. */
@@ -82,5 +83,5 @@ export function commit(build: (batch: WriteBatch) => void): Promise<void> {
     const batch = writeBatch(getServices().firebase.db);
     build(batch);
     return batch.commit();
-  });
+  }, restartFirestoreNetwork);
 }
