@@ -8,13 +8,13 @@ import { collectionAt, docAt, readDoc, readDocs } from "../support/admin";
 import { expect, goOffline, test } from "../support/browser";
 import { createMilestone, createRecord } from "../support/buildLog";
 import { createComment, createFollow } from "../support/community";
+import { readDeviceStorage } from "../support/faults";
 import { getButton, getLink } from "../support/locators";
 import { makeMember, unique } from "../support/members";
 import { makePart } from "../support/parts";
 import { makeVehicle } from "../support/vehicles";
 
 const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
-const readDeviceStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function createFollowedVehicle() {
   const [owner, follower] = await Promise.all([makeMember(), makeMember()]);
