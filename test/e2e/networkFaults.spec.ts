@@ -53,13 +53,10 @@ for (const name of Object.keys(SAVE_SCENARIOS)) {
   test(`${name}: saved once when the first request never arrives`, async ({ openScenario }) => {
     const { page, scenario } = await openScenario(name);
     await submitAndHold(page, scenario);
-
-    await expectTimeoutMessage(page, scenario);
     expect(await countSavedDocuments(scenario)).toBe(0);
 
-    // Reconnecting makes Firestore abandon the stalled stream.
-    await goOffline(page);
-    await goOnline(page);
+    await expectTimeoutMessage(page, scenario);
+
     await retrySave(page, scenario);
     await expectSavedOnce(page, scenario);
   });

@@ -98,9 +98,12 @@ test("a timed-out comment is neither shown to the next user nor posted by them",
   await page.goto(`/vehicles/${vehicle.id}?section=comments`);
   await getTextField(page, "Comment").fill("From the first user");
   await holdRequest(page, isFirestoreWrite, () => getButton(page, "Post comment").click());
+  await goOffline(page);
   await expireTimeouts(page);
   await getButton(page, "Back").click();
   await signOutFromSettings(page);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(member.id);
+  await goOnline(page);
 
   await signInFromWelcome(page, nextUser);
   await page.getByRole("tab", { name: "Garage" }).click();

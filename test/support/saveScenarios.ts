@@ -94,7 +94,7 @@ export const SAVE_SCENARIOS: Record<string, (member: Member) => Promise<SaveScen
     return {
       path: `/vehicles/${vehicle.id}`,
       submit: (page) => getButton(page, "Follow Shiro").click(),
-      // The SDK resends the write on reconnect, and the button must then show the result by itself.
+      // The SDK resends the write, and the button must then show the result by itself.
       retry: async () => {},
       isSaveRequest: isFirestoreWrite,
       getConfirmation: (page) => getButton(page, "Following Shiro"),
