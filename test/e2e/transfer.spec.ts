@@ -123,7 +123,7 @@ test("a file with one bad row, mended and brought again, makes no duplicates", a
 
   await page.reload();
   await chooseFile(page, "Part,Price\nHorn,20\nSeats,500\nMats,40");
-  await expect(page.getByText("Unticked 2 parts already in this build.")).toBeVisible();
+  await expect(page.getByText("Left out 2 parts already in this build.")).toBeVisible();
   await confirmImport(page, "1 part");
   expect(await readParts(vehicle)).toMatchObject([{ name: "Horn" }, { name: "Mats" }, { name: "Seats" }]);
 });
