@@ -20,7 +20,7 @@ const DUPLICATE_CHECK_DEBOUNCE_MS = 600;
  * Checks for duplicates when typing pauses. Empty while `check` is incomplete, and if the request fails:
  * `submitPart` repeats the check.
  */
-export function useDuplicates(check: DuplicateCheck): Duplicate[] {
+export function useDuplicates(check: DuplicateCheck, { enabled }: { enabled: boolean }): Duplicate[] {
   const input = findDuplicatePartsCall.input.safeParse(check).data;
   const [debouncedInput] = useDebounce(input, DUPLICATE_CHECK_DEBOUNCE_MS, { equalityFn: isEqual });
   const { data } = useQuery({
@@ -29,6 +29,7 @@ export function useDuplicates(check: DuplicateCheck): Duplicate[] {
       input && isEqual(input, debouncedInput)
         ? () => callFunction(findDuplicatePartsCall, input, sendRead)
         : skipToken,
+    enabled,
     gcTime: 0,
   });
   return data?.duplicates ?? [];

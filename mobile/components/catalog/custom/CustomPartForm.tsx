@@ -44,7 +44,10 @@ export function CustomPartForm({ vehicle, record, initialDetails }: Props): Reac
   const form = useForm(schema, { details: initialDetails, install: getInstallDefaults() });
   const exit = useExit(form.changed);
   const typedDetails = useWatch({ control: form.control, name: "details" });
-  const { duplicates, dismissedIds, dismiss } = useDuplicatePrompt(typedDetails, record?.part_id ?? null);
+  const { duplicates, dismissedIds, dismiss } = useDuplicatePrompt(typedDetails, record?.part_id ?? null, {
+    // An unconfirmed submission may have committed, and would be reported as its own duplicate.
+    enabled: !form.saving && form.problem === null,
+  });
   // Set by "Use this part". `replacedDetails` lets the user undo that choice.
   const [selection, setSelection] = useState<{ part: Part; replacedDetails: PartFormValues } | null>(null);
 

@@ -10,9 +10,13 @@ interface DuplicatePrompt {
   dismiss(): void;
 }
 
-export function useDuplicatePrompt(details: PartFormValues, excludedPartId: string | null): DuplicatePrompt {
+export function useDuplicatePrompt(
+  details: PartFormValues,
+  excludedPartId: string | null,
+  options: { enabled: boolean },
+): DuplicatePrompt {
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
-  const duplicates = useDuplicates({ ...details, excluded_part_id: excludedPartId }).filter(
+  const duplicates = useDuplicates({ ...details, excluded_part_id: excludedPartId }, options).filter(
     ({ part }) => !dismissedIds.includes(part.id),
   );
   return {
