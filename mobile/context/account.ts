@@ -14,6 +14,12 @@ interface AccountState {
   account: Account | null;
   /** The full-screen prompt that currently covers the app. */
   prompt: AccountPromptKind | null;
+  /** True from a start that found the last session ended until the next sign-in. */
+  endedSinceLastRun: boolean;
 }
 
-export const useAccountState = create<AccountState>(() => ({ account: null, prompt: null }));
+export const useAccountState = create<AccountState>(() => ({
+  account: null,
+  prompt: null,
+  endedSinceLastRun: false,
+}));

@@ -3,7 +3,6 @@ import { getServices } from "@context/services";
 import { useSession } from "@context/session";
 import type { Credentials } from "@domain/accounts/credentials";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { toastProblem } from "@utils/toast";
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
@@ -71,7 +70,7 @@ function resumeSession(): void {
 }
 
 async function handleSignedIn(user: User): Promise<void> {
-  useAccountState.setState({ account: getAccount(user) });
+  useAccountState.setState({ account: getAccount(user), endedSinceLastRun: false });
   await switchUser(user.uid);
   resumeSession();
   await storeLastUid(user.uid);
@@ -89,9 +88,8 @@ async function clearSession(): Promise<void> {
 async function handleSignedOut(): Promise<void> {
   const endedWhileRunning = useAccountState.getState().account !== null;
   if (endedWhileRunning) return suspendSession();
-  const endedSinceLastRun = Boolean(targetUid);
+  if (targetUid) useAccountState.setState({ endedSinceLastRun: true });
   await clearSession();
-  if (endedSinceLastRun) toastProblem("Your session has ended. Sign in again.");
 }
 
 /** Starts as the device's last user without waiting for Auth, which can stall for 30 s on a bad network. */
