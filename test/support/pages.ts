@@ -18,7 +18,7 @@ export async function createStorageState(login: Login): Promise<BrowserContextOp
 /** Simulates airplane mode. The app's own files still load, as on a phone, so `page.reload()` is an offline cold start. */
 export async function goOffline(page: Page) {
   // Chromium treats a document fulfilled by a route as public, so it needs this permission to reconnect to the stack.
-  await page.context().grantPermissions(["local-network-access"], { origin: stack.appUrl });
+  await page.context().grantPermissions(["local-network-access"]);
   await page.context().route(APP_FILES, async (route) => {
     const response = await fetch(route.request().url());
     await route.fulfill({
