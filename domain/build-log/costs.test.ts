@@ -22,7 +22,10 @@ test.each(["ordered", "installed", "removed"] as const)("a part in state %s coun
 });
 
 test("a planned part counts only as planned", () => {
-  expect(summarizeEntries([{ state: "planned", cents: 1999 }])).toMatchObject({ spentCents: 0, plannedCents: 1999 });
+  expect(summarizeEntries([{ state: "planned", cents: 1999 }])).toMatchObject({
+    spentCents: 0,
+    plannedCents: 1999,
+  });
 });
 
 test("a blank cost is unpriced and a zero cost is not", () => {
@@ -30,18 +33,30 @@ test("a blank cost is unpriced and a zero cost is not", () => {
 });
 
 test("a refitted part is paid for once, in the year of its first installation", () => {
-  const { byYear } = summarizeEntries([{ earlier_periods: ["2023-03-01/2023-11-15"], installed_on: "2024-04-02", cents: 500 }]);
+  const { byYear } = summarizeEntries([
+    { earlier_periods: ["2023-03-01/2023-11-15"], installed_on: "2024-04-02", cents: 500 },
+  ]);
   expect(byYear).toEqual([{ key: "2023", cents: 500 }]);
 });
 
 test("categories are sorted by amount", () => {
-  const { byCategory } = summarizeEntries([{ category: "engine", cents: 900 }, { category: "tires", cents: 10_000 }]);
+  const { byCategory } = summarizeEntries([
+    { category: "engine", cents: 900 },
+    { category: "tires", cents: 10_000 },
+  ]);
   expect(byCategory.map(({ key }) => key)).toEqual(["tires", "engine"]);
 });
 
 test("the running total starts from the undated spending", () => {
-  const { cumulative } = summarizeEntries([{ installed_on: "2024-06-01", cents: 29 }, { installed_on: "2024-01-01", cents: 1999 }, { installed_on: null, cents: 100 }]);
-  expect(cumulative).toEqual([{ key: "2024-01-01", cents: 2099 }, { key: "2024-06-01", cents: 2128 }]);
+  const { cumulative } = summarizeEntries([
+    { installed_on: "2024-06-01", cents: 29 },
+    { installed_on: "2024-01-01", cents: 1999 },
+    { installed_on: null, cents: 100 },
+  ]);
+  expect(cumulative).toEqual([
+    { key: "2024-01-01", cents: 2099 },
+    { key: "2024-06-01", cents: 2128 },
+  ]);
 });
 
 test("every breakdown adds up to the total", () => {

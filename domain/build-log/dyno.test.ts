@@ -16,6 +16,11 @@ test("a dyno milestone without a power figure is skipped", () => {
 });
 
 test("only parts changed between two runs are attributed to the later one", () => {
-  const records = ["2023-12-01", "2024-02-01", "2024-07-01"].map((installed_on) => buildRecord({ installed_on }));
-  expect(getChangesSincePreviousRun(buildLog({ records, milestones }), tunedRun)).toEqual({ installed: [records[1]], removed: [] });
+  const records = ["2023-12-01", "2024-02-01", "2024-07-01"].map((installed_on) =>
+    buildRecord({ installed_on }),
+  );
+  expect(getChangesSincePreviousRun(buildLog({ records, milestones }), tunedRun)).toEqual({
+    installed: [records[1]],
+    removed: [],
+  });
 });

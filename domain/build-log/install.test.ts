@@ -12,7 +12,11 @@ test("a form opened at 9 pm in Los Angeles starts on the local day", () => {
   expect(getInstallDefaults().installed_on).toBe("2025-03-04");
 });
 
-test.each([["", null], ["0", 0], ["$1,200.50", 120_050]])("a cost of %j is stored as %j cents", (cost_cents, expected) => {
+test.each([
+  ["", null],
+  ["0", 0],
+  ["$1,200.50", 120_050],
+])("a cost of %j is stored as %j cents", (cost_cents, expected) => {
   expect(installFormSchema.parse({ ...getInstallDefaults(), cost_cents }).cost_cents).toBe(expected);
 });
 

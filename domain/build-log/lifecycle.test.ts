@@ -16,7 +16,12 @@ const anyDay = fc
 /** An installed or removed part, after steps taken on arbitrary, unordered days. */
 const anyHistory = fc
   .array(anyDay, { minLength: 1, maxLength: 12 })
-  .map((days) => days.reduce((history, day) => applyStep(history, getNextSteps(history)[0], day), createHistory("ordered", [])));
+  .map((days) =>
+    days.reduce(
+      (history, day) => applyStep(history, getNextSteps(history)[0], day),
+      createHistory("ordered", []),
+    ),
+  );
 
 describe("getNextSteps", () => {
   test.each([
@@ -40,7 +45,12 @@ describe("applyStep", () => {
   });
 
   test("refitting keeps the earlier period", () => {
-    expect(refitted).toEqual({ state: "installed", installed_on: "2025-04-02", removed_on: null, earlier_periods: ["2024-03-01/2024-11-15"] });
+    expect(refitted).toEqual({
+      state: "installed",
+      installed_on: "2025-04-02",
+      removed_on: null,
+      earlier_periods: ["2024-03-01/2024-11-15"],
+    });
   });
 
   test("refitting keeps an unknown install date unknown", () => {

@@ -11,16 +11,23 @@ test.each([
   expect(milestone).toMatchObject(milestoneFormSchema.parse(getMilestoneDefaults(milestone)));
 });
 
-test.each([["title", " "], ["title", "x".repeat(81)], ["happened_on", "2999-01-01"], ["odometer", "abc"]])(
-  "a %s of %j is an error on that field",
-  (field, input) => {
-    const { error } = milestoneFormSchema.safeParse({ ...validValues, [field]: input });
-    expect(error?.issues).toMatchObject([{ path: [field] }]);
-  },
-);
+test.each([
+  ["title", " "],
+  ["title", "x".repeat(81)],
+  ["happened_on", "2999-01-01"],
+  ["odometer", "abc"],
+])("a %s of %j is an error on that field", (field, input) => {
+  const { error } = milestoneFormSchema.safeParse({ ...validValues, [field]: input });
+  expect(error?.issues).toMatchObject([{ path: [field] }]);
+});
 
 test("the hidden fields of other types are dropped without validation", () => {
-  const result = milestoneFormSchema.parse({ ...validValues, type: "show", power_hp: "abc", time_ms: "2:04" });
+  const result = milestoneFormSchema.parse({
+    ...validValues,
+    type: "show",
+    power_hp: "abc",
+    time_ms: "2:04",
+  });
   expect(result).toMatchObject({ power_hp: null, time_ms: null });
 });
 

@@ -4,7 +4,13 @@ import { createRecordSearch, groupByCategory } from "./partList";
 
 const records = [
   buildRecord({ id: "dampers", brand: "Öhlins", name: "Road & Track Coilover Kit", part_number: "SUS-MI10" }),
-  buildRecord({ id: "exhaust", brand: "Borla", name: "ATAK Cat-Back", category: "exhaust", notes: "Seized hanger" }),
+  buildRecord({
+    id: "exhaust",
+    brand: "Borla",
+    name: "ATAK Cat-Back",
+    category: "exhaust",
+    notes: "Seized hanger",
+  }),
 ];
 
 test("groupByCategory returns only non-empty categories, in display order", () => {

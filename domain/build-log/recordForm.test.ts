@@ -16,10 +16,13 @@ test("an untouched cost is saved unchanged", () => {
   expect(recordFormSchema.parse(getRecordDefaults(record, cost)).cost_cents).toBe(123_450);
 });
 
-test.each(["America/Chicago", "Europe/Berlin", "Pacific/Auckland"])("untouched dates are saved unchanged in %s", (timeZone) => {
-  vi.stubEnv("TZ", timeZone);
-  expect(recordFormSchema.parse(getRecordDefaults(record, cost)).periods).toEqual(getPeriods(record));
-});
+test.each(["America/Chicago", "Europe/Berlin", "Pacific/Auckland"])(
+  "untouched dates are saved unchanged in %s",
+  (timeZone) => {
+    vi.stubEnv("TZ", timeZone);
+    expect(recordFormSchema.parse(getRecordDefaults(record, cost)).periods).toEqual(getPeriods(record));
+  },
+);
 
 test("a removal before the installation is an error on the removal date", () => {
   expect(getIssues({ periods: [{ installed_on: "2024-03-10", removed_on: "2024-03-09" }] })).toMatchObject([
@@ -39,6 +42,9 @@ test("a removal on the install date is valid", () => {
   expect(getIssues({ periods: [{ installed_on: "2024-03-10", removed_on: "2024-03-10" }] })).toEqual([]);
 });
 
-test.each(["", "0", "1000", "1.5", "two"])("a quantity of %j is an error on the quantity field", (quantity) => {
-  expect(getIssues({ quantity })).toMatchObject([{ path: ["quantity"], message: "Enter 1 to 999" }]);
-});
+test.each(["", "0", "1000", "1.5", "two"])(
+  "a quantity of %j is an error on the quantity field",
+  (quantity) => {
+    expect(getIssues({ quantity })).toMatchObject([{ path: ["quantity"], message: "Enter 1 to 999" }]);
+  },
+);

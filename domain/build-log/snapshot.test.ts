@@ -2,7 +2,10 @@ import { describe, expect, test } from "vitest";
 import { buildRecord } from "../../test/support/buildLogFixtures";
 import { diffBuild, getFitStatus } from "./snapshot";
 
-const refittedRecord = buildRecord({ earlier_periods: ["2023-03-01/2023-11-15"], installed_on: "2024-04-02" });
+const refittedRecord = buildRecord({
+  earlier_periods: ["2023-03-01/2023-11-15"],
+  installed_on: "2024-04-02",
+});
 
 describe("getFitStatus", () => {
   test.each([
@@ -37,11 +40,17 @@ describe("getFitStatus", () => {
 
 describe("diffBuild", () => {
   test("lists a part installed in between", () => {
-    expect(diffBuild([refittedRecord], "2023-01-01", "2023-06-01")).toEqual({ installed: [refittedRecord], removed: [] });
+    expect(diffBuild([refittedRecord], "2023-01-01", "2023-06-01")).toEqual({
+      installed: [refittedRecord],
+      removed: [],
+    });
   });
 
   test("lists a part removed in between", () => {
-    expect(diffBuild([refittedRecord], "2023-06-01", "2024-01-01")).toEqual({ installed: [], removed: [refittedRecord] });
+    expect(diffBuild([refittedRecord], "2023-06-01", "2024-01-01")).toEqual({
+      installed: [],
+      removed: [refittedRecord],
+    });
   });
 
   test("omits a part removed and refitted in between", () => {

@@ -19,7 +19,10 @@ test.each(["planned", "ordered"] as const)("a part in state %s has no entry", (s
 test("years are newest first, followed by undated parts", () => {
   const log = buildLog({
     records: [buildRecord({ installed_on: null }), buildRecord({ installed_on: "2023-01-01" })],
-    milestones: [buildMilestone({ happened_on: "2022-01-01" }), buildMilestone({ happened_on: "2023-06-01" })],
+    milestones: [
+      buildMilestone({ happened_on: "2022-01-01" }),
+      buildMilestone({ happened_on: "2023-06-01" }),
+    ],
   });
   expect(groupByYear(buildTimeline(log)).map(({ year }) => year)).toEqual(["2023", "2022", null]);
 });

@@ -1,9 +1,17 @@
 import { expect, test } from "vitest";
 import { getChangedEntries, type EntryChange } from "./totals";
 
-const recent_changes = ["a", "b", "a"].map((id, index): EntryChange => ({ kind: "record", id, committed_at: index }));
+const recent_changes = ["a", "b", "a"].map((id, index): EntryChange => ({
+  kind: "record",
+  id,
+  committed_at: index,
+}));
 
-test.each([[10, []], [9, ["a"]], [7, ["a", "b"]]])("at revision 10, a cache at revision %i must read %j", (cachedRevision, expectedIds) => {
+test.each([
+  [10, []],
+  [9, ["a"]],
+  [7, ["a", "b"]],
+])("at revision 10, a cache at revision %i must read %j", (cachedRevision, expectedIds) => {
   const entries = getChangedEntries({ revision: 10, recent_changes }, cachedRevision);
   expect(entries?.map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -29,7 +29,9 @@ test.beforeEach(async () => {
   brand = unique("Brand");
 });
 
-test("a misspelled search is corrected, and one without results offers a looser search", async ({ signIn }) => {
+test("a misspelled search is corrected, and one without results offers a looser search", async ({
+  signIn,
+}) => {
   const [part] = await addBrandParts({ name: "Intercooler 2015-2021 WRX" });
   const page = await signIn(owner, pickerPath);
 
@@ -92,10 +94,15 @@ test("a search that led to a part is offered again after a restart", async ({ si
   await expect(getPartResult(page, part)).toBeVisible();
 });
 
-test("before anything is typed, the picker suggests parts from public builds of the model", async ({ signIn }) => {
+test("before anything is typed, the picker suggests parts from public builds of the model", async ({
+  signIn,
+}) => {
   const [publicPart, privatePart] = await addBrandParts({ name: "Coilovers" }, { name: "Turbo" });
   await makeVehicle(await makeMember(), { model: vehicle.model, part_ids: [publicPart.id] });
-  await makeVehicle(await makeMember({ garage_public: false }), { model: vehicle.model, part_ids: [privatePart.id] });
+  await makeVehicle(await makeMember({ garage_public: false }), {
+    model: vehicle.model,
+    part_ids: [privatePart.id],
+  });
 
   const page = await signIn(owner, pickerPath);
   await expect(getPartResult(page, publicPart)).toBeVisible();
@@ -110,7 +117,9 @@ test("matching a one-off to a catalog part keeps its notes", async ({ signIn }) 
   await getPartResult(page, part).click();
   await getButton(page, "Use this part").click();
   await expect(getPartSearchBox(page)).toBeHidden();
-  await expect.poll(() => readDoc(paths.record(vehicle.id, record.id))).toMatchObject({ ...getPartFields(part), notes: "Set to 12 clicks" });
+  await expect
+    .poll(() => readDoc(paths.record(vehicle.id, record.id)))
+    .toMatchObject({ ...getPartFields(part), notes: "Set to 12 clicks" });
 });
 
 test("a search made offline says so, and completes on reconnection", async ({ signIn }) => {

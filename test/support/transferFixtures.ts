@@ -1,9 +1,9 @@
+import { randomUUID } from "node:crypto";
 import type { BuildLog } from "@domain/build-log/log";
 import { buildImportEntry, importEntrySchema, type ImportEntry } from "@domain/transfer/import/entry";
 import { buildImportedRecord } from "@domain/transfer/import/importedRecords";
 import { parseSourceFile } from "@domain/transfer/reader/parseSource";
 import { readModList, type ReadOptions } from "@domain/transfer/reader/readModList";
-import { randomUUID } from "node:crypto";
 import { keyBy } from "es-toolkit";
 import { buildLog } from "./buildLogFixtures";
 

@@ -19,9 +19,7 @@ const EVENT_STYLES = {
 
 function getHistoryEvents(record: PartRecord): { action: keyof typeof EVENT_STYLES; day: Day | null }[] {
   const fitEvents = getFitEvents(record);
-  return fitEvents.length > 0
-    ? fitEvents
-    : [{ action: record.state, day: getStateDay(record) }];
+  return fitEvents.length > 0 ? fitEvents : [{ action: record.state, day: getStateDay(record) }];
 }
 
 function UndoButton({ record }: { record: PartRecord }): ReactElement {

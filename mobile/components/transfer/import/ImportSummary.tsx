@@ -1,6 +1,6 @@
 import { RECORD_STATE_STYLES } from "@constants/recordStates";
-import { formatMoney } from "@domain/values/money";
 import type { ImportEntry } from "@domain/transfer/import/entry";
+import { formatMoney } from "@domain/values/money";
 import { countOf } from "@domain/values/numbers";
 import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
