@@ -34,4 +34,8 @@ function createProject(platform) {
   };
 }
 
-export default { testTimeout: 180_000, projects: [createProject("ios"), createProject("android")] };
+export default {
+  maxWorkers: 2,
+  testTimeout: 180_000,
+  projects: [createProject("ios"), createProject("android")],
+};
