@@ -3,7 +3,7 @@ import { CATEGORY_KEYWORDS } from "./categoryKeywords";
 import { splitFitment } from "./fitment";
 import { listRimWords } from "./search/sizes";
 import { replaceSynonyms } from "./search/synonyms";
-import { singularize, tokenize } from "./search/tokenize";
+import { singularizeWord, tokenizeText } from "./search/tokenize";
 
 const MAX_KEYWORD_WORDS = 3;
 /** What follows describes an accessory or an application, not the part. */
@@ -12,7 +12,7 @@ const WHEEL_SIZE = /^(?:1[3-9]|2[0-6])x(?:[4-9]|1[0-6])(?:\.\d+)?$/;
 const FLOTATION_TIRE_SIZE = /^(?:2[7-9]|3\d|4[0-4])x(?:[89]|1\d)(?:\.\d+)?$/;
 
 function listStems(text: string): string[] {
-  return replaceSynonyms(tokenize(text).words).map(singularize);
+  return replaceSynonyms(tokenizeText(text).words).map(singularizeWord);
 }
 
 const CATEGORY_BY_KEYWORD = new Map(

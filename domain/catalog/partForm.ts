@@ -7,7 +7,7 @@ import type { Category } from "./categories";
 import { inferCategory } from "./inferCategory";
 import { partDetailsSchema } from "./part";
 import { isSize } from "./search/sizes";
-import { tokenize } from "./search/tokenize";
+import { tokenizeText } from "./search/tokenize";
 
 /** `partDetailsSchema` with a category that starts blank. */
 export const partFormSchema = partDetailsSchema.extend({
@@ -29,7 +29,7 @@ export function toPartFormValues(part: Partial<Record<keyof PartFormValues, stri
 }
 
 function isPartNumber(term: string): boolean {
-  const { words, years } = tokenize(term);
+  const { words, years } = tokenizeText(term);
   const isCode = squash(term).length >= MIN_PART_NUMBER_LENGTH && /\d.*\d/.test(term);
   return isCode && years.length === 0 && !words.some(isSize) && !/^\d+(?:cc|mm|lbs?|lph)$/i.test(term);
 }

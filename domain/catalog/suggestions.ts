@@ -1,6 +1,6 @@
 import { countBy, difference, isSubset, partition, sortBy, uniq } from "es-toolkit";
 import type { Vehicle } from "../vehicles/vehicle";
-import { tokenize } from "./search/tokenize";
+import { tokenizeText } from "./search/tokenize";
 
 type Build = Pick<Vehicle, "id" | "year" | "part_ids">;
 
@@ -20,7 +20,7 @@ export function rankSuggestedPartIds(vehicle: Build, otherBuilds: Build[]): stri
 
 /** False only if the part's name has year ranges and none of them includes `year`. */
 export function fitsModelYear(part: { name: string }, year: number): boolean {
-  const { years } = tokenize(part.name);
+  const { years } = tokenizeText(part.name);
   return years.length === 0 || years.includes(String(year));
 }
 
@@ -29,10 +29,10 @@ export function sortByFitment<Item extends { name: string }>(
   parts: Item[],
   vehicle: Pick<Vehicle, "year" | "model">,
 ): Item[] {
-  const modelWords = tokenize(vehicle.model).words;
+  const modelWords = tokenizeText(vehicle.model).words;
   const [candidates, otherYearParts] = partition(parts, (part) => fitsModelYear(part, vehicle.year));
   const [modelParts, otherParts] = partition(candidates, ({ name }) =>
-    isSubset(tokenize(name).words, modelWords),
+    isSubset(tokenizeText(name).words, modelWords),
   );
   return [...modelParts, ...otherParts, ...otherYearParts];
 }

@@ -40,20 +40,20 @@ const INPUT_BY_FIELD: Record<EventRuleViolation["field"], keyof EventFormValues>
 /** Returns the form's schema, which reads times in the place's time zone. `existing` is null for a new event. */
 export function createEventFormSchema(existing: CarEvent | null): z.ZodType<EventFields, EventFormValues> {
   return inputSchema.transform(({ place, start_day, start_time, end_day, end_time, ...rest }, context) => {
-    const reject = ({ field, message }: EventRuleViolation): never => {
+    const reportViolation = ({ field, message }: EventRuleViolation): never => {
       context.addIssue({ code: "custom", path: [INPUT_BY_FIELD[field]], message });
       return z.NEVER;
     };
 
     const starts_at = toInstant({ day: start_day, time: start_time }, place.timezone);
-    if (starts_at === null) return reject({ field: "starts_at", message: SKIPPED_TIME });
+    if (starts_at === null) return reportViolation({ field: "starts_at", message: SKIPPED_TIME });
     const ends_at = toInstant({ day: end_day ?? start_day, time: end_time }, place.timezone);
-    if (ends_at === null) return reject({ field: "ends_at", message: SKIPPED_TIME });
+    if (ends_at === null) return reportViolation({ field: "ends_at", message: SKIPPED_TIME });
 
     const { name: place_name, state: place_state, lat, lng, timezone } = place;
     const fields = { ...rest, starts_at, ends_at, place_name, place_state, lat, lng, timezone };
     const violation = findViolation(fields, existing, Date.now());
-    return violation ? reject(violation) : fields;
+    return violation ? reportViolation(violation) : fields;
   });
 }
 

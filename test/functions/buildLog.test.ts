@@ -223,11 +223,11 @@ describe("runBulkWrite", () => {
   });
 
   test("a write that throws is still recounted", async () => {
-    const write = async () => {
+    const writeRecords = async () => {
       await createRecord(vehicle);
       throw new Error("Row 2 is invalid.");
     };
-    await expect(runBulkWrite(vehicle.id, write)).rejects.toThrow("Row 2 is invalid.");
+    await expect(runBulkWrite(vehicle.id, writeRecords)).rejects.toThrow("Row 2 is invalid.");
     expect(await readFigures()).toMatchObject({ part_count: 1 });
   });
 

@@ -12,7 +12,7 @@ import {
 } from "./keys";
 import { listRimWords } from "./sizes";
 import { replaceSynonyms } from "./synonyms";
-import { singularize, tokenize } from "./tokenize";
+import { singularizeWord, tokenizeText } from "./tokenize";
 
 const MIN_NUMBER_PREFIX_LENGTH = 4;
 
@@ -20,7 +20,7 @@ const MIN_NUMBER_PREFIX_LENGTH = 4;
 const IMPLIED_WORDS: Partial<Record<Category, string[]>> = { wheels: ["wheel"], tires: ["tire"] };
 
 function listCompleteWordKeys(word: string): string[] {
-  const stem = singularize(word);
+  const stem = singularizeWord(word);
   return stem.length > MAX_SHORT_WORD_LENGTH
     ? [buildPrefixKey(stem)]
     : [buildPrefixKey(stem), buildExactKey(stem)];
@@ -61,8 +61,8 @@ function listPartNumberKeys(partNumber: string): string[] {
 
 /** Returns the search keys of a part, and the words that it contributes to the vocabulary. */
 export function indexPart(part: Omit<PartDetails, "url">): { keys: SearchKeys; words: string[] } {
-  const brandWords = tokenize(part.brand).words;
-  const { words: nameWords, years } = tokenize(part.name);
+  const brandWords = tokenizeText(part.brand).words;
+  const { words: nameWords, years } = tokenizeText(part.name);
   const phrases = [brandWords, nameWords, replaceSynonyms(brandWords), replaceSynonyms(nameWords)];
   const words = uniq([...phrases.flat(), ...(IMPLIED_WORDS[part.category] ?? [])]);
   const keys = [

@@ -1,6 +1,6 @@
 import { squash } from "../../values/text";
 import { isSize } from "./sizes";
-import { tokenize } from "./tokenize";
+import { tokenizeText } from "./tokenize";
 import { getPrefixFrequency, type Vocabulary } from "./vocabulary";
 import { isYear } from "./years";
 
@@ -50,7 +50,7 @@ export function listPartNumberCandidates(text: string, vocabulary: Vocabulary): 
   const terms = text.trim().split(/\s+/);
   const candidates = listSpans(terms, vocabulary).flatMap(([start, end]): PartNumberCandidate[] => {
     const span = terms.slice(start, end).join(" ");
-    const { words } = tokenize(span);
+    const { words } = tokenizeText(span);
     const isLikely = HAS_THREE_GROUPS.test(span) || words.some((word) => isUnknownWord(word, vocabulary));
     // A single known word needs no plan of its own: words and part numbers share their keys.
     if (words.length === 1 && !isLikely) return [];

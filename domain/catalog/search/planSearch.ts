@@ -4,7 +4,7 @@ import { buildExactKey, buildPrefixKey, MAX_SHORT_WORD_LENGTH, MIN_PREFIX_LENGTH
 import { listPartNumberCandidates, type PartNumberCandidate } from "./partNumbers";
 import { dropStopWords, normalizeQueryWords } from "./queryWords";
 import { correctWord } from "./spelling";
-import { singularize, tokenize } from "./tokenize";
+import { singularizeWord, tokenizeText } from "./tokenize";
 import { getFrequency, getPrefixFrequency, type Vocabulary } from "./vocabulary";
 
 /** One interpretation of a query. A part matches if it has every key. */
@@ -22,7 +22,7 @@ const MAX_EXACT_WORD_RARITY = 50;
 function selectKey(word: string, vocabulary: Vocabulary): string {
   const frequency = getFrequency(vocabulary, word);
   if (frequency === 0) return buildPrefixKey(word);
-  const stem = singularize(word);
+  const stem = singularizeWord(word);
   const isExact =
     stem.length <= MAX_SHORT_WORD_LENGTH &&
     frequency * MAX_EXACT_WORD_RARITY >= getPrefixFrequency(vocabulary, word);
@@ -39,7 +39,7 @@ function listLiteralKeys(words: string[]): string[] {
     .filter(
       (word, index, all) => word.length >= MIN_PREFIX_LENGTH || /\d/.test(word) || index < all.length - 1,
     )
-    .map((word) => buildPrefixKey(singularize(word)));
+    .map((word) => buildPrefixKey(singularizeWord(word)));
 }
 
 function createPlan(keys: string[]): SearchPlan {
@@ -53,10 +53,10 @@ function createPlan(keys: string[]): SearchPlan {
 export function planSearch(text: string, vocabulary: Vocabulary): SearchPlan[] {
   if (!isSearchable(text)) return [createPlan([])];
 
-  const { words } = tokenize(text);
+  const { words } = tokenizeText(text);
   const planPartNumber = ({ partNumber, remainingText }: PartNumberCandidate): SearchPlan =>
     createPlan([
-      ...listNormalizedKeys(tokenize(remainingText).words, vocabulary),
+      ...listNormalizedKeys(tokenizeText(remainingText).words, vocabulary),
       buildPrefixKey(partNumber),
     ]);
   const [likelyNumbers, unlikelyNumbers] = partition(
@@ -79,7 +79,7 @@ export function planSearch(text: string, vocabulary: Vocabulary): SearchPlan[] {
 /** Corrects the words in place, so that sizes and punctuation are displayed as they were typed. */
 function planCorrection(text: string, vocabulary: Vocabulary): SearchPlan[] {
   const typedText = fold(text).trim();
-  const words = dropStopWords(tokenize(text).words);
+  const words = dropStopWords(tokenizeText(text).words);
   const correctedText = typedText.replace(/[a-z0-9]+/g, (word) =>
     words.includes(word) ? correctWord(word, vocabulary).join(" ") : word,
   );
@@ -89,10 +89,10 @@ function planCorrection(text: string, vocabulary: Vocabulary): SearchPlan[] {
 }
 
 export function isSearchable(text: string): boolean {
-  return tokenize(text).words.join("").length >= MIN_PREFIX_LENGTH;
+  return tokenizeText(text).words.join("").length >= MIN_PREFIX_LENGTH;
 }
 
 /** The keys of trusted text, such as a vehicle's model, without the fallbacks of `planSearch`. */
 export function listPhraseKeys(text: string, vocabulary: Vocabulary): string[] {
-  return createPlan(listNormalizedKeys(tokenize(text).words, vocabulary)).keys;
+  return createPlan(listNormalizedKeys(tokenizeText(text).words, vocabulary)).keys;
 }

@@ -7,7 +7,7 @@ import { searchParts, type PartSearch } from "./runSearch";
 import { isSize } from "./sizes";
 import { correctWord } from "./spelling";
 import { replaceSynonyms } from "./synonyms";
-import { tokenize } from "./tokenize";
+import { tokenizeText } from "./tokenize";
 import { isVehicleWord } from "./vehicleWords";
 import { getFrequency, getPrefixFrequency, type Vocabulary } from "./vocabulary";
 import { isYear } from "./years";
@@ -32,7 +32,7 @@ function isIndexed(word: string, vocabulary: Vocabulary): boolean {
 
 /** Shorter versions of `text`, nearest first: without its unknown words, then without one more word, then several. */
 export function listRelaxedTexts(text: string, vocabulary: Vocabulary): string[] {
-  const typedWords = dropStopWords(tokenize(text).words);
+  const typedWords = dropStopWords(tokenizeText(text).words);
   const words = typedWords
     .flatMap((word) => (isIndexed(word, vocabulary) ? word : correctWord(word, vocabulary)))
     .filter((word) => isIndexed(word, vocabulary));

@@ -1,7 +1,7 @@
 import measureEditDistance from "damerau-levenshtein";
 import { maxBy, range } from "es-toolkit";
 import { SYNONYM_WORDS } from "./synonyms";
-import { singularize } from "./tokenize";
+import { singularizeWord } from "./tokenize";
 import { getFrequency, getPrefixFrequency, type Vocabulary } from "./vocabulary";
 
 /** Suppliers make typos too, so a word in the vocabulary is still corrected to one this many times as frequent. */
@@ -56,7 +56,7 @@ function splitIntoKnownWords(word: string, vocabulary: Vocabulary): string[] | u
 
 /** Returns the most likely intended word or words, or `[word]` if there is no better spelling. */
 export function correctWord(word: string, vocabulary: Vocabulary): string[] {
-  if (!/^[a-z]{3,}\d?$/.test(word) || SYNONYM_WORDS.includes(singularize(word))) return [word];
+  if (!/^[a-z]{3,}\d?$/.test(word) || SYNONYM_WORDS.includes(singularizeWord(word))) return [word];
 
   const frequency = Math.max(getFrequency(vocabulary, word), getPrefixFrequency(vocabulary, word));
   const candidates = [...vocabulary]

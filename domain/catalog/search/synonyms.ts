@@ -1,11 +1,11 @@
 import synonyms from "./synonyms.json";
-import { singularize } from "./tokenize";
+import { singularizeWord } from "./tokenize";
 
 const MAX_PHRASE_WORDS = 4;
 
 /** Ignores spaces and plurals, so that one entry covers "cat back", "cat-back" and "catbacks". */
 function buildLookupKey(words: string[]): string {
-  return singularize(words.join(""));
+  return singularizeWord(words.join(""));
 }
 
 const CANONICAL_PHRASES = new Map(

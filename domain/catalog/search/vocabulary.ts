@@ -1,4 +1,4 @@
-import { singularize } from "./tokenize";
+import { singularizeWord } from "./tokenize";
 
 /** The words of verified parts with their approximate frequencies. `parseVocabulary` orders it most frequent first. */
 export type Vocabulary = Map<string, number>;
@@ -33,8 +33,8 @@ export function mergeVocabulary(stored: StoredVocabulary | null, additions: Voca
 
 /** The frequency of `word` in its singular or plural form, whichever is higher. */
 export function getFrequency(vocabulary: Vocabulary, word: string): number {
-  const stem = singularize(word);
-  const forms = [word, stem, `${stem}s`].filter((form) => singularize(form) === stem);
+  const stem = singularizeWord(word);
+  const forms = [word, stem, `${stem}s`].filter((form) => singularizeWord(form) === stem);
   return Math.max(0, ...forms.map((form) => vocabulary.get(form) ?? 0));
 }
 

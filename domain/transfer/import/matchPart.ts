@@ -8,7 +8,7 @@ import { buildIdentity, buildMatchKeys, type Part } from "../../catalog/part";
 import type { PartReader } from "../../catalog/partFilter";
 import { isSearchable } from "../../catalog/search/planSearch";
 import { searchParts } from "../../catalog/search/runSearch";
-import { tokenize } from "../../catalog/search/tokenize";
+import { tokenizeText } from "../../catalog/search/tokenize";
 import type { Vocabulary } from "../../catalog/search/vocabulary";
 import { idSchema } from "../../store/documents";
 import { squash } from "../../values/text";
@@ -108,7 +108,7 @@ function isNumberInName({ part_number }: Part, name: string): boolean {
 }
 
 function hasModelYear({ name }: Part): boolean {
-  return splitFitment(name).fitment !== "" || tokenize(name).years.length > 0;
+  return splitFitment(name).fitment !== "" || tokenizeText(name).years.length > 0;
 }
 
 /** Suggests a part that names this vehicle's year and model, or else one that names no model year. */

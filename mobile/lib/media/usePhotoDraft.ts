@@ -59,7 +59,7 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
       setPhotos(get().photos.map((photo) => (photo.id === id ? { ...photo, ...change } : photo)));
     const trackWork = (work: Promise<unknown>): void => void (pendingWork = Promise.all([pendingWork, work]));
 
-    async function upload(id: string): Promise<void> {
+    async function uploadPhoto(id: string): Promise<void> {
       const file = findPhoto(id)?.file;
       if (!file) return;
       updatePhoto(id, { failure: undefined, progress: 0 });
@@ -84,7 +84,7 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
       for (const { id, asset } of picked) {
         try {
           updatePhoto(id, { file: await preparePhoto(asset) });
-          uploads.push(upload(id));
+          uploads.push(uploadPhoto(id));
         } catch (error) {
           setPhotos([...replacedPhotos, ...getOtherPhotos(id)]);
           set({ pickErrors: [...get().pickErrors, describeProblem(error)] });
@@ -118,7 +118,7 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
         }
         trackWork(addAssets(assets.slice(0, remainingCount)));
       },
-      retry: (id) => trackWork(upload(id)),
+      retry: (id) => trackWork(uploadPhoto(id)),
       remove: (id) => setPhotos(getOtherPhotos(id)),
       move(id, position) {
         const [photo, others] = [findPhoto(id), getOtherPhotos(id)];

@@ -38,7 +38,7 @@ const EMPHASIZED =
   /^(?:\*+[^*\s][^*]*(?<! )\*+|_+[^_]+_+|(?:\[[^\]]+\])*\[[bu]\][^[]+(?:\[\/\w+\])+|<(?:b|u|strong)>[^<]+<\/\w+>):?$/i;
 
 /** A one-column CSV quotes a line that contains a comma or an inch mark. */
-function unquote(line: string): string {
+function unquoteLine(line: string): string {
   return /^"((?:[^"]|"")*)"$/.exec(line)?.[1]?.replaceAll('""', '"') ?? line;
 }
 
@@ -66,7 +66,7 @@ export function stripMarkup(text: string): string {
 }
 
 export function parseMarkupLine(line: string): PlainLine {
-  const trimmed = unquote(line.trim());
+  const trimmed = unquoteLine(line.trim());
   const plainText = stripMarkup(trimmed);
   const isEmphasized = EMPHASIZED.test(trimmed) && !LIST_ITEM_TAG.test(line);
   const tick = MARK.exec(plainText)?.[0];
