@@ -27,7 +27,8 @@ jest.mock("react-native-maps", () => {
   class MapView extends View {
     animateToRegion() {}
   }
-  return { __esModule: true, default: MapView, Circle: View, Marker: View, PROVIDER_GOOGLE: "google" };
+  class Circle extends View {}
+  return { __esModule: true, default: MapView, Circle, Marker: View, PROVIDER_GOOGLE: "google" };
 });
 
 jest.mock("expo-notifications", () => ({
