@@ -1,7 +1,7 @@
 import { partition } from "es-toolkit";
 import { checkIndexFile } from "./indexes/indexFile";
 import { readIndexUsage, saveIndexUsage } from "./indexes/indexUsage";
-import { serveWebExport, serveWebFromSource } from "./stack/app";
+import { exportWebApp, serveWebExport, serveWebFromSource } from "./stack/app";
 import { prepareStack, startBackend } from "./stack/backend";
 import { chromiumOptions } from "./stack/chromium";
 import type { Stack } from "./stack/layout";
@@ -23,7 +23,8 @@ async function runTests(stack: Stack, paths: string[]): Promise<void> {
   const hasServerTests = paths.length === 0 || serverPaths.length > 0;
 
   if (hasBrowserTests) console.log(`Browser tests will use ${chromiumOptions().executablePath}`);
-  await Promise.all([startBackend(stack), hasBrowserTests && serveWebExport(stack)]);
+  await Promise.all([startBackend(stack), hasBrowserTests && exportWebApp(stack)]);
+  if (hasBrowserTests) await serveWebExport(stack);
   try {
     if (hasServerTests)
       await runCommand(["vitest", "run", "--project=rules", "--project=functions", ...serverPaths]);

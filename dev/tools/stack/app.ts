@@ -38,13 +38,17 @@ export function getWebExportDirectory(stack: Stack): string {
   return join(ROOT, "dev/web/dist", stack.name);
 }
 
-/** Makes a production export of the browser build and serves it as static files. */
-export async function serveWebExport(stack: Stack): Promise<void> {
-  const root = getWebExportDirectory(stack);
-  await runCommand(["expo", "export", "--platform", "web", "--output-dir", root], {
+/** Builds the production export of the browser app. */
+export function exportWebApp(stack: Stack): Promise<void> {
+  return runCommand(["expo", "export", "--platform", "web", "--output-dir", getWebExportDirectory(stack)], {
     ...getExpoOptions("dev/web"),
     stdio: ["ignore", "ignore", "inherit"],
   });
+}
+
+/** Serves the output of `exportWebApp` as static files. */
+export async function serveWebExport(stack: Stack): Promise<void> {
+  const root = getWebExportDirectory(stack);
   const site = express()
     .use(express.static(root))
     .use((_request, response) => response.sendFile("index.html", { root }));
