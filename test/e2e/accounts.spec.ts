@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { expect, test } from "../support/browser";
 import { readDeviceStorage } from "../support/faults";
 import { getButton, getTextField } from "../support/locators";
-import { makeLogin, makeMember, unique } from "../support/members";
+import { makeLogin, makeMember, createUniqueName } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
 async function submitCredentials(page: Page, email: string, password: string) {
@@ -14,8 +14,8 @@ async function submitCredentials(page: Page, email: string, password: string) {
 test("sign-up creates a profile and a session that survives a restart", async ({ page }) => {
   await page.goto("/");
   await getButton(page, "Start your garage").click();
-  await submitCredentials(page, ` ${unique("New")}@Example.com `, unique("secret"));
-  await page.getByLabel("Handle").fill(unique());
+  await submitCredentials(page, ` ${createUniqueName("New")}@Example.com `, createUniqueName("secret"));
+  await page.getByLabel("Handle").fill(createUniqueName());
   await page.getByRole("radio", { name: "Private" }).click();
   await page.getByRole("checkbox", { name: "I agree to the community guidelines" }).click();
   await getButton(page, "Open my garage").click();
@@ -33,7 +33,7 @@ test("the handle field shows availability while the user types", async ({ signIn
   await page.getByLabel("Handle").fill(handle.toUpperCase());
   await expect(page.getByText("That handle is taken")).toBeVisible();
 
-  await page.getByLabel("Handle").fill(unique());
+  await page.getByLabel("Handle").fill(createUniqueName());
   await expect(page.getByText("Available")).toBeVisible();
 });
 

@@ -5,7 +5,7 @@ import type { Page } from "@playwright/test";
 import { collectionAt, readDocs } from "../support/admin";
 import { expect, test } from "../support/browser";
 import { getButton, getTextField } from "../support/locators";
-import { makeMember, unique } from "../support/members";
+import { makeMember, createUniqueName } from "../support/members";
 import { getPartResult, getPartSearchBox } from "../support/partPicker";
 import { makePart } from "../support/parts";
 import { buildReview, createPendingPart, readSubmittedRecord } from "../support/submissions";
@@ -25,7 +25,7 @@ async function findReviewCard(page: Page, { brand, name }: Pick<PartDetails, "br
 }
 
 test("acceptance check 5: custom part review", async ({ signIn }) => {
-  const part = { brand: unique("Brand"), name: "Billet Shift Knob" };
+  const part = { brand: createUniqueName("Brand"), name: "Billet Shift Knob" };
   const [submitter, otherUser] = await Promise.all([makeMember(), makeMember()]);
   const [vehicle, otherVehicle] = await Promise.all([makeVehicle(submitter), makeVehicle(otherUser)]);
 
@@ -127,7 +127,7 @@ test("a moderator is told when another has reviewed the part first", async ({ si
 
 test("a moderator grants and revokes the role of a signed-in member", async ({ signIn }) => {
   // The handle sorts before those of the moderators that other tests create.
-  const member = await makeMember({ handle: unique("a") });
+  const member = await makeMember({ handle: createUniqueName("a") });
   await createPendingPart();
   const memberPage = await signIn(member, "/moderation");
   await expect(memberPage.getByText("Moderators only")).toBeVisible();

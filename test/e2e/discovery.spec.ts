@@ -10,7 +10,7 @@ import { createMilestone, createRecord } from "../support/buildLog";
 import { createComment, createFollow } from "../support/community";
 import { readDeviceStorage } from "../support/faults";
 import { getButton, getLink } from "../support/locators";
-import { makeMember, unique } from "../support/members";
+import { makeMember, createUniqueName } from "../support/members";
 import { makePart } from "../support/parts";
 import { makeVehicle } from "../support/vehicles";
 
@@ -18,7 +18,7 @@ const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).cl
 
 async function createFollowedVehicle() {
   const [owner, follower] = await Promise.all([makeMember(), makeMember()]);
-  const nickname = unique("Shiro");
+  const nickname = createUniqueName("Shiro");
   const vehicle = await makeVehicle(owner, { nickname });
   await createFollow(follower, vehicle);
   return { owner, follower, vehicle, nickname };
@@ -66,7 +66,7 @@ test("a garage going private closes a visitor's open page and leaves their offli
 });
 
 test("a new user filters the feed, follows a card and finds it under Following", async ({ signIn }) => {
-  const [owner, make] = [await makeMember(), unique("Make")];
+  const [owner, make] = [await makeMember(), createUniqueName("Make")];
   await makeVehicle(owner, { make, year: 1969, nickname: "Loretta" });
   await makeVehicle(owner, { make, year: 1998, nickname: "Shiro" });
   const page = await signIn(await makeMember());

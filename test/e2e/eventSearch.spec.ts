@@ -4,7 +4,7 @@ import { expect, goOffline, test } from "../support/browser";
 import { buildProfile, getDestination, getTimesInDays } from "../support/eventFixtures";
 import { storeEvent } from "../support/events";
 import { getButton } from "../support/locators";
-import { makeMember, unique } from "../support/members";
+import { makeMember, createUniqueName } from "../support/members";
 
 // Each test searches its own region, because tests share one database.
 const ATLANTA = { lat: 33.749, lng: -84.388 };
@@ -18,7 +18,7 @@ function grantLocation({ lat, lng }: Coordinates) {
 
 function storeEventNear(origin: Coordinates, miles: number, daysAhead = 7) {
   const overrides = {
-    title: unique("Meet "),
+    title: createUniqueName("Meet "),
     ...getDestination(origin, miles),
     ...getTimesInDays(daysAhead),
   };

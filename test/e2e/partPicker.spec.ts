@@ -8,7 +8,7 @@ import { collectionAt, readDoc, readDocs } from "../support/admin";
 import { expect, goOffline, goOnline, test } from "../support/browser";
 import { createRecord } from "../support/buildLog";
 import { getButton } from "../support/locators";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { getPartResult, getPartSearchBox } from "../support/partPicker";
 import { buildPartDetails, makePart } from "../support/parts";
 import { makeVehicle } from "../support/vehicles";
@@ -24,9 +24,9 @@ function addBrandParts(...rows: Partial<PartDetails>[]) {
 
 test.beforeEach(async () => {
   owner = await makeMember();
-  vehicle = await makeVehicle(owner, { model: unique("Model") });
+  vehicle = await makeVehicle(owner, { model: createUniqueName("Model") });
   pickerPath = `/vehicles/${vehicle.id}/parts/add`;
-  brand = unique("Brand");
+  brand = createUniqueName("Brand");
 });
 
 test("a misspelled search is corrected, and one without results offers a looser search", async ({

@@ -5,7 +5,7 @@ import { expect, goOffline, goOnline, test } from "../support/browser";
 import { createComment } from "../support/community";
 import { storeAttendees, storeEvent } from "../support/events";
 import { getButton, getTextField } from "../support/locators";
-import { makeLogin, makeMember, unique } from "../support/members";
+import { makeLogin, makeMember, createUniqueName } from "../support/members";
 import { createReport, getCommentTarget, moveReportsToFront, readReport } from "../support/safety";
 import { makeVehicle } from "../support/vehicles";
 
@@ -138,7 +138,7 @@ test("an open app shows a suspension after its next denied write", async ({ sign
 
 test("blocking hides a user until they are unblocked in Settings", async ({ signIn }) => {
   const [user, other] = await Promise.all([makeMember(), makeMember()]);
-  const nickname = unique("Build");
+  const nickname = createUniqueName("Build");
   const { id } = await makeVehicle(other, { nickname });
   const page = await signIn(user, `/users/${other.handle}`);
   await getButton(page, "Report or block").click();

@@ -19,7 +19,7 @@ import { clientOf, signedOutClient } from "../support/clients";
 import { createComment } from "../support/community";
 import { storeEvent } from "../support/events";
 import { mailbox } from "../support/mail";
-import { makeLogin, makeMember, unique } from "../support/members";
+import { makeLogin, makeMember, createUniqueName } from "../support/members";
 import { findDocumentsContaining } from "../support/scanDatabase";
 import { makeVehicle } from "../support/vehicles";
 
@@ -70,7 +70,7 @@ describe("deleteAccount", () => {
 describe("a token that outlives its account", () => {
   test("cannot create a new profile", async () => {
     const client = await deleteAccountAndWait(await makeMember());
-    const input = { handle: unique(), garage_public: true, accepted_guidelines: true } as const;
+    const input = { handle: createUniqueName(), garage_public: true, accepted_guidelines: true } as const;
     await expect(client.call(createProfileCall, input)).rejects.toThrow("has been deleted");
   });
 

@@ -21,7 +21,7 @@ import { createMilestone, createRecord } from "../support/buildLog";
 import { createComment, createFollow, readNotifications } from "../support/community";
 import { getTimesInDays } from "../support/eventFixtures";
 import { readEvent, readEventNotifications, storeAttendees, storeEvent } from "../support/events";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { createPhoto } from "../support/photos";
 import { createReport, getCommentTarget } from "../support/safety";
 import { findDocumentsContaining } from "../support/scanDatabase";
@@ -77,14 +77,14 @@ async function createEvents(user: Member, friend: Member) {
 /** Creates an account with data in every collection that can refer to a user. */
 async function createAccountFixture() {
   const [user, friend, blocked, blocker] = await Promise.all([
-    makeMember({ handle: unique("MixedCase") }),
+    makeMember({ handle: createUniqueName("MixedCase") }),
     makeMember(),
     makeMember(),
     makeMember(),
   ]);
   const garage = await createGarage(user);
   const friendVehicle = await makeVehicle(friend);
-  await docAt(paths.settings(user.id)).set({ push_token: unique() });
+  await docAt(paths.settings(user.id)).set({ push_token: createUniqueName() });
 
   const follows = [await createFollow(user, friendVehicle), await createFollow(friend, garage.vehicle)];
   const comment = await createComment(user, friendVehicle);
@@ -139,7 +139,7 @@ test("the scan finds the account in every collection before the deletion", () =>
 });
 
 test("the scan finds a document under a missing parent", async () => {
-  const uid = unique();
+  const uid = createUniqueName();
   await docAt(paths.consent(uid)).create({});
   expect(await findDocumentsContaining(uid)).toEqual([paths.consent(uid)]);
 });

@@ -8,7 +8,7 @@ import { range } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 import { collectionAt, docAt, readDoc, readDocs } from "../support/admin";
 import { clientOf, signedOutClient } from "../support/clients";
-import { makeLogin, makeMember, unique } from "../support/members";
+import { makeLogin, makeMember, createUniqueName } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
 async function readPublicFlags(ownerId: string) {
@@ -22,13 +22,13 @@ describe("createProfile", () => {
 
   test("records when the guidelines were accepted", async () => {
     const client = await clientOf(await makeLogin());
-    const { id, created_at } = await client.call(createProfileCall, buildInput(unique()));
+    const { id, created_at } = await client.call(createProfileCall, buildInput(createUniqueName()));
     expect(await readDoc(paths.consent(id))).toEqual({ guidelines_accepted_at: created_at });
   });
 
   test("requires accepting the guidelines", async () => {
     const client = await clientOf(await makeLogin());
-    const input = { ...buildInput(unique()), accepted_guidelines: false as true };
+    const input = { ...buildInput(createUniqueName()), accepted_guidelines: false as true };
     await expect(client.call(createProfileCall, input)).rejects.toThrow("Agree to the guidelines");
   });
 
@@ -43,21 +43,21 @@ describe("createProfile", () => {
   test("stores the handle and the garage visibility", async () => {
     const login = await makeLogin();
     const client = await clientOf(login);
-    const handle = unique("Ben_");
+    const handle = createUniqueName("Ben_");
     await client.call(createProfileCall, buildInput(`@${handle}`));
     expect(await readDoc(paths.profile(login.id))).toMatchObject({ handle, garage_public: false });
   });
 
   test("ignores is_moderator in the input", async () => {
     const client = await clientOf(await makeLogin());
-    const input = { ...buildInput(unique()), is_moderator: true };
+    const input = { ...buildInput(createUniqueName()), is_moderator: true };
     expect(await client.call(createProfileCall, input)).toMatchObject({ is_moderator: false });
   });
 
   test("returns the existing profile on a second call", async () => {
     const member = await makeMember();
     const client = await clientOf(member);
-    expect(await client.call(createProfileCall, buildInput(unique()))).toMatchObject({
+    expect(await client.call(createProfileCall, buildInput(createUniqueName()))).toMatchObject({
       handle: member.handle,
     });
   });
@@ -80,13 +80,15 @@ describe("createProfile", () => {
   });
 
   test("rejects a signed-out caller", async () => {
-    await expect(signedOutClient().call(createProfileCall, buildInput(unique()))).rejects.toThrow("Sign in");
+    await expect(signedOutClient().call(createProfileCall, buildInput(createUniqueName()))).rejects.toThrow(
+      "Sign in",
+    );
   });
 
   test("assigns a handle to exactly one of several concurrent callers", async () => {
-    const handle = unique();
+    const handle = createUniqueName();
     const requests = [handle, handle.toUpperCase(), handle].map((spelling) =>
-      createProfile({ id: unique() }, buildInput(spelling)),
+      createProfile({ id: createUniqueName() }, buildInput(spelling)),
     );
     const results = await Promise.allSettled(requests);
     expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(1);

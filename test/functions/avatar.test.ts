@@ -5,7 +5,7 @@ import { sendNotifications } from "@functions/notifications/sendNotifications";
 import { beforeEach, expect, test } from "vitest";
 import { docAt, media, readDoc } from "../support/admin";
 import { buildNotificationDraft, createComment, readNotifications } from "../support/community";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { createPhoto } from "../support/photos";
 import { makeVehicle } from "../support/vehicles";
 
@@ -30,13 +30,14 @@ const COPY_FACTORIES = {
     return paths.comment(comment.vehicle_id, comment.id);
   },
   async actor_avatar_url() {
-    const recipient = { id: unique() };
+    const recipient = { id: createUniqueName() };
     await sendNotifications({}, [buildNotificationDraft(recipient, { actor: member })]);
     const [notification] = await readNotifications(recipient);
     return paths.notification(String(notification?.id));
   },
-  host_avatar_url: () => createDocument(paths.event(unique()), { host_id: member.id }),
-  user_avatar_url: () => createDocument(paths.attendance(unique(), member.id), { user_id: member.id }),
+  host_avatar_url: () => createDocument(paths.event(createUniqueName()), { host_id: member.id }),
+  user_avatar_url: () =>
+    createDocument(paths.attendance(createUniqueName(), member.id), { user_id: member.id }),
 };
 
 beforeEach(async () => {

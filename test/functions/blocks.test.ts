@@ -9,7 +9,7 @@ import { clientOf, signedOutClient } from "../support/clients";
 import { buildNotificationDraft, createComment, createFollow, readNotifications } from "../support/community";
 import { getTimesInDays } from "../support/eventFixtures";
 import { readEvent, storeAttendees, storeEvent } from "../support/events";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
 let blocker: Member;
@@ -37,7 +37,7 @@ describe("blockUser", () => {
   });
 
   test("rejects an unknown uid", async () => {
-    await expect(blockUser(blocker, { user_id: unique() })).rejects.toThrow("no longer exists");
+    await expect(blockUser(blocker, { user_id: createUniqueName() })).rejects.toThrow("no longer exists");
   });
 
   test("keeps the blocked user's interactions with a third user", async () => {

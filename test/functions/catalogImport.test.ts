@@ -8,21 +8,21 @@ import { readParts } from "@functions/catalog/readParts";
 import { describe, expect, test } from "vitest";
 import { PROJECT_ID } from "../../dev/stand-ins/ports";
 import { docAt } from "../support/admin";
-import { unique } from "../support/members";
+import { createUniqueName } from "../support/members";
 import { buildPartDetails, makePart } from "../support/parts";
 import { stack } from "../support/stack";
 
 const readBrandParts = (brand: string) => readParts({ brand_id: buildBrandId(brand) }, 10);
 
 async function runImporter(rows: string[], option: string) {
-  const file = join(stack.dataDirectory, `${unique()}.csv`);
+  const file = join(stack.dataDirectory, `${createUniqueName()}.csv`);
   await writeFile(file, ["brand,name,part_number", ...rows].join("\n"));
   return promisify(execFile)("node", ["--import=tsx", "release/scripts/importCatalog.ts", file, option]);
 }
 
 describe("catalog:import", () => {
   test("changes nothing when it runs a second time", async () => {
-    const rows = [`${unique("Brand")},Radiator,R-1`];
+    const rows = [`${createUniqueName("Brand")},Radiator,R-1`];
     expect((await runImporter(rows, `--project=${PROJECT_ID}`)).stderr).toContain(
       "1 added, 0 updated, 0 unchanged",
     );

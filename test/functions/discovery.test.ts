@@ -8,12 +8,12 @@ import { searchBuilds, searchProfiles } from "@lib/discovery/readSearchResults";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { connectAppAs } from "../support/appClient";
 import { createFollow } from "../support/community";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
 // These tests run the app's own queries against the rules. The unique make isolates them from other tests' vehicles.
-const make = unique("Make");
-const partId = unique("part");
+const make = createUniqueName("Make");
+const partId = createUniqueName("part");
 
 let owner: Member;
 let viewer: Member;
@@ -29,7 +29,7 @@ const readDiscover = (filters: Partial<FeedFilters> = {}) =>
 const followVehicle = (vehicle: Vehicle) => createFollow(viewer, vehicle);
 
 beforeAll(async () => {
-  owner = await makeMember({ handle: unique("Turbo_") });
+  owner = await makeMember({ handle: createUniqueName("Turbo_") });
   classic = await makeVehicle(owner, {
     make,
     nickname: "Classic",

@@ -20,7 +20,7 @@ import {
   readLatestCode,
   resetSignedOutRateLimits,
 } from "../support/mail";
-import { makeMember, unique } from "../support/members";
+import { makeMember, createUniqueName } from "../support/members";
 
 const [HOURLY_LIMIT, DAILY_LIMIT] = CODES_PER_ADDRESS;
 
@@ -120,12 +120,12 @@ describe("requestEmailCode", () => {
         data: { email: createEmailAddress() },
         rawRequest: { get: () => forwardedFor },
       } as unknown as CallableRequest);
-    const caller = unique();
+    const caller = createUniqueName();
 
     for (let count = 0; count < requestEmailCodeCall.limit.calls; count++) await requestCodeFrom(caller);
 
     await expect(requestCodeFrom(caller)).rejects.toThrow("The limit is 30 per hour");
-    await expect(requestCodeFrom(unique())).resolves.toBeUndefined();
+    await expect(requestCodeFrom(createUniqueName())).resolves.toBeUndefined();
   });
 
   test("reports a rejected recipient as a problem with the address", async () => {

@@ -6,7 +6,7 @@ import { range } from "es-toolkit";
 import { beforeEach, expect, test } from "vitest";
 import { docAt, readDoc } from "../support/admin";
 import { createFollow, readNotifications } from "../support/community";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
 const ACTIVITY_AT = Date.UTC(2024, 0, 15);
@@ -36,7 +36,7 @@ test("a follow notifies the vehicle's owner", async () => {
 });
 
 test("follower_count is exact when triggers are redelivered concurrently", async () => {
-  const follows = await Promise.all(range(3).map(() => createFollow({ id: unique() }, vehicle)));
+  const follows = await Promise.all(range(3).map(() => createFollow({ id: createUniqueName() }, vehicle)));
   await expect.poll(readFollowerCount).toBe(3);
   await Promise.all([...follows, ...follows].map(deliverCreate));
   expect(await readFollowerCount()).toBe(3);

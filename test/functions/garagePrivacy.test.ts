@@ -14,10 +14,10 @@ import { searchBuilds } from "@lib/discovery/readSearchResults";
 import { beforeAll, expect, test } from "vitest";
 import { connectAppAs } from "../support/appClient";
 import { createFollow } from "../support/community";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
-const partId = unique("part");
+const partId = createUniqueName("part");
 
 let owner: Member;
 let follower: Member;
@@ -35,7 +35,7 @@ const LIST_READERS = {
 
 beforeAll(async () => {
   [owner, follower] = await Promise.all([makeMember(), makeMember()]);
-  vehicle = await makeVehicle(owner, { make: unique("Make"), part_ids: [partId] });
+  vehicle = await makeVehicle(owner, { make: createUniqueName("Make"), part_ids: [partId] });
   await createFollow(follower, vehicle);
   await connectAppAs(follower);
 });

@@ -8,7 +8,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { PROJECT_ID } from "../../dev/stand-ins/ports";
 import { readDoc } from "../support/admin";
 import { clientOf, signedOutClient, type Client } from "../support/clients";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { buildReview, createPendingPart } from "../support/submissions";
 
 let moderator: Member;
@@ -73,9 +73,9 @@ test("a moderator cannot revoke their own role", async () => {
 });
 
 test("an unknown handle is reported", async () => {
-  await expect(client.call(setModeratorRoleCall, { handle: unique(), is_moderator: true })).rejects.toThrow(
-    "Nobody has",
-  );
+  await expect(
+    client.call(setModeratorRoleCall, { handle: createUniqueName(), is_moderator: true }),
+  ).rejects.toThrow("Nobody has");
 });
 
 test("a member cannot grant the role", async () => {
@@ -88,6 +88,6 @@ test("a member cannot grant the role", async () => {
 
 test("a signed-out caller cannot grant the role", async () => {
   await expect(
-    signedOutClient().call(setModeratorRoleCall, { handle: unique(), is_moderator: true }),
+    signedOutClient().call(setModeratorRoleCall, { handle: createUniqueName(), is_moderator: true }),
   ).rejects.toThrow("Sign in");
 });

@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, test, vi } from "vitest";
 import { docAt, readDoc } from "../support/admin";
 import { clientOf, signedOutClient } from "../support/clients";
 import { buildNotificationDraft, readNotifications } from "../support/community";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 
 let recipient: Member;
 
@@ -73,7 +73,7 @@ describe("markAllNotificationsRead", () => {
 
 test("a push token moves to the account that registered it last", async () => {
   const nextUser = await makeMember();
-  const settings = { push_token: unique("token") };
+  const settings = { push_token: createUniqueName("token") };
   await docAt(paths.settings(recipient.id)).set(settings);
 
   await docAt(paths.settings(nextUser.id)).set(settings);

@@ -15,7 +15,7 @@ import { collectionAt, docAt, media, readDoc, readDocs } from "../support/admin"
 import { clientOf, signedOutClient, type Client } from "../support/clients";
 import { createComment, readNotifications } from "../support/community";
 import { readEvent, storeAttendees, storeEvent } from "../support/events";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { createPhoto } from "../support/photos";
 import {
   buildEnforcement,
@@ -78,9 +78,9 @@ describe.each(Object.entries(TARGET_FACTORIES))("a reported %s", (_type, createT
   });
 
   test("is rejected if it does not exist", async () => {
-    await expect(createReport(reporter, { ...(await createTarget()), id: unique() })).rejects.toThrow(
-      "no longer there",
-    );
+    await expect(
+      createReport(reporter, { ...(await createTarget()), id: createUniqueName() }),
+    ).rejects.toThrow("no longer there");
   });
 
   test("loses its text when a moderator removes it", async () => {
@@ -167,7 +167,7 @@ describe("upholdReport", () => {
 
   test("rejects a report that another moderator has resolved", async () => {
     const report = await reportProfile();
-    await dismissReports({ id: unique() }, { report_ids: [report.id] });
+    await dismissReports({ id: createUniqueName() }, { report_ids: [report.id] });
     await expect(callUphold(report)).rejects.toThrow("already been reviewed");
   });
 

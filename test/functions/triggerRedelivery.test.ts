@@ -6,7 +6,7 @@ import { handleVehicleChange } from "@functions/vehicles/handleVehicleChange";
 import { beforeEach, expect, test } from "vitest";
 import { docAt, media, readDoc } from "../support/admin";
 import { buildNotificationDraft, readNotifications } from "../support/community";
-import { makeMember, unique, type Member } from "../support/members";
+import { makeMember, createUniqueName, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
 // Redelivery of the log, comment, follow, event, avatar and block triggers is tested with those subjects.
@@ -38,7 +38,7 @@ test("a redelivered change to public does not publish a garage that is private a
 
 test("a redelivered registration does not take a push token from the device's next user", async () => {
   const nextUser = await makeMember();
-  const settings = { push_token: unique("token") };
+  const settings = { push_token: createUniqueName("token") };
   await docAt(paths.settings(member.id)).set(settings);
   await docAt(paths.settings(nextUser.id)).set(settings);
 
@@ -48,7 +48,7 @@ test("a redelivered registration does not take a push token from the device's ne
 });
 
 test("concurrent deliveries of a review notify once", async () => {
-  const reviewId = unique("review");
+  const reviewId = createUniqueName("review");
   await docAt(paths.reviewOutbox(reviewId)).set(buildNotificationDraft(member));
 
   await Promise.all([deliverReviewNotification({}, reviewId), deliverReviewNotification({}, reviewId)]);

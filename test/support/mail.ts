@@ -6,14 +6,14 @@ import { getClientNetwork } from "@functions/shared/clientNetwork";
 import { hashKey } from "@functions/shared/hashKey";
 import { createMailbox } from "../../dev/stand-ins/mailbox";
 import { docAt } from "./admin";
-import { unique } from "./members";
+import { createUniqueName } from "./members";
 import { stack } from "./stack";
 
 /** The mail that the stack's functions have sent. */
 export const mailbox = createMailbox(stack.mailFile);
 
 export function createEmailAddress() {
-  return `${unique()}@example.com`;
+  return `${createUniqueName()}@example.com`;
 }
 
 export async function readLatestCode(email: string) {

@@ -1,7 +1,7 @@
-import { randomBytes } from "node:crypto";
 import type { Profile } from "@domain/accounts/profile";
 import { paths } from "@domain/store/paths";
 import { createProfile } from "@functions/accounts/createProfile";
+import { sample } from "es-toolkit";
 import { getAuth } from "firebase-admin/auth";
 import { docAt } from "./admin";
 
@@ -13,20 +13,23 @@ export interface Login {
 
 export type Member = Login & Profile;
 
-/** A word that no other test uses: tests share one database. */
-export function unique(prefix = "t") {
-  return prefix + randomBytes(5).toString("hex");
+/** Without digits or vowels, a random suffix cannot be parsed as a year, a size or a word. */
+const SUFFIX_LETTERS = [..."bdhlmpqrvw"];
+
+/** Appends a random suffix to `prefix`, because all tests share one database. */
+export function createUniqueName(prefix = "t") {
+  return prefix + Array.from({ length: 10 }, () => sample(SUFFIX_LETTERS)).join("");
 }
 
 /** An Auth user that has not chosen a handle yet. */
 export async function makeLogin(): Promise<Login> {
-  const credentials = { email: `${unique()}@example.com`, password: unique("secret") };
+  const credentials = { email: `${createUniqueName()}@example.com`, password: createUniqueName("secret") };
   const { uid } = await getAuth().createUser(credentials);
   return { id: uid, ...credentials };
 }
 
 export async function makeMember({
-  handle = unique(),
+  handle = createUniqueName(),
   garage_public = true,
   moderator = false,
 } = {}): Promise<Member> {

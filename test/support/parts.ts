@@ -1,12 +1,12 @@
 import type { Part, PartDetails } from "@domain/catalog/part";
 import { addVerifiedParts } from "@functions/catalog/CatalogWriter";
 import "./admin";
-import { unique } from "./members";
+import { createUniqueName } from "./members";
 
 /** A part of a brand that no other test uses. */
 export function buildPartDetails(overrides: Partial<PartDetails> = {}): PartDetails {
   return {
-    brand: unique("Brand"),
+    brand: createUniqueName("Brand"),
     name: "Street Coilovers",
     category: "suspension",
     part_number: null,

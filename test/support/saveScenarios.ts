@@ -9,7 +9,7 @@ import { buildProfile } from "./eventFixtures";
 import { storeEvent } from "./events";
 import { isCallTo, isFirestoreWrite, isPhotoUpload, type RequestPredicate } from "./faults";
 import { getButton, getTextField } from "./locators";
-import { makeMember, unique, type Member } from "./members";
+import { makeMember, createUniqueName, type Member } from "./members";
 import { getPartResult, getPartSearchBox } from "./partPicker";
 import { makePart } from "./parts";
 import { addPhotos, createJpegFiles, fillVehicleForm } from "./vehicleForm";
@@ -109,7 +109,7 @@ export const SAVE_SCENARIOS: Record<string, (member: Member) => Promise<SaveScen
       async fillForm(page) {
         await getPartSearchBox(page).fill("billet shift knob");
         await getButton(page, "Add custom part").click();
-        await getTextField(page, "Brand").fill(unique("Brand"));
+        await getTextField(page, "Brand").fill(createUniqueName("Brand"));
       },
       submit: (page) => getButton(page, "Submit for review").click(),
       isSaveRequest: isCallTo(submitPartCall),
