@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { chromiumOptions } from "./dev/tools/stack/chromium";
+import { getChromiumOptions } from "./dev/tools/stack/chromium";
 import { PHONE } from "./test/support/phone";
 
 export default defineConfig({
@@ -12,5 +12,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: "only-on-failure" },
+  use: {
+    ...PHONE,
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
 });

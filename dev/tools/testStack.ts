@@ -3,7 +3,7 @@ import { checkIndexFile } from "./indexes/indexFile";
 import { readIndexUsage, saveIndexUsage } from "./indexes/indexUsage";
 import { exportWebApp, serveWebExport, serveWebFromSource } from "./stack/app";
 import { prepareStack, startBackend } from "./stack/backend";
-import { chromiumOptions } from "./stack/chromium";
+import { getChromiumOptions } from "./stack/chromium";
 import type { Stack } from "./stack/layout";
 import { onShutdown, runTool, untilInterrupted } from "./stack/lifetime";
 import { runCommand } from "./stack/processes";
@@ -22,13 +22,19 @@ async function runTests(stack: Stack, paths: string[]): Promise<void> {
   const hasBrowserTests = paths.length === 0 || browserPaths.length > 0;
   const hasServerTests = paths.length === 0 || serverPaths.length > 0;
 
-  if (hasBrowserTests) console.log(`Browser tests will use ${chromiumOptions().executablePath}`);
-  await Promise.all([startBackend(stack), hasBrowserTests && exportWebApp(stack)]);
-  if (hasBrowserTests) await serveWebExport(stack);
+  if (hasBrowserTests) console.log(`Browser tests will use ${getChromiumOptions().executablePath}`);
+  await startBackend(stack);
   try {
-    if (hasServerTests)
-      await runCommand(["vitest", "run", "--project=rules", "--project=functions", ...serverPaths]);
-    if (hasBrowserTests) await runCommand(["playwright", "test", ...browserPaths]);
+    // The server tests mostly wait for triggers and locks, which leaves CPU time for the export.
+    await Promise.all([
+      hasServerTests &&
+        runCommand(["vitest", "run", "--project=rules", "--project=functions", ...serverPaths]),
+      hasBrowserTests && exportWebApp(stack),
+    ]);
+    if (hasBrowserTests) {
+      await serveWebExport(stack);
+      await runCommand(["playwright", "test", ...browserPaths]);
+    }
   } finally {
     await saveIndexUsage(stack);
   }
