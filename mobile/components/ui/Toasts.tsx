@@ -36,7 +36,8 @@ export function Toasts(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  toast: { maxWidth: 360, marginHorizontal: GUTTER, paddingVertical: 10 },
+  // A toast slides in over the bottom buttons, so it must not intercept a press.
+  toast: { maxWidth: 360, marginHorizontal: GUTTER, paddingVertical: 10, pointerEvents: "none" },
   success: { backgroundColor: colors.greenTint, borderColor: colors.green },
   error: { backgroundColor: colors.redTint, borderColor: colors.red },
 }));
