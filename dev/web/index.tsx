@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import "./inactiveScreens.css";
 import "./phoneColumn.css";
+import "./scrollMargin.css";
 import { createApp } from "@wrenchfolio/mobile/createApp";
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";

@@ -1,4 +1,4 @@
-import type { Page, Request, Route } from "@playwright/test";
+import { expect, type Page, type Request, type Route } from "@playwright/test";
 import { stack } from "./stack";
 
 export type RequestPredicate = (request: Request) => boolean;
@@ -25,18 +25,17 @@ export async function holdRequest(
   predicate: RequestPredicate,
   action: () => Promise<unknown>,
 ): Promise<Route> {
-  let onMatch: ((route: Route) => void) | undefined;
-  const heldRoute = new Promise<Route>((resolve) => (onMatch = resolve));
+  let heldRoute: Route | undefined;
   await page.route(
     (url) => url.origin !== stack.appUrl,
     (route) => {
-      if (!onMatch || !predicate(route.request())) return route.fallback();
-      onMatch(route);
-      onMatch = undefined;
+      if (heldRoute || !predicate(route.request())) return route.fallback();
+      heldRoute = route;
     },
   );
   await action();
-  return heldRoute;
+  await expect.poll(() => heldRoute, "a request that matches `predicate`").toBeDefined();
+  return heldRoute as Route;
 }
 
 /** Fires the app's 15-second request timeouts. Requires `page.clock.install()` before the app loads. */
