@@ -5,6 +5,7 @@ import { createDiskPhotoStorage } from "../stand-ins/diskPhotoStorage";
 import { createMailbox } from "../stand-ins/mailbox";
 import { outboxPushSender } from "../stand-ins/outboxPushSender";
 import type { Stack } from "../tools/stack/layout";
+import { addTriggerRetries } from "./addTriggerRetries";
 import { disableKeepAlive } from "./disableKeepAlive";
 import { startSchedule } from "./schedule";
 
@@ -23,4 +24,4 @@ const services: ServerServices = {
 // Tests call the scheduled handlers themselves, at a moment of their choosing.
 if (STACK.name === "dev") startSchedule(services);
 
-export = createFunctions(services);
+export = addTriggerRetries(createFunctions(services));
