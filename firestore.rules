@@ -340,7 +340,8 @@ service cloud.firestore {
     // Safety
 
     match /reports/{reportId} {
-      allow read: if isModerator();
+      // A report names its reporter, who must stay unknown to the user it is about.
+      allow read: if isModerator() && resource.data.owner_id != request.auth.uid;
     }
 
     match /suspensions/{uid} {

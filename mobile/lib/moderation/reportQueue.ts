@@ -8,7 +8,7 @@ import { groupReports, type Report, type ReportGroup } from "@domain/safety/repo
 import { paths } from "@domain/store/paths";
 import { toastDone } from "@utils/toast";
 import { chunk } from "es-toolkit";
-import { orderBy, query } from "firebase/firestore";
+import { orderBy, query, where } from "firebase/firestore";
 import { collectionAt } from "../data/firestore";
 import type { Paged } from "../data/loadable";
 import { removeCachedItems } from "../data/removeCachedItems";
@@ -24,10 +24,11 @@ import {
 const REPORT_QUEUE: ReviewQueue = {
   listKey: ["moderation", "reports"],
   countKey: ["moderation", "report-count"],
-  buildQuery: () => query(collectionAt(paths.reports), orderBy("created_at")),
+  buildQuery: (moderatorId) =>
+    query(collectionAt(paths.reports), where("owner_id", "!=", moderatorId), orderBy("created_at")),
 };
 
-/** Returns the open reports grouped by target, oldest first. */
+/** Returns the open reports about other users, grouped by target, oldest first. */
 export function useReportQueue(): Paged<ReportGroup> {
   const reports = useQueueItems<Report>(REPORT_QUEUE);
   return { ...reports, data: reports.data && groupReports(reports.data) };

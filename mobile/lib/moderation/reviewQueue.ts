@@ -1,3 +1,4 @@
+import { useMe } from "@context/session";
 import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { toastProblem } from "@utils/toast";
 import type { Query } from "firebase/firestore";
@@ -13,7 +14,7 @@ import { refreshModeratorClaim } from "./access";
 export interface ReviewQueue {
   listKey: QueryKey;
   countKey: QueryKey;
-  buildQuery(): Query;
+  buildQuery(moderatorId: string): Query;
 }
 
 export function invalidateQueueCount({ countKey }: ReviewQueue): void {
@@ -22,9 +23,10 @@ export function invalidateQueueCount({ countKey }: ReviewQueue): void {
 
 /** Refetching the list also refetches the result of `useQueueCount`. */
 export function useQueueItems<Item extends { id: string }>(queue: ReviewQueue): Paged<Item> {
+  const uid = useMe().id;
   const readFirstPage = async (): Promise<Page<Item>> => {
     await refreshModeratorClaim();
-    return readPage(queue.buildQuery());
+    return readPage(queue.buildQuery(uid));
   };
   const items = usePages(queue.listKey, readFirstPage, { staleTime: 0 });
   const refetch = (): Promise<unknown> => {
@@ -35,9 +37,10 @@ export function useQueueItems<Item extends { id: string }>(queue: ReviewQueue): 
 }
 
 export function useQueueCount(queue: ReviewQueue): number | undefined {
+  const uid = useMe().id;
   const countItems = async (): Promise<number> => {
     await refreshModeratorClaim();
-    return readCount(queue.buildQuery());
+    return readCount(queue.buildQuery(uid));
   };
   return useQuery({ queryKey: queue.countKey, queryFn: countItems, staleTime: 0 }).data;
 }

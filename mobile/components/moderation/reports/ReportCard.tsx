@@ -1,6 +1,5 @@
 import { RADIUS, TAP_SIZE } from "@constants/layout";
 import { REPORT_TARGET_STYLES } from "@constants/reports";
-import { useMe } from "@context/session";
 import { themedStyles } from "@context/theme";
 import { getTargetRoute, REPORT_REASON_LABELS, type Report, type ReportGroup } from "@domain/safety/report";
 import { useAction } from "@lib/data/useAction";
@@ -13,7 +12,6 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Icon, IconTile } from "../../ui/Icon";
 import { Column, Row } from "../../ui/Layout";
-import { Notice } from "../../ui/Notice";
 import { Photo } from "../../ui/Photo";
 import { Tag } from "../../ui/Tag";
 import { Tap } from "../../ui/Tap";
@@ -98,24 +96,13 @@ function ReportActions({ group, onEnforce }: Props): ReactElement {
 }
 
 export function ReportCard({ group, onEnforce }: Props): ReactElement {
-  const isAboutModerator = useMe().id === group.owner_id;
   const label = `Reported ${REPORT_TARGET_STYLES[group.target.type].noun} of @${group.owner_handle}`;
   return (
     <Card role="group" aria-label={label} gap={10}>
       <TargetLink report={group} />
       <ContentSnapshot report={group} />
-      {isAboutModerator ? (
-        <Notice
-          hue="neutral"
-          icon="account-switch-outline"
-          message="This is about you, so another moderator reviews it."
-        />
-      ) : (
-        <>
-          <ReportReasons reports={group.reports} />
-          <ReportActions group={group} onEnforce={onEnforce} />
-        </>
-      )}
+      <ReportReasons reports={group.reports} />
+      <ReportActions group={group} onEnforce={onEnforce} />
     </Card>
   );
 }
