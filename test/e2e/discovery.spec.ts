@@ -2,19 +2,16 @@ import { getPartFields } from "@domain/build-log/createRecord";
 import { paths } from "@domain/store/paths";
 import { setGarageVisibility } from "@functions/accounts/garageVisibility";
 import { recountVehicle } from "@functions/build-log/recount";
-import type { Page } from "@playwright/test";
 import { range } from "es-toolkit";
 import { collectionAt, docAt, readDoc, readDocs } from "../support/admin";
 import { expect, goOffline, test } from "../support/browser";
 import { createMilestone, createRecord } from "../support/buildLog";
 import { createComment, createFollow } from "../support/community";
 import { readDeviceStorage } from "../support/faults";
-import { getButton, getLink } from "../support/locators";
+import { getButton, getLink, openTab } from "../support/locators";
 import { makeMember, createUniqueName } from "../support/members";
 import { makePart } from "../support/parts";
 import { makeVehicle } from "../support/vehicles";
-
-const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
 
 async function createFollowedVehicle() {
   const [owner, follower] = await Promise.all([makeMember(), makeMember()]);

@@ -2,7 +2,7 @@ import type { BuildLog } from "@domain/build-log/log";
 import type { Milestone } from "@domain/build-log/milestone";
 import type { PartRecord } from "@domain/build-log/record";
 import type { Vehicle } from "@domain/vehicles/vehicle";
-import { useCompleteLog } from "@lib/build-log/log";
+import { useBuildLog, useCompleteLog } from "@lib/build-log/log";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { LoadedScreen } from "../ui/LoadedScreen";
@@ -25,15 +25,20 @@ interface Props<Entry> {
 
 interface LoaderProps<Entry> extends Props<Entry> {
   findEntry(log: BuildLog): Entry | undefined;
+  /** Renders as soon as the entry is found, without loading the remaining pages of the log. */
+  acceptsPartialLog?: boolean;
 }
 
 function EntryLoader<Entry>({
   vehicle,
   findEntry,
+  acceptsPartialLog,
   children,
 }: LoaderProps<Entry> & { vehicle: Vehicle }): ReactElement {
-  const source = useCompleteLog(vehicle);
-  const log = source.data;
+  const loadedLog = useBuildLog(vehicle).data;
+  const isLoadedLogSufficient = acceptsPartialLog && loadedLog && findEntry(loadedLog) !== undefined;
+  const source = useCompleteLog(vehicle, { enabled: !isLoadedLogSufficient });
+  const log = isLoadedLogSufficient ? loadedLog : source.data;
   const currentEntry = log && findEntry(log);
 
   // A screen that deletes its entry must stay mounted until it has navigated away.
@@ -48,7 +53,7 @@ function EntryLoader<Entry>({
   );
 }
 
-/** Loads the vehicle of the current route and its complete log, then renders the result of `findEntry`. */
+/** Loads the vehicle of the current route and its log, then renders the result of `findEntry`. */
 export function RouteEntry<Entry>(props: LoaderProps<Entry>): ReactElement {
   return (
     <RouteVehicle ownerOnly={props.ownerOnly}>
@@ -62,6 +67,7 @@ export function RouteRecord(props: Props<PartRecord>): ReactElement {
   return (
     <RouteEntry
       key={recordId}
+      acceptsPartialLog
       {...props}
       findEntry={({ records }) => records.find(({ id }) => id === recordId)}
     />

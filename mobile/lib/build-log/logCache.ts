@@ -10,10 +10,9 @@ import { amendQuery, queryClient, showEarly } from "../data/queryClient";
 import { updateCachedVehicle } from "../vehicles/garage";
 import { readEntry, readOwnerLog } from "./readLog";
 
-export interface LogQuery {
+interface LogQuery {
   queryKey: QueryKey;
   queryFn(): Promise<BuildLog>;
-  gcTime?: number;
 }
 
 function getOwnerLogKey(vehicleId: string): QueryKey {

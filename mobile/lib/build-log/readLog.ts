@@ -6,15 +6,7 @@ import { PAGE_SIZE } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { keyBy } from "es-toolkit";
 import { orderBy, query, where, type QueryConstraint } from "firebase/firestore";
-import {
-  BULK_PAGE_SIZE,
-  collectionAt,
-  readAll,
-  readDoc,
-  readPage,
-  readToEnd,
-  type Page,
-} from "../data/firestore";
+import { BULK_PAGE_SIZE, collectionAt, readDoc, readPage, readToEnd, type Page } from "../data/firestore";
 
 /** The order of the parts list ("installed" sorts first), so that the first page is the first screenful. */
 const DISPLAY_ORDER = [orderBy("state"), orderBy("category_order"), orderBy("brand"), orderBy("name")];
@@ -23,7 +15,7 @@ const VISITOR_FILTERS = [where("status", "in", PUBLIC_STATUSES), where("state", 
 /** Receives the first page of a long log before the rest is requested. */
 type FirstPageListener = (partialLog: BuildLog) => void;
 
-function readFirstRecords(vehicleId: string, filters: QueryConstraint[]): Promise<Page<PartRecord>> {
+function readRecordPage(vehicleId: string, filters: QueryConstraint[]): Promise<Page<PartRecord>> {
   return readPage(
     query(collectionAt(paths.records(vehicleId)), ...filters, ...DISPLAY_ORDER),
     PAGE_SIZE,
@@ -31,8 +23,12 @@ function readFirstRecords(vehicleId: string, filters: QueryConstraint[]): Promis
   );
 }
 
-function readMilestones(vehicleId: string): Promise<Milestone[]> {
-  return readAll(collectionAt(paths.milestones(vehicleId)));
+export function readPublicRecordPage(vehicleId: string): Promise<Page<PartRecord>> {
+  return readRecordPage(vehicleId, VISITOR_FILTERS);
+}
+
+export function readMilestonePage(vehicleId: string): Promise<Page<Milestone>> {
+  return readPage(collectionAt(paths.milestones(vehicleId)), PAGE_SIZE, BULK_PAGE_SIZE);
 }
 
 async function readCosts(vehicleId: string, ...filters: QueryConstraint[]): Promise<BuildLog["costs"]> {
@@ -43,17 +39,11 @@ async function readCosts(vehicleId: string, ...filters: QueryConstraint[]): Prom
   return keyBy(await readToEnd(page), (cost) => cost.id);
 }
 
-export async function readVisitorLog(vehicleId: string, onFirstPage: FirstPageListener): Promise<BuildLog> {
-  const [page, milestones] = await Promise.all([
-    readFirstRecords(vehicleId, VISITOR_FILTERS),
-    readMilestones(vehicleId),
-  ]);
-  if (page.readNext) onFirstPage({ ...EMPTY_LOG, records: page.items, milestones, isComplete: false });
-  return { ...EMPTY_LOG, records: await readToEnd(page), milestones };
-}
-
 export async function readOwnerLog(vehicleId: string, onFirstPage: FirstPageListener): Promise<BuildLog> {
-  const [page, milestones] = await Promise.all([readFirstRecords(vehicleId, []), readMilestones(vehicleId)]);
+  const [page, milestones] = await Promise.all([
+    readRecordPage(vehicleId, []),
+    readMilestonePage(vehicleId).then(readToEnd),
+  ]);
   if (page.readNext) {
     const recordIds = page.items.map(({ id }) => id);
     const costs = await readCosts(vehicleId, where("id", "in", recordIds));

@@ -6,13 +6,13 @@ import { planQueries, type PartSearch } from "@domain/catalog/search/runSearch";
 import { sortByFitment } from "@domain/catalog/suggestions";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { query, where } from "firebase/firestore";
 import { useMemo } from "react";
 import { collectionAt, readAll } from "../data/firestore";
-import type { Paged } from "../data/loadable";
+import { usePageQuery, type Paged } from "../data/loadable";
 import { CATALOG_KEY } from "./cache";
-import { readParts, searchCatalog, type SearchPage } from "./searchCatalog";
+import { readParts, searchCatalog } from "./searchCatalog";
 import { fetchVocabulary, useVocabulary } from "./vocabulary";
 
 /** How long typing must pause before a search is sent. */
@@ -35,25 +35,24 @@ export function usePartSearch(
   search: PartSearch,
   { enabled = true, vehicle }: PartSearchOptions = {},
 ): PartSearchResults {
-  const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
-    queryKey: [CATALOG_KEY, "search", search],
-    queryFn: ({ pageParam }): Promise<SearchPage> => pageParam?.() ?? searchCatalog(search),
-    initialPageParam: null as SearchPage["readNext"] | null,
-    getNextPageParam: (page) => page.readNext,
+  const {
+    data: pages,
+    isPlaceholderData,
+    ...results
+  } = usePageQuery([CATALOG_KEY, "search", search], () => searchCatalog(search), {
     placeholderData: keepPreviousData,
     // A part can be approved at any time, so a repeated search shows its cached results and refreshes them.
     staleTime: 0,
     enabled,
   });
+  const data = useMemo(
+    () => pages?.flatMap(({ items }) => (vehicle ? sortByFitment(items, vehicle) : items)),
+    [pages, vehicle],
+  );
   return {
-    data: useMemo(
-      () => data?.pages.flatMap(({ items }) => (vehicle ? sortByFitment(items, vehicle) : items)),
-      [data, vehicle],
-    ),
-    error,
-    refetch,
-    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
-    correctedText: data?.pages[0]?.correctedText ?? null,
+    ...results,
+    data,
+    correctedText: pages?.[0]?.correctedText ?? null,
     isOutdated: isPlaceholderData,
   };
 }

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import { useInfiniteQuery, type keepPreviousData, type QueryKey } from "@tanstack/react-query";
 import { uniqBy } from "es-toolkit";
+import { useMemo } from "react";
 import type { Page } from "./firestore";
 import { isDenied } from "./problems";
 
@@ -20,8 +21,38 @@ export function shownData<Data>({ data, error }: Loadable<Data>): Data | undefin
   return isDenied(error) ? undefined : data;
 }
 
-/** An item whose place changed between two reads can be on both pages. */
-function joinPages<Item extends { id: string }>({ pages }: { pages: Page<Item>[] }): Item[] {
+interface PagingOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+  placeholderData?: typeof keepPreviousData;
+}
+
+/** The loaded pages of a list, for a caller that needs more of a page than its items. */
+export function usePageQuery<LoadedPage extends { readNext?: () => Promise<LoadedPage> }>(
+  queryKey: QueryKey,
+  readFirst: () => Promise<LoadedPage>,
+  options: PagingOptions,
+): Paged<LoadedPage> & { isPlaceholderData: boolean } {
+  const { data, error, refetch, hasNextPage, fetchNextPage, isRefetching, isPlaceholderData } =
+    useInfiniteQuery({
+      ...options,
+      queryKey,
+      queryFn: ({ pageParam }) => (pageParam ?? readFirst)(),
+      initialPageParam: null as (() => Promise<LoadedPage>) | null,
+      getNextPageParam: (page: LoadedPage) => page.readNext,
+    });
+  const loadNextPage = async (): Promise<void> => {
+    // During a refetch, `fetchNextPage` would only wait for it and load nothing.
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  };
+  const loadMore = hasNextPage ? () => void loadNextPage() : undefined;
+  return { data: data?.pages, error, refetch, loadMore, isPlaceholderData };
+}
+
+/** An item whose position changed between two reads can be on both pages. */
+function joinPages<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
   return uniqBy(
     pages.flatMap((page) => page.items),
     (item) => item.id,
@@ -31,16 +62,9 @@ function joinPages<Item extends { id: string }>({ pages }: { pages: Page<Item>[]
 export function usePages<Item extends { id: string }>(
   queryKey: QueryKey,
   readFirst: () => Promise<Page<Item>>,
-  options: { enabled?: boolean; staleTime?: number } = {},
+  options: PagingOptions = {},
 ): Paged<Item> {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...options,
-    queryKey,
-    queryFn: ({ pageParam }) => (pageParam ?? readFirst)(),
-    initialPageParam: null as Page<Item>["readNext"] | null,
-    getNextPageParam: (page: Page<Item>) => page.readNext,
-    select: joinPages<Item>,
-  });
-  const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
-  return { data, error, refetch, loadMore: hasNextPage ? loadMore : undefined };
+  const { data: pages, error, refetch, loadMore } = usePageQuery(queryKey, readFirst, options);
+  const data = useMemo(() => pages && joinPages(pages), [pages]);
+  return { data, error, refetch, loadMore };
 }

@@ -46,7 +46,7 @@ function createRows(log: BuildLog): SectionRow[] {
 /** Returns null for a visitor, who sees no money. */
 export function useCostsSection(vehicle: Vehicle): VehicleSection | null {
   const isOwner = useIsOwner(vehicle);
-  const source = useCompleteLog(vehicle);
+  const source = useCompleteLog(vehicle, { enabled: isOwner });
   const log = useSectionName() === SECTION_NAME ? source.data : undefined;
   const rows = useMemo(() => log && createRows(log), [log]);
   if (!isOwner) return null;

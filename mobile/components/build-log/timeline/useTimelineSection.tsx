@@ -14,9 +14,10 @@ const SECTION_NAME = "timeline";
 
 export function useTimelineSection(vehicle: Vehicle): VehicleSection {
   const isOwner = useIsOwner(vehicle);
-  const source = useCompleteLog(vehicle);
-  // Building the timeline walks the whole log, so it waits until the section is open.
-  const log = useSectionName() === SECTION_NAME ? source.data : undefined;
+  // The timeline needs the whole log, so it waits until the section is open.
+  const isOpen = useSectionName() === SECTION_NAME;
+  const source = useCompleteLog(vehicle, { enabled: isOpen });
+  const log = isOpen ? source.data : undefined;
   const entries = useMemo(() => (log ? buildTimeline(log) : []), [log]);
   const types = useMemo(() => getTimelineTypes(entries), [entries]);
 
