@@ -8,7 +8,7 @@ export interface BuildLog {
   /** Keyed by record id. Empty for a visitor. */
   costs: Record<string, RecordCost>;
   milestones: Milestone[];
-  /** False while only the first page of `records` is loaded. */
+  /** False until every page of `records` and `milestones` is loaded. */
   isComplete: boolean;
   /** The log includes every change up to this `BuildTotals.revision`. */
   revision: number;
