@@ -46,3 +46,10 @@ test("a row is logged if its catalog part is, under any name", () => {
   const log = buildLog({ records: [buildRecord({ name: "Accessport V3", part_id: "part" })] });
   expect(findLoggedEntries([buildEntry({ name: "Cobb AP", part_id: "part" })], log).size).toBe(1);
 });
+
+test("a row dated after the removal of an undated record is new", () => {
+  const log = buildLog({
+    records: [buildRecord({ name: "Tires", state: "removed", removed_on: "2025-01-01" })],
+  });
+  expect(findLoggedEntries([buildEntry({ name: "Tires", date: "2026-06-01" })], log).size).toBe(0);
+});

@@ -20,9 +20,14 @@ function isEqualOrUnknown(first: string | null, second: string | null): boolean 
   return first === null || second === null || normalizeText(first) === normalizeText(second);
 }
 
+function isDatedAfterRemoval({ date }: ImportEntry, { removed_on }: PartRecord): boolean {
+  return date !== null && removed_on !== null && date > removed_on;
+}
+
 /** The same part on another day is another purchase, such as the next oil filter. */
 const isCompatible: Comparison = (entry, record) =>
   isEqualOrUnknown(entry.date, getRecordDay(record)) &&
+  !isDatedAfterRemoval(entry, record) &&
   ((entry.part_id !== null && entry.part_id === record.part_id) ||
     isEqualOrUnknown(entry.part_number, record.part_number));
 

@@ -4,6 +4,7 @@ import { sampleColumn } from "./columns";
 import { isPartialDate, isWrittenDate } from "./dates";
 import { isMostly } from "./majority";
 import type { ColumnFields, ReadProblem, Source } from "./source";
+import { isYesOrNo } from "./statuses";
 
 function findColumnWarning(source: Source, fields: ColumnFields, column: number): string | null {
   const cells = source.rows.map((row) => row.cells[column] ?? "");
@@ -30,7 +31,9 @@ function findColumnWarning(source: Source, fields: ColumnFields, column: number)
       if (!fields.includes("date") && isMostly(samples, isWrittenDate)) {
         return "It holds dates but isn't imported. If they are install dates, read it as Date";
       }
-      return null;
+      return isMostly(samples, isYesOrNo)
+        ? "It holds yes or no but isn't imported. If it decides a part's state, read it as Status"
+        : null;
     }
     default:
       return null;

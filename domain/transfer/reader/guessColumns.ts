@@ -1,4 +1,5 @@
-import { maxBy, meanBy, sortBy } from "es-toolkit";
+import { meanBy, sortBy } from "es-toolkit";
+import { inferCategory } from "../../catalog/inferCategory";
 import { FIELDS, type Field } from "../fields";
 import { isAmount, isPrice } from "./amounts";
 import { sampleColumn } from "./columns";
@@ -7,7 +8,7 @@ import { listHeaderFields, rankHeader } from "./headers";
 import { isSectionName } from "./headings";
 import { isMostly } from "./majority";
 import type { ColumnFields, SourceRow } from "./source";
-import { inferState } from "./statuses";
+import { inferState, isYesOrNo } from "./statuses";
 
 type CellTest = (cell: string) => boolean;
 
@@ -46,7 +47,10 @@ export function guessFieldsFromHeaders(headers: string[], rows: SourceRow[]): Co
     );
     const column =
       candidates.find(({ samples }) => isMostly(samples, CONTENT_TESTS[field] ?? Boolean)) ??
-      candidates.find(({ header }) => field === "name" || listHeaderFields(header).length === 1);
+      candidates.find(
+        ({ header, samples }) =>
+          field === "name" || (listHeaderFields(header).length === 1 && !isMostly(samples, isYesOrNo)),
+      );
     if (column) fields[column.index] = field;
   }
   return fields;
@@ -56,7 +60,18 @@ function isRowCounter(samples: string[]): boolean {
   return samples.length > 2 && samples.every((cell, index) => cell === String(index + 1));
 }
 
-/** Among the text columns, the name is the fullest and longest. A brand precedes or follows it, and notes come last. */
+function countPartNames({ samples }: { samples: string[] }): number {
+  return samples.filter((cell) => inferCategory(cell) !== null).length;
+}
+
+function getMeanLength({ samples }: { samples: string[] }): number {
+  return meanBy(samples, (cell) => cell.length);
+}
+
+/**
+ * Of the first two text columns, the name is the one that names more kinds of part, or else the longer.
+ * A brand precedes or follows it, and notes come last.
+ */
 export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): ColumnFields {
   const fields: ColumnFields = Array.from({ length: columnCount }, () => null);
   const columns = fields
@@ -75,9 +90,7 @@ export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): Co
   const [first, second] = leadingColumns;
   const isBrandAndName =
     first && second?.index === first.index + 1 && second.samples.length >= first.samples.length;
-  const nameColumn = isBrandAndName
-    ? maxBy(leadingColumns, ({ samples }) => meanBy(samples, (cell) => cell.length))
-    : first;
+  const nameColumn = isBrandAndName ? sortBy(leadingColumns, [countPartNames, getMeanLength]).at(-1) : first;
   assignField("name", nameColumn);
 
   const shortColumns = listFreeColumns((cell) => /^\p{Lu}\S*(?: \p{Lu}\S*){0,2}$/u.test(cell));

@@ -19,8 +19,8 @@ const HEADER_NAMES: Record<Field, string> = {
   cost: `actual cost, actual price, cost actual, price actual, actual, price paid, amount paid, paid, total cost,
     total price, line total, total, extended price, ext price, subtotal, purchase price, final price, part cost,
     parts cost, part price, cost, costs, price, spent, amount, parts, preis, kosten, betrag, prix, coût, precio, prijs`,
-  unit_cost: `cost each, price each, cost ea, price ea, unit cost, unit price, cost per unit, price per unit, each,
-    einzelpreis, stückpreis`,
+  unit_cost: `cost each, price each, cost ea, price ea, unit cost, unit price, cost per unit, price per unit,
+    cost unit, price unit, each, einzelpreis, stückpreis`,
   date: `date installed, install date, installation date, installed on, installed date, date fitted, installed, fitted,
     date completed, completed, date, when, service date, purchase date, date purchased, purchased, date bought, bought,
     order date, date ordered, ordered, date added, date created, datum, einbaudatum, fecha`,
@@ -37,6 +37,7 @@ const HEADER_KEYS = mapValues(HEADER_NAMES, (names) => names.split(",").map(squa
 /** An amount that was not paid for the part must never become its cost. */
 const ESTIMATE =
   /\b(?:est|estimated?|budget(?:ed)?|quoted?|expected|projected|planned|target|msrp|retail|list)\b/i;
+const PER_UNIT = /\b(?:each|ea|unit)\b/i;
 const UNIT = /[([].*[)\]]|\b(?:in )?(?:usd|eur|gbp|cad|aud)\b/gi;
 
 /** "Cost (USD)" also reads as "Cost", and "Brand / Maker" as either name. */
@@ -48,7 +49,7 @@ function listHeaderKeys(header: string): string[] {
 
 /** Returns how well `header` names `field`: 0 is best, and Infinity is not at all. */
 export function rankHeader(header: string, field: Field): number {
-  if (ESTIMATE.test(header)) return Infinity;
+  if (ESTIMATE.test(header) || (field === "cost" && PER_UNIT.test(header))) return Infinity;
   const keys = listHeaderKeys(header);
   const rank = HEADER_KEYS[field].findIndex((key) => keys.includes(key));
   return rank === -1 ? Infinity : rank;

@@ -34,6 +34,8 @@ const PART_OR_GROUP =
   /^(?:(?:front|rear|full) )?(?:intake|exhaust|wheels|t[iy]res|brakes|transmission)(?: system)?$/i;
 const NUMBERED_SECTION = /^(?:phase|stage|option|section|round) (?:\d+|[a-z]|[ivx]+)$|^(?:19|20)\d\d$/i;
 
+const MAX_STATUS_HEADING_WORDS = 6;
+
 const BROAD_HEADINGS: [RegExp, Category][] = [
   [/\b(?:power(?:train)?|performance|motor|driveline|fueling)\b/i, "engine"],
   [/\b(?:handling|stance|footwork)\b/i, "suspension"],
@@ -49,6 +51,19 @@ export function isSectionName(text: string): boolean {
     words.every((word) => TOPIC_WORDS.has(word) || STATE_WORDS.has(word)) &&
     (words.some((word) => TOPIC_WORDS.has(word)) || inferState(text) !== null)
   );
+}
+
+/** Whether `heading` sets the state of the parts below it: "Wishlist", "Parts I want". */
+export function isStatusHeading(heading: string): boolean {
+  return (
+    inferState(heading) !== null &&
+    (isSectionName(heading) || heading.split(" ").length <= MAX_STATUS_HEADING_WORDS)
+  );
+}
+
+/** Stricter than `isStatusHeading`, because a sheet titled "Build plan" also lists installed parts. */
+export function isStatusTitle(title: string): boolean {
+  return /\bwish ?list\b/i.test(title) || (isSectionName(title) && inferState(title) !== null);
 }
 
 /** Returns the categories that a heading or a category cell names: two for "Wheels & Tires". */

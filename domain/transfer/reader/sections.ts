@@ -1,9 +1,8 @@
 import { compact, memoize } from "es-toolkit";
 import type { Category } from "../../catalog/categories";
 import { inferCategory } from "../../catalog/inferCategory";
-import { getFallbackCategory, isSectionName, listCategories } from "./headings";
+import { getFallbackCategory, isStatusHeading, listCategories } from "./headings";
 import { getRowLabel, type MappedRow } from "./mappedRows";
-import { inferState } from "./statuses";
 
 /** A row with what it inherits from the headings above it. */
 export interface PartRow extends MappedRow {
@@ -20,27 +19,28 @@ interface Section {
 /** A section has no end marker, so a longer one is checked against the names in it. */
 const MAX_TRUSTED_SECTION_SIZE = 25;
 const MIN_AGREEMENT = 0.25;
-const MAX_STATUS_HEADING_WORDS = 6;
 
-function isStatusHeading(heading: string): boolean {
-  return (
-    inferState(heading) !== null &&
-    (isSectionName(heading) || heading.split(" ").length <= MAX_STATUS_HEADING_WORDS)
-  );
+/**
+ * A status heading without parts of its own ("Wishlist", then "Engine") covers the sections after it. One with
+ * parts may or may not, so those sections get a separate status value, which the owner can change on its own.
+ */
+function getInheritedStatus(statusSection: Section | undefined): string {
+  if (!statusSection) return "";
+  return statusSection.rows.length === 0 ? statusSection.status : `Below “${statusSection.status}”`;
 }
 
-/** A status heading directly above another heading ("Wishlist", then "Engine") applies to the sections after it. */
 function splitSections(rows: MappedRow[]): Section[] {
   let section: Section = { heading: "", status: "", rows: [] };
   const sections = [section];
-  let parentStatus = "";
+  let statusSection: Section | undefined;
   for (const row of rows) {
     if (row.skipReason === null) section.rows.push(row);
     if (row.skipReason !== "heading" && row.skipReason !== "subtotal") continue;
-    if (section.rows.length === 0) parentStatus = section.status;
     const heading = row.skipReason === "heading" ? getRowLabel(row).replace(/:$/, "") : "";
-    section = { heading, status: isStatusHeading(heading) ? heading : parentStatus, rows: [] };
+    const isStatus = isStatusHeading(heading);
+    section = { heading, status: isStatus ? heading : getInheritedStatus(statusSection), rows: [] };
     sections.push(section);
+    if (isStatus) statusSection = section;
   }
   return sections;
 }

@@ -1,13 +1,15 @@
 import type { RecordState } from "../../build-log/record";
 
 const TICK = /^(?:x|y|yes|true|1|\[x\])$|[✅✔✓☑☒]/iu;
+const EMPTY_TICK = /^(?:n|no|false|0|\[ ?\])$|[📋☐⬜❌✗✘]/iu;
 
 /** The first match wins, so that "not installed" and "to be ordered" are planned. */
 const STATE_PATTERNS: [RecordState, RegExp][] = [
   [
     "planned",
-    /\b(?:not|to[ -]?(?:be|do|buy|get|order|come)|plan(?:s|ned|ning)?|wish ?list|want(?:s|ed)?|need(?:s|ed)?|future|next|soon|upcoming|someday|maybe|backlog|shopping list)\b|^(?:n|no|false|0|\[ ?\])$|[📋☐⬜❌✗✘]/iu,
+    /\b(?:not|to[ -]?(?:be|do|buy|get|order|come)|plan(?:s|ned|ning)?|wish ?list|want(?:s|ed)?|need(?:s|ed)?|future|next|soon|upcoming|someday|maybe|backlog|shopping list)\b/i,
   ],
+  ["planned", EMPTY_TICK],
   [
     "removed",
     /\b(?:removed|uninstalled|sold|returned|previous(?:ly)?|former|retired|taken off|struck out)\b/i,
@@ -23,6 +25,11 @@ const STATE_PATTERNS: [RecordState, RegExp][] = [
 /** Returns the state that a status value or a heading implies, or null if it implies none. */
 export function inferState(text: string): RecordState | null {
   return STATE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
+
+/** False for 1 and 0, which can also be a quantity or a cost. */
+export function isYesOrNo(cell: string): boolean {
+  return !/\d/.test(cell) && (TICK.test(cell) || EMPTY_TICK.test(cell));
 }
 
 /** Status values that differ only in letter case or emoji presentation share a key. */

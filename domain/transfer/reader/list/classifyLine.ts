@@ -1,7 +1,7 @@
 import { once } from "es-toolkit";
 import { inferCategory } from "../../../catalog/inferCategory";
 import { isKnownHeader } from "../headers";
-import { isPlainHeading, isSectionName, isTotalLabel } from "../headings";
+import { isPlainHeading, isSectionName, isStatusHeading, isTotalLabel } from "../headings";
 import type { SkipReason } from "../source";
 import type { PlainLine } from "./markup";
 import { parseItem } from "./parseItem";
@@ -53,6 +53,7 @@ export function classifyLine(line: ListLine, nextLine: ListLine | undefined): Sk
   if (isTotalLabel(getTextBeforePrice(line.text))) return "subtotal";
   if (!line.hasBullet && !line.isTitle) {
     if (hasPrice && line.followsBlankLine && getName() === "") return "subtotal";
+    if (!hasPrice && /[:?]$/.test(line.text) && isStatusHeading(line.text)) return "heading";
     if (!hasPrice && (getName() === "" || PROSE_PATTERNS.some((pattern) => pattern.test(line.text))))
       return "text";
   }

@@ -8,9 +8,15 @@ export type ListItem = Pick<
   "name" | "part_number" | "quantity" | "cost" | "unit_cost" | "date" | "status" | "notes"
 >;
 
-/** Links and order numbers are moved out of the name, which is public. */
-const PRIVATE_TEXT =
-  /https?:\/\/[^\s)\]]+|\b(?:order|invoice|tracking) ?(?:#|no\.?|number)? ?:? ?[\w-]*\d{3}[\w-]*/gi;
+const LINK = /https?:\/\/[^\s)\]]+/;
+const ORDER_NUMBER = /\b(?:order|invoice|tracking) ?(?:#|no\.?|number)? ?:? ?[\w-]*\d{3}[\w-]*/;
+const SELLER = /\b(?:bought|purchased) (?:from|off) .+?(?=$|[()\]]|,? (?:[-–—] |(?:for )?[$€£]|installed\b))/;
+const PAYMENT_WITHOUT_CURRENCY = /\bpaid \d+(?:[.,]\d+)*(?: cash)?(?=$|, |[)\]])/;
+/** Moved out of the name, which is public. */
+const PRIVATE_TEXT = new RegExp(
+  [LINK, ORDER_NUMBER, SELLER, PAYMENT_WITHOUT_CURRENCY].map(({ source }) => source).join("|"),
+  "gi",
+);
 
 // Each of the following patterns captures its value in the first group.
 const PART_NUMBER =

@@ -63,6 +63,9 @@ describe("an item", () => {
     ["Plugs - $48, one step colder", { notes: "one step colder" }],
     ["Plugs (P/N 97-506)", { part_number: "97-506" }],
     ["Plugs, order #A10293", { notes: "order #A10293", part_number: null }],
+    ["Plugs (bought from Dave, 555-0142) - $48", { notes: "bought from Dave, 555-0142", cost_cents: 4800 }],
+    ["Plugs, bought from Dave for $48", { notes: "bought from Dave", cost_cents: 4800 }],
+    ["Plugs, paid 48 cash", { notes: "paid 48 cash" }],
     ["[url=https://shop.example/p]Plugs[/url]", { notes: "https://shop.example/p" }],
     ["Plugs (installed Aug 3rd, 2022)", { date: "2022-08-03", state: "installed" }],
     ["3/14/21 - Plugs", { date: "2021-03-14" }],
@@ -122,11 +125,21 @@ describe("headings", () => {
     expect(rows.map((row) => row.state)).toEqual(["installed", "planned", "planned"]);
   });
 
-  test("a status heading with parts of its own ends at the next heading", () => {
-    expect(readRows("Future mods:\n- Turbo\nBrakes:\n- Calipers").map((row) => row.state)).toEqual([
-      "planned",
-      "installed",
+  test("a section below a wishlist is planned, under a status that the owner can change separately", () => {
+    expect(readContent("Future mods:\n- Turbo\nBrakes:\n- Calipers").statuses).toMatchObject([
+      { label: "Future mods", state: "planned" },
+      { label: "Below “Future mods”", state: "planned" },
     ]);
+  });
+
+  test("a status heading ends at the next one", () => {
+    const rows = readRows("Wishlist:\n- Turbo\nInstalled:\n- Calipers");
+    expect(rows.map((row) => row.state)).toEqual(["planned", "installed"]);
+  });
+
+  test.each(["Parts I want:", "What's next?"])("%j is a status heading, not prose", (heading) => {
+    const rows = readRows(`- Cam\n\n${heading}\n- Turbo`);
+    expect(rows.map((row) => row.state)).toEqual(["installed", "planned"]);
   });
 
   test("category words in a plain list are parts", () => {

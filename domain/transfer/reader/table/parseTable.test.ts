@@ -80,6 +80,29 @@ describe("columns", () => {
     expect(readRows(content)).toMatchObject([expected]);
   });
 
+  test.each(["Price (each)", "Cost/ea", "Price/Unit", "Cost (per unit)"])(
+    "multiplies %s by the quantity",
+    (header) => {
+      expect(readRows(`Part,Qty,${header}\nTires,4,212.00`)).toMatchObject([{ cost_cents: 84_800 }]);
+    },
+  );
+
+  test.each(["Purchased", "Ordered?", "Removed", "Paid"])(
+    "leaves out a yes/no column named %s, with a warning",
+    (header) => {
+      expect(readContent(`Part,${header}\nSeats,Yes\nMats,No`)).toMatchObject({
+        problems: [],
+        warnings: [{ column: header, reason: expect.stringContaining("read it as Status") }],
+      });
+    },
+  );
+
+  test("keeps the notes of a headerless table out of the name", () => {
+    expect(readRows("Coilovers\tOrder 114-2231 from Dave, 555-0142\t$1,195.00")).toMatchObject([
+      { name: "Coilovers", brand: null, notes: "Order 114-2231 from Dave, 555-0142" },
+    ]);
+  });
+
   test("leaves the choice between two unnamed price columns to the owner", () => {
     const { rows, warnings } = readContent("Muffler,$60,$54.10\nTail pipe,$40,$38.00");
     expect(rows.map((row) => row.cost_cents)).toEqual([null, null]);
@@ -126,6 +149,14 @@ describe("headings and subtotals", () => {
 
   test("skips a heading that carries the sum of its rows", () => {
     expect(readNames("Part,Cost\nEngine,1000\nCams,700\nBelt,300")).toEqual(["Cams", "Belt"]);
+  });
+
+  test.each([
+    ["Future mods", "planned"],
+    ["My WRX wishlist", "planned"],
+    ["WRX build plan", "installed"],
+  ])("under the title %j a part without a status is %s", (title, state) => {
+    expect(readRows(`${title}\nPart,Cost\nSeats,2400`)).toMatchObject([{ state }]);
   });
 
   test("reads a skipped row that the owner restores", () => {

@@ -2,6 +2,7 @@ import { isEqual, range } from "es-toolkit";
 import { findRowError } from "../../../tables/readTable";
 import { parseCells, parseRows } from "../../../tables/rows";
 import { guessFieldsFromCells, guessFieldsFromHeaders } from "../guessColumns";
+import { isStatusTitle } from "../headings";
 import { stripMarkup } from "../list/markup";
 import type { ColumnFields, ReadProblem, Source, SourceRow } from "../source";
 import { getUsualWidth, isHeaderRow, type TableLayout } from "./detectLayout";
@@ -94,12 +95,15 @@ export function parseTable(lines: string[], { delimiter, headerIndex }: TableLay
       ? buildHeaderlessGrid(rows)
       : mergeBlocks(splitBlocks(cleanCells(parseCells(headerLine, delimiter)), rows));
 
-  const titleRows = lines.slice(0, Math.max(0, headerIndex)).map((line, index): SourceRow => ({
-    number: index + 1,
-    cells: cleanCells(parseCells(line, delimiter)),
-    error: null,
-    skipReason: "text",
-  }));
+  const titleRows = lines.slice(0, Math.max(0, headerIndex)).map((line, index): SourceRow => {
+    const cells = cleanCells(parseCells(line, delimiter));
+    return {
+      number: index + 1,
+      cells,
+      error: null,
+      skipReason: isStatusTitle(cells.join(" ")) ? "heading" : "text",
+    };
+  });
   return {
     format: "table",
     headers: grid.headers.map((header, index) => header || `Column ${index + 1}`),
