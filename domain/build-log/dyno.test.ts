@@ -24,3 +24,10 @@ test("only parts changed between two runs are attributed to the later one", () =
     removed: [],
   });
 });
+
+test("the parts of a day are attributed to its second run", () => {
+  const secondRun = { ...baseline, id: "second", power_hp: 260, created_at: baseline.created_at + 1 };
+  const records = [buildRecord({ installed_on: baseline.happened_on })];
+  const log = buildLog({ records, milestones: [baseline, secondRun] });
+  expect(getChangesSincePreviousRun(log, secondRun)?.installed).toEqual(records);
+});

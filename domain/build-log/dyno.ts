@@ -2,6 +2,7 @@ import type { BuildLog } from "./log";
 import { sortMilestones, type Milestone } from "./milestone";
 import { sortRecords } from "./partList";
 import { diffBuild, type PartChanges } from "./snapshot";
+import { groupChangesByDay } from "./timeline";
 
 export type DynoRun = Milestone & { power_hp: number };
 
@@ -24,5 +25,10 @@ export function getPreviousRun(milestones: Milestone[], milestone: Milestone): D
 /** Returns the parts that differ between `milestone` and the previous run, if there is one. */
 export function getChangesSincePreviousRun(log: BuildLog, milestone: Milestone): PartChanges | undefined {
   const previousRun = getPreviousRun(log.milestones, milestone);
-  return previousRun && diffBuild(sortRecords(log.records), previousRun.happened_on, milestone.happened_on);
+  if (!previousRun) return undefined;
+  // The log has no time of day, so a day's changes count as made between its runs.
+  if (previousRun.happened_on === milestone.happened_on) {
+    return groupChangesByDay(log.records).get(milestone.happened_on) ?? { installed: [], removed: [] };
+  }
+  return diffBuild(sortRecords(log.records), previousRun.happened_on, milestone.happened_on);
 }

@@ -4,9 +4,17 @@ import { splitFitment } from "../catalog/fitment";
 import { squash, wordsOf } from "../values/text";
 import type { PartRecord, RecordState } from "./record";
 
+/** A one-off's name is in its owner's words, where a year starts no fitment: "Seats from a 2004 STI". */
+export function splitPartName({
+  name,
+  status,
+}: Pick<PartRecord, "name" | "status">): ReturnType<typeof splitFitment> {
+  return status === "one_off" ? { product: name, fitment: "" } : splitFitment(name);
+}
+
 /** Returns the brand and name without the trailing fitment: "Borla ATAK Cat-Back Exhaust". */
-export function formatPartTitle({ brand, name }: PartRecord): string {
-  return compact([brand, splitFitment(name).product]).join(" ");
+export function formatPartTitle(record: PartRecord): string {
+  return compact([record.brand, splitPartName(record).product]).join(" ");
 }
 
 /** Sorts as the Firestore query does, so that later pages never reorder the first. */

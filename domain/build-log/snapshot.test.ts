@@ -36,6 +36,15 @@ describe("getFitStatus", () => {
   ])("on %s a part with only a removal date of 2024-05-01 is %s", (day, expected) => {
     expect(getFitStatus(buildRecord({ state: "removed", removed_on: "2024-05-01" }), day)).toBe(expected);
   });
+
+  test("an undated part stays fitted between the day it was logged and its removal", () => {
+    const record = buildRecord({
+      created_at: Date.UTC(2025, 5, 15),
+      state: "removed",
+      removed_on: "2025-09-01",
+    });
+    expect(getFitStatus(record, "2025-07-01")).toBe("fitted");
+  });
 });
 
 describe("diffBuild", () => {

@@ -1,11 +1,19 @@
 import { dayOf, type Day } from "../values/days";
-import { getFitEvents } from "./periods";
+import { getFitEvents, getPeriods } from "./periods";
 import type { PartRecord } from "./record";
 
 export type FitStatus = "fitted" | "absent" | "unknown";
 
+/** An undated first installation happened no later than the day on which `record` was created. */
+function isInUndatedFirstPeriod(record: PartRecord, day: Day): boolean {
+  const [period] = getPeriods(record);
+  if (period?.installed_on !== null || period.removed_on === null) return false;
+  return day >= dayOf(new Date(record.created_at)) && day < period.removed_on;
+}
+
 /** Whether `record` was on the vehicle at the end of `day`. Unknown when a missing date leaves it undecided. */
 export function getFitStatus(record: PartRecord, day: Day): FitStatus {
+  if (isInUndatedFirstPeriod(record, day)) return "fitted";
   let status: FitStatus = "absent";
   for (const event of getFitEvents(record)) {
     if (event.day === null) status = "unknown";

@@ -7,7 +7,7 @@ const MOD_LIST = formatModList(
   { year: 1998, make: "Toyota", model: "Supra", trim: "Turbo", nickname: null },
   [
     buildRecord({ brand: "Enkei", name: "RPF1 17x9", category: "wheels", quantity: 4 }),
-    buildRecord({ brand: "HKS", name: "Camshaft - 1993-1998 Supra", category: "engine" }),
+    buildRecord({ status: "verified", brand: "HKS", name: "Camshaft - 1993-1998 Supra", category: "engine" }),
     buildRecord({ name: "Big turbo", state: "planned" }),
   ],
 );

@@ -1,7 +1,7 @@
 import { CATEGORY_STYLES } from "@constants/categories";
 import type { PartDescription } from "@domain/build-log/createRecord";
+import { splitPartName } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
-import { splitFitment } from "@domain/catalog/fitment";
 import { compact } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { PartStatusTag } from "../catalog/PartRow";
@@ -19,7 +19,7 @@ interface Props {
 
 export function PartHeading({ part, lines, children }: Props): ReactElement {
   const category = CATEGORY_STYLES[part.category];
-  const { product, fitment } = splitFitment(part.name);
+  const { product, fitment } = splitPartName(part);
   return (
     <Row gap={12} align="flex-start">
       <IconTile name={category.icon} size={48} />

@@ -2,8 +2,8 @@ import { CATEGORY_STYLES } from "@constants/categories";
 import type { Hue } from "@constants/colors";
 import type { IconName } from "@constants/icons";
 import { CARD_PADDING } from "@constants/layout";
+import { splitPartName } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
-import { splitFitment } from "@domain/catalog/fitment";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { IconTile } from "../ui/Icon";
@@ -26,8 +26,14 @@ export function PartStatusTag({ status }: Pick<PartRecord, "status">): ReactElem
 const MAX_SHORT_NAME_LENGTH = 22;
 
 /** A part's name with its fitment de-emphasized. `lines={0}` disables truncation. */
-export function PartName({ name, lines = 2 }: { name: string; lines?: number }): ReactElement {
-  const { product, fitment } = splitFitment(name);
+export function PartName({
+  part,
+  lines = 2,
+}: {
+  part: Pick<PartRecord, "name" | "status">;
+  lines?: number;
+}): ReactElement {
+  const { product, fitment } = splitPartName(part);
   const separator = lines === 0 || product.length <= MAX_SHORT_NAME_LENGTH ? "\n" : " ";
   return (
     <Text variant="strong" numberOfLines={lines}>
@@ -39,7 +45,7 @@ export function PartName({ name, lines = 2 }: { name: string; lines?: number }):
 
 interface Props {
   /** A catalog part or a record of one. */
-  part: Pick<PartRecord, "brand" | "name" | "category"> & { part_number?: string | null };
+  part: Pick<PartRecord, "brand" | "name" | "category" | "status"> & { part_number?: string | null };
   hue?: Hue;
   /** Drawn in place of the category's tile. */
   tile?: ReactNode;
@@ -71,7 +77,7 @@ export function PartRow({ part, hue = "neutral", tile, corner, trailing, childre
             </Text>
             {corner && <Column>{corner}</Column>}
           </Row>
-          <PartName name={part.name} />
+          <PartName part={part} />
           {children}
         </Column>
       </Row>

@@ -45,7 +45,7 @@ export function ReviewCard({
               @{part.submitter_handle} · {formatAge(part.submitted_at, now)}
             </Text>
           </Row>
-          <PartName name={part.name} lines={0} />
+          <PartName part={part} lines={0} />
         </Column>
       </Row>
       <PartFacts part={part} />

@@ -1,6 +1,7 @@
 import { PALETTES } from "@constants/colors";
 import { LOGO_PATH } from "@constants/logo";
 import { sumCostCents } from "@domain/build-log/costs";
+import { getDynoRuns } from "@domain/build-log/dyno";
 import type { BuildLog } from "@domain/build-log/log";
 import { getMilestoneFigures, sortMilestones } from "@domain/build-log/milestone";
 import { filterByState } from "@domain/build-log/partList";
@@ -36,7 +37,7 @@ function renderSpecs({ vehicle, log, includeCosts }: BuildSheet): Markup {
   const records = filterByState(log.records, "installed");
   const milestones = sortMilestones(log.milestones);
   const { odometer } = getMilestoneFigures(milestones);
-  const dynoRun = milestones.filter(({ power_hp }) => power_hp !== null).at(-1);
+  const dynoRun = getDynoRuns(milestones).at(-1);
   const purchaseDay = milestones.find(({ type }) => type === "purchase")?.happened_on;
   const specs = compact([
     { label: "Parts", value: formatCount(records.length) },

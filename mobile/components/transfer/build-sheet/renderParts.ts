@@ -1,9 +1,8 @@
 import { CATEGORY_STYLES } from "@constants/categories";
 import { sumCostCents } from "@domain/build-log/costs";
 import { getCostCents, type BuildLog } from "@domain/build-log/log";
-import { groupByCategory } from "@domain/build-log/partList";
+import { groupByCategory, splitPartName } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
-import { splitFitment } from "@domain/catalog/fitment";
 import { formatDay } from "@domain/values/days";
 import { formatMoney } from "@domain/values/money";
 import { countOf } from "@domain/values/numbers";
@@ -15,7 +14,7 @@ export const MAX_UNBROKEN_ROWS = 6;
 function renderRow(record: PartRecord, log: BuildLog, includeCosts: boolean): Markup {
   const costCents = getCostCents(log, record);
   return markup`<tr>
-    <td><b>${record.brand}</b> ${record.status === "one_off" ? record.name : splitFitment(record.name).product}${record.quantity > 1 && markup` <span class="secondary">×&nbsp;${record.quantity}</span>`}</td>
+    <td><b>${record.brand}</b> ${splitPartName(record).product}${record.quantity > 1 && markup` <span class="secondary">×&nbsp;${record.quantity}</span>`}</td>
     <td class="secondary">${record.part_number}</td>
     <td class="secondary">${record.installed_on && formatDay(record.installed_on)}</td>
     ${includeCosts && markup`<td>${costCents !== null && formatMoney(costCents)}</td>`}

@@ -69,7 +69,7 @@ export function PreviewRow({ item, isFirst, isLast, onSelect, onAcceptMatch }: P
         onChange={onSelect}
       >
         <PartRow
-          part={{ ...row, category: row.category ?? "other" }}
+          part={{ ...row, category: row.category ?? "other", status: "one_off" }}
           tile={<CheckboxIcon isChecked={isSelected} />}
           corner={
             cost && (
