@@ -41,6 +41,11 @@ describe("sortByFitment", () => {
     expect(sortNames("Intake 2008-2014 WRX", "Intake")).toEqual(["Intake", "Intake 2008-2014 WRX"]);
   });
 
+  test("recognizes the short name of a model", () => {
+    const parts = [{ name: "Intake" }, { name: "Intake Evo 8/9" }];
+    expect(sortByFitment(parts, { year: 2005, model: "Lancer Evolution" })[0]).toBe(parts[1]);
+  });
+
   test("keeps the order of parts without a fitment", () => {
     expect(sortNames("Seat", "Gauge")).toEqual(["Seat", "Gauge"]);
   });

@@ -1,6 +1,8 @@
 import { countBy, difference, isSubset, partition, sortBy, uniq } from "es-toolkit";
 import type { Vehicle } from "../vehicles/vehicle";
+import { replaceSynonyms } from "./search/synonyms";
 import { tokenizeText } from "./search/tokenize";
+import { dropBaseModel } from "./search/vehicleWords";
 
 type Build = Pick<Vehicle, "id" | "year" | "part_ids">;
 
@@ -24,15 +26,19 @@ export function fitsModelYear(part: { name: string }, year: number): boolean {
   return years.length === 0 || years.includes(String(year));
 }
 
+function listCanonicalWords(text: string): string[] {
+  return replaceSynonyms(tokenizeText(text).words);
+}
+
 /** Puts the parts that name the vehicle's model first, and those for other model years last. Ties keep their order. */
 export function sortByFitment<Item extends { name: string }>(
   parts: Item[],
   vehicle: Pick<Vehicle, "year" | "model">,
 ): Item[] {
-  const modelWords = tokenizeText(vehicle.model).words;
+  const modelWords = listCanonicalWords(dropBaseModel(vehicle.model));
   const [candidates, otherYearParts] = partition(parts, (part) => fitsModelYear(part, vehicle.year));
   const [modelParts, otherParts] = partition(candidates, ({ name }) =>
-    isSubset(tokenizeText(name).words, modelWords),
+    isSubset(listCanonicalWords(name), modelWords),
   );
   return [...modelParts, ...otherParts, ...otherYearParts];
 }

@@ -3,6 +3,7 @@ import type { Category } from "../categories";
 import type { Part } from "../part";
 import type { PartFilter, PartReader } from "../partFilter";
 import { listPhraseKeys, planSearch } from "./planSearch";
+import { dropBaseModel } from "./vehicleWords";
 import type { Vocabulary } from "./vocabulary";
 
 export interface PartSearch {
@@ -20,7 +21,7 @@ interface PlannedQuery {
 
 /** The plans of `search.text`, each combined with the search's filters. */
 export function planQueries(search: PartSearch, vocabulary: Vocabulary): PlannedQuery[] {
-  const modelKeys = listPhraseKeys(search.model ?? "", vocabulary);
+  const modelKeys = listPhraseKeys(dropBaseModel(search.model ?? ""), vocabulary);
   return planSearch(search.text, vocabulary).map(({ keys, correctedText }) => ({
     filter: { keys: uniq([...keys, ...modelKeys]), brand_id: search.brandId, category: search.category },
     correctedText,

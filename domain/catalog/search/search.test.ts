@@ -112,6 +112,7 @@ test.each([
   [{ text: "wrx", brandId: "whiteline" }, "swayBar"],
   [{ text: "18", category: "wheels" }, "wheel"],
   [{ text: "", model: "MX-5 Miata" }, "springs"],
+  [{ text: "", model: "Lancer Evolution" }, "valve"],
 ] as const)("the filters of %j narrow the results to %s", async (search, expectedId) => {
   expect(await searchIds(search)).toEqual([expectedId]);
 });

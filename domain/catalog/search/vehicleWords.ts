@@ -18,6 +18,8 @@ const UNAMBIGUOUS_MODELS = new Set(
    gladiator gti jetta 350z 370z 240sx`.split(/\s+/),
 );
 
+const BASE_MODEL = /\b(?:lancer (?=evo)|golf (?=gti)|jetta (?=gli)|impreza (?=wrx|sti)|wrx (?=sti))/gi;
+
 export function isVehicleWord(word = ""): boolean {
   return word.length > 2 && (MAKE_WORDS.has(word) || MODEL_WORDS.has(word));
 }
@@ -38,4 +40,9 @@ export function dropRedundantMakes(words: string[]): string[] {
   return words.filter(
     (word, index) => !(MAKE_WORDS.has(word) && UNAMBIGUOUS_MODELS.has(words[index + 1] ?? "")),
   );
+}
+
+/** Drops "Lancer" from "Lancer Evolution", because listings name such a model without the one it is based on. */
+export function dropBaseModel(model: string): string {
+  return model.replace(BASE_MODEL, "");
 }
