@@ -61,6 +61,7 @@ test.each([
   ["@wrenches", ["c10"]],
   ["mx5", ["miata"]],
   ["mx 5", ["miata"]],
+  ["octavia v-r/s", ["octavia"]],
   ["90s", ["supra", "miata"]],
   ["skoda", ["octavia"]],
   ["maya", ["miata", "octavia"]],

@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit";
 import { HANDLE_LENGTH } from "../accounts/profile";
-import { listTokenPrefixes, squash, wordsOf } from "../values/text";
+import { listTokenPrefixes, squash, tokenizeName } from "../values/text";
 import { spellMake } from "../vehicles/makes";
 import modelsByMake from "../vehicles/modelsByMake.json";
 import type { Vehicle } from "../vehicles/vehicle";
@@ -20,11 +20,6 @@ const ALIASES_BY_MAKE = new Map(Object.entries(modelsByMake).map(([make, { alias
 /** Counts code points, because half of a surrogate pair is not a valid field name. */
 function truncateKey(word: string): string {
   return [...word].slice(0, MAX_KEY_LENGTH).join("");
-}
-
-/** Splits "RX-7 TypeR" into rx, 7, type and r. */
-function tokenizeName(name: string): string[] {
-  return wordsOf(name.replace(/([a-z])([A-Z])/g, "$1 $2")).flatMap((word) => word.match(/\d+|\D+/g) ?? []);
 }
 
 function listPrefixes(name: string): string[] {
@@ -59,15 +54,16 @@ export function buildSearchKeys({
   ]);
 }
 
+/** Drops the punctuation, so that "gt-r" matches both "GT-R" and "GTR". */
 function parseWord(word: string): string[] {
-  if (!word.startsWith("@")) return wordsOf(word.replace(/['’]/g, "")).map(truncateKey);
-  const handle = squash(word);
-  return handle ? [`@${truncateKey(handle)}`] : [];
+  const key = truncateKey(squash(word));
+  if (key === "") return [];
+  return [word.startsWith("@") ? `@${key}` : key];
 }
 
 /** A word that starts with @ matches only handles. */
 export function parseSearchTerms(searchText: string): string[] {
-  return uniq(searchText.split(/\s+/).flatMap(parseWord)).slice(0, MAX_SEARCH_TERMS);
+  return uniq(searchText.split(/[\s,]+/).flatMap(parseWord)).slice(0, MAX_SEARCH_TERMS);
 }
 
 export function matchesHandle(handle: string, terms: string[]): boolean {

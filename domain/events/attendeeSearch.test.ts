@@ -9,6 +9,10 @@ test.each([
   expect(buildHandleKeys("Mopar_Walt").includes(toSearchKey(text))).toBe(expected);
 });
 
+test("a handle matches from a camelCase word", () => {
+  expect(buildHandleKeys("BoxerMaya")).toContain("maya");
+});
+
 test.each([
   ["abc 123", true],
   ["c12", true],

@@ -1,9 +1,9 @@
-import { listTokenPrefixes, squash, wordsOf } from "../values/text";
+import { listTokenPrefixes, squash, tokenizeName } from "../values/text";
 import type { Attendee } from "./attendance";
 
 /** A handle matches from the start of any of its words. */
 export function buildHandleKeys(handle: string): string[] {
-  return listTokenPrefixes(wordsOf(handle));
+  return listTokenPrefixes(tokenizeName(handle));
 }
 
 /** A plate matches from any character, because a host at a gate may catch only part of it. */

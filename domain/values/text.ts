@@ -20,6 +20,11 @@ export function squash(text: string): string {
   return wordsOf(text).join("");
 }
 
+/** Splits "RX-7 TypeR" into rx, 7, type and r. */
+export function tokenizeName(name: string): string[] {
+  return wordsOf(name.replace(/([a-z])([A-Z])/g, "$1 $2")).flatMap((word) => word.match(/\d+|\D+/g) ?? []);
+}
+
 /**
  * Returns every substring of the joined `tokens` that starts at a token: r, rx, rx7 and 7 for ["rx", "7"].
  * `maxLength` counts code points, so that no surrogate pair is split.
