@@ -32,6 +32,12 @@ test.each([
   "badminton",
   "ignazio",
   "dickinson",
+  "wankel_rx7",
+  "retard_timing",
+  "annalise",
+  "harshit",
+  "fukuda",
+  "fagan",
   "1998",
 ])("%s is allowed", (handle) => {
   expect(() => assertHandleAllowed(handle)).not.toThrow();

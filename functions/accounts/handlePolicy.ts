@@ -7,22 +7,26 @@ import {
   RegExpMatcher,
 } from "obscenity";
 
-/** Automotive terms and surnames that contain a listed word. An ambiguous one is allowed only with its context. */
+/** Automotive terms and personal names that contain a listed word. An ambiguous one is allowed only with its context. */
 const ALLOWED_TERMS = new RegExp(
   [
     "(?<![a-z])assy",
+    "ann?alie?s[ae]",
     "cockpit|petcock|stopcock",
     "cummin[gs]",
     "dick_?cepek|dick(ens|erson|ey|ies|inson|son)|reddick",
+    "fagan",
     "fk_?[278]",
-    "fukuoka",
+    "fuku(da|oka|shima)",
+    "harshit",
     "hooker_?(blackheart|header)",
     "lube_?job",
     "power_?(stroke|wagon)",
-    "retarder",
+    "retarder|retard_?timing|(ignition|timing)_?retard",
     "scat",
     "(auto|blown|built|manual)_?tranny|tranny_?(cooler|fluid|mount|rebuild|shop|swap|tunnel)",
     "van_?dyke",
+    "wankel",
   ].join("|"),
   "gi",
 );
