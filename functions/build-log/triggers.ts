@@ -3,6 +3,7 @@ import { isPubliclyInstalled, type PartRecord, type RecordCost } from "@domain/b
 import { photoDirectories } from "@domain/media/photos";
 import type { Instant } from "@domain/store/documents";
 import { compact, uniq } from "es-toolkit";
+import { deleteUnusedSubmission } from "../catalog/deleteUnusedSubmission";
 import type { MediaCleaner } from "../services";
 import { removeDroppedPhotos } from "../shared/droppedPhotos";
 import type { Change } from "../shared/triggers";
@@ -20,6 +21,10 @@ export async function handleRecordChange(
   media: MediaCleaner,
   { vehicleId, id, committedAt, before, after }: EntryEvent<PartRecord>,
 ): Promise<void> {
+  if (before?.part_id && before.status !== "verified" && before.part_id !== after?.part_id) {
+    await deleteUnusedSubmission(before.part_id);
+  }
+
   const vehicle = await readVehicle(vehicleId);
   if (!vehicle) return;
   const publicVersions = compact([before, after]).filter(isPubliclyInstalled);

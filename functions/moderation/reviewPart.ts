@@ -38,7 +38,7 @@ export async function reviewPart(
     await assertModerator(transaction, moderator.id);
     const submitted = await readDoc<SubmittedPart>(paths.part(part_id), transaction);
     if (submitted?.status !== "pending")
-      throw new HttpsError("aborted", "This part has already been reviewed.");
+      throw new HttpsError("aborted", "This part has already been reviewed or withdrawn.");
     if (submitted.submitted_at !== submitted_at) {
       throw new HttpsError("aborted", "Its submitter has changed this part. Review it again.");
     }

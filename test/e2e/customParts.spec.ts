@@ -121,7 +121,7 @@ test("a moderator is told when another has reviewed the part first", async ({ si
 
   await reviewPart({}, await createModerator(), buildReview(part));
   await getButton(card, "Approve").click();
-  await expect(page.getByText("This part has already been reviewed.")).toBeVisible();
+  await expect(page.getByText("This part has already been reviewed or withdrawn.")).toBeVisible();
   await expect(card).toBeHidden();
 });
 

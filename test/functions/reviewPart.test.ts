@@ -179,7 +179,7 @@ test("of two concurrent reviews, one commits and the other is told", async () =>
     reviewPart({}, secondModerator, buildReview(pending.part, REJECTION)),
   ]);
   const errors = results.flatMap((result) => (result.status === "rejected" ? result.reason.message : []));
-  expect(errors).toEqual(["This part has already been reviewed."]);
+  expect(errors).toEqual(["This part has already been reviewed or withdrawn."]);
   expect(await readNotifications(pending.owner)).toHaveLength(1);
 });
 

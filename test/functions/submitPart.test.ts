@@ -1,9 +1,11 @@
 import { findDuplicatePartsCall, SUBMISSION_LIMIT, submitPartCall } from "@domain/catalog/calls";
 import type { PartDetails } from "@domain/catalog/part";
 import { paths } from "@domain/store/paths";
+import { deleteUnusedSubmission } from "@functions/catalog/deleteUnusedSubmission";
+import { deleteVehicle } from "@functions/vehicles/deleteVehicle";
 import { readVehicle } from "@functions/vehicles/readVehicle";
 import { beforeAll, describe, expect, test, vi } from "vitest";
-import { docAt, readDoc } from "../support/admin";
+import { docAt, media, readDoc } from "../support/admin";
 import { createRecord } from "../support/buildLog";
 import { clientOf, signedOutClient, type Client } from "../support/clients";
 import { makeMember, type Member } from "../support/members";
@@ -166,4 +168,30 @@ describe("another member's pending part", () => {
       activity_at: pending.vehicle.activity_at,
     });
   });
+});
+
+describe("an unverified part", () => {
+  test("is deleted with its last record", async () => {
+    const { part, submission } = await createPendingPart();
+    await docAt(paths.record(submission.vehicle_id, submission.record_id)).delete();
+    await expect.poll(() => readDoc(paths.part(part.id))).toBeNull();
+  });
+
+  test("is deleted with the vehicle that holds its last record", async () => {
+    const fixture = await createPendingPart();
+    await deleteVehicle(media, fixture.owner.id, fixture.vehicle.id);
+    await expect.poll(() => readDoc(paths.part(fixture.part.id))).toBeNull();
+  });
+
+  test("is kept while a record uses it", async () => {
+    const { part } = await createPendingPart();
+    await deleteUnusedSubmission(part.id);
+    expect(await readDoc(paths.part(part.id))).not.toBeNull();
+  });
+});
+
+test("a verified part is kept without any record", async () => {
+  const part = await makePart();
+  await deleteUnusedSubmission(part.id);
+  expect(await readDoc(paths.part(part.id))).not.toBeNull();
 });

@@ -28,9 +28,8 @@ export function CatalogMenu({
       </Menu>
     );
   }
-  if (!isOwner || status === "pending") return null;
+  if (!isOwner) return null;
 
-  const isRejected = status === "rejected";
   return (
     <Menu>
       <MenuRow
@@ -41,11 +40,11 @@ export function CatalogMenu({
       />
       <MenuRow
         icon="send-outline"
-        label={isRejected ? "Correct and send again" : "Submit to the catalog"}
+        label={status === "one_off" ? "Submit to the catalog" : "Correct and send again"}
         detail="Once verified, anyone can add it"
         onPress={() => router.navigate(`/vehicles/${vehicle_id}/parts/custom?record=${id}`)}
       />
-      {isRejected && (
+      {status === "rejected" && (
         <MenuRow
           icon="hammer-wrench"
           label="Keep as a one-off"
