@@ -69,16 +69,6 @@ export function acquireBulkLease(vehicleId: string): Promise<void> {
   }));
 }
 
-/** Runs `write`, which may change any number of entries, with one recount at the end instead of one per entry. */
-export async function runBulkWrite<Result>(vehicleId: string, write: () => Promise<Result>): Promise<Result> {
-  await acquireBulkLease(vehicleId);
-  try {
-    return await write();
-  } finally {
-    await recountVehicle(vehicleId);
-  }
-}
-
 /**
  * Recounts after a change to one entry. Safe to repeat and to run out of order.
  * `publicEffect` is null when visitors cannot see the entry, before or after the change.

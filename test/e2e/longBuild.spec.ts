@@ -1,8 +1,7 @@
 import { PAGE_SIZE } from "@domain/store/documents";
-import { runBulkWrite } from "@functions/build-log/recount";
 import { range } from "es-toolkit";
 import { expect, test } from "../support/browser";
-import { createRecord } from "../support/buildLog";
+import { createRecord, runBulkWrite } from "../support/buildLog";
 import { getButton, getLink, getVisibleText, openTab } from "../support/locators";
 import { makeMember, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";

@@ -1,7 +1,6 @@
 import type { Vehicle } from "@domain/vehicles/vehicle";
-import { runBulkWrite } from "@functions/build-log/recount";
 import { expect, test } from "../support/browser";
-import { createMilestone, createRecord } from "../support/buildLog";
+import { createMilestone, createRecord, runBulkWrite } from "../support/buildLog";
 import { getButton, getLink, getTextField, getVisibleText } from "../support/locators";
 import { makeMember, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";

@@ -1,6 +1,7 @@
 import type { Milestone } from "@domain/build-log/milestone";
 import type { PartRecord, RecordCost } from "@domain/build-log/record";
 import { paths } from "@domain/store/paths";
+import { acquireBulkLease, recountVehicle } from "@functions/build-log/recount";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { docAt } from "./admin";
 import { buildCost, buildMilestone, buildRecord } from "./buildLogFixtures";
@@ -37,4 +38,12 @@ export async function createMilestone(vehicle: { id: string }, overrides: Partia
     created_at: Timestamp.fromMillis(milestone.created_at),
   });
   return milestone;
+}
+
+/** Runs `write`, which may change any number of entries, with one recount at the end, as an import does. */
+export async function runBulkWrite<Result>(vehicleId: string, write: () => Promise<Result>) {
+  await acquireBulkLease(vehicleId);
+  const result = await write();
+  await recountVehicle(vehicleId);
+  return result;
 }
