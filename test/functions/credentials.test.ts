@@ -125,6 +125,12 @@ describe("verifyEmail", () => {
     expect((await clientOf(member)).auth.currentUser?.emailVerified).toBe(true);
   });
 
+  test("renews the sign-in of a suspended account, which needs it for deletion", async () => {
+    await docAt(paths.profile(member.id)).update({ suspended: true });
+    const code = await issueCode(member.email);
+    await expect(client.call(verifyEmailCall, { code })).resolves.toHaveProperty("token");
+  });
+
   test("rejects a wrong code", async () => {
     const code = getWrongCode(await issueCode(member.email));
     await expect(client.call(verifyEmailCall, { code })).rejects.toThrow("isn't right");
