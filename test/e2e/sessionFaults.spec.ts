@@ -10,6 +10,7 @@ import { buildProfile } from "../support/eventFixtures";
 import { storeAttendees, storeEvent } from "../support/events";
 import { expireTimeouts, holdRequest, isFirestoreWrite, readDeviceStorage } from "../support/faults";
 import { getButton, getTextField } from "../support/locators";
+import { createEmailAddress } from "../support/mail";
 import { makeMember, type Login, type Member } from "../support/members";
 import { makeVehicle } from "../support/vehicles";
 
@@ -57,6 +58,21 @@ test("listeners survive a reconnect while the session is expired", async ({ sign
 
   await createComment(member, vehicle, { body: "After the expiry" });
   await expect(page.getByText("After the expiry")).toBeVisible();
+});
+
+test("a session that ended with an email change resumes under the new address", async ({ signIn }) => {
+  const page = await signIn(member, "/vehicles/new");
+  await getTextField(page, "Nickname").fill("Shiro");
+  const email = createEmailAddress();
+  await getAuth().updateUser(member.id, { email });
+  await revokeSessions(member.id);
+  await waitForSessionPrompt(page);
+
+  await getTextField(page, "Email").fill(email);
+  await submitPassword(page, member);
+
+  await expect(page.getByRole("heading", { name: "Sign in again" })).toBeHidden();
+  await expect(getTextField(page, "Nickname")).toHaveValue("Shiro");
 });
 
 test("after an offline cold start, queries and listeners recover on reconnect", async ({ signIn }) => {

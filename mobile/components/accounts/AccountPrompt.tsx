@@ -35,7 +35,9 @@ function SessionExpiredPrompt({ account }: { account: Account }): ReactElement {
         header={EMPTY_HEADER}
         title="Sign in again"
         message="Your session has ended. Anything you were typing is still here."
-        onSubmitCode={(code) => signInWithEmailCode({ email: account.email, code, allow_sign_up: false })}
+        // A change of address on another device also ends the session.
+        isEmailEditable
+        onSubmitCode={(input) => signInWithEmailCode({ ...input, allow_sign_up: false })}
       >
         <Button kind="link" size="small" label="Sign out" onPress={() => void signOut()} />
       </ReauthenticationForm>

@@ -1,5 +1,6 @@
 import type { Account } from "@context/account";
-import { signInSchema } from "@domain/accounts/credentials";
+import type { EmailCodeInput } from "@domain/accounts/credentialCalls";
+import { emailSchema, signInSchema } from "@domain/accounts/credentials";
 import { requestEmailCode } from "@lib/accounts/credentials";
 import { signIn } from "@lib/accounts/session";
 import { describeProblem } from "@lib/data/problems";
@@ -18,8 +19,9 @@ interface Props {
   message: string;
   /** Replaces the default header with its back button. */
   header?: ReactNode;
+  isEmailEditable?: boolean;
   /** Exchanges an emailed code for a new sign-in. */
-  onSubmitCode(code: string): Promise<void>;
+  onSubmitCode(input: EmailCodeInput): Promise<void>;
   onSuccess?(): void;
   /** Secondary actions below the fields. */
   children?: ReactNode;
@@ -31,13 +33,18 @@ export function ReauthenticationForm({
   title,
   message,
   header,
+  isEmailEditable,
   onSubmitCode,
   onSuccess,
   children,
 }: Props): ReactElement {
   const { email, hasPassword } = account;
   const form = useForm(signInSchema, { email, password: "" });
-  const codeRequest = useMutation({ mutationFn: () => requestEmailCode(email) });
+  const codeRequest = useMutation({ mutationFn: requestEmailCode });
+
+  const requestCode = async (): Promise<void> => {
+    if (await form.trigger("email")) codeRequest.mutate(emailSchema.parse(form.getValues("email")));
+  };
 
   const submitPassword = form.submit(async (credentials) => {
     codeRequest.reset();
@@ -48,10 +55,10 @@ export function ReauthenticationForm({
   if (codeRequest.isSuccess) {
     return (
       <EmailCodeForm
-        email={email}
+        email={codeRequest.variables}
         header={header}
         submitLabel="Continue"
-        onSubmit={(code) => onSubmitCode(code).then(onSuccess)}
+        onSubmit={(code) => onSubmitCode({ email: codeRequest.variables, code }).then(onSuccess)}
       >
         {hasPassword && (
           <Button
@@ -66,7 +73,7 @@ export function ReauthenticationForm({
     );
   }
 
-  const codeButtonProps = { busy: codeRequest.isPending, onPress: () => codeRequest.mutate() };
+  const codeButtonProps = { busy: codeRequest.isPending, onPress: () => void requestCode() };
   return (
     <FormScreen
       header={header}
@@ -80,7 +87,7 @@ export function ReauthenticationForm({
       }
     >
       <FormIntro title={title} message={message} />
-      <EmailField control={form.control} name="email" readOnly />
+      <EmailField control={form.control} name="email" readOnly={!isEmailEditable} />
       {hasPassword && (
         <>
           <PasswordField control={form.control} name="password" onSubmitEditing={submitPassword} />

@@ -29,7 +29,7 @@ export function ReauthenticationGate({ message, children }: Props): ReactElement
           account={account}
           title="Confirm it's you"
           message={message}
-          onSubmitCode={verifyEmail}
+          onSubmitCode={({ code }) => verifyEmail(code)}
           onSuccess={() => setConfirmed(true)}
         />
       )}
