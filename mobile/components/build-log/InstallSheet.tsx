@@ -73,8 +73,7 @@ export function InstallSheet({
     <FormSheet
       title={`Add to ${vehicleName(vehicle)}`}
       header={header}
-      changed={form.changed}
-      problem={form.problem}
+      form={form}
       footer={footer}
       onClose={onClose}
     >

@@ -20,8 +20,7 @@ export function AddModeratorSheet({ onClose }: { onClose(): void }): ReactElemen
   return (
     <FormSheet
       title="Add a moderator"
-      changed={form.changed}
-      problem={form.problem}
+      form={form}
       footer={<Button label="Make moderator" busy={form.saving} onPress={grantRole} />}
       onClose={onClose}
     >

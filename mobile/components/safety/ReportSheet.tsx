@@ -32,8 +32,7 @@ export function ReportSheet({ target, onSent, onClose }: Props): ReactElement {
   return (
     <FormSheet
       title={`Report this ${REPORT_TARGET_STYLES[target.type].noun}`}
-      changed={Boolean(form.formState.dirtyFields.note)}
-      problem={form.problem}
+      form={{ ...form, changed: Boolean(form.formState.dirtyFields.note) }}
       footer={<Button label="Send report" busy={form.saving} onPress={sendReport} />}
       onClose={onClose}
     >

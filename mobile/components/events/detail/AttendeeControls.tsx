@@ -1,12 +1,11 @@
 import type { CarEvent } from "@domain/events/event";
 import { plateSchema, type Plate } from "@domain/events/plate";
 import { useOwnPlate } from "@lib/events/attendees";
-import { joinEvent, leaveEvent } from "@lib/events/eventActions";
+import { joinEvent } from "@lib/events/eventActions";
 import { toastDone } from "@utils/toast";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
-import { ConfirmButton } from "../../ui/ConfirmSheet";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/Layout";
 import { Tap } from "../../ui/Tap";
@@ -14,6 +13,7 @@ import { Text } from "../../ui/Text";
 import { FormSheet } from "../../ui/form/FormSheet";
 import { useForm } from "../../ui/form/useForm";
 import { PlateBadge } from "../PlateBadge";
+import { LeaveButton } from "./LeaveButton";
 import { PlateField } from "./PlateField";
 
 interface PlateProps {
@@ -31,8 +31,7 @@ function PlateSheet({ eventId, plate, onClose }: PlateProps & { onClose(): void 
   return (
     <FormSheet
       title="Bringing another car?"
-      changed={form.changed}
-      problem={form.problem}
+      form={form}
       footer={<Button label="Save plate" busy={form.saving} onPress={savePlate} />}
       onClose={onClose}
     >
@@ -64,17 +63,9 @@ export function AttendeeControls({
   hasStarted: boolean;
 }): ReactElement {
   const plate = useOwnPlate(event);
-  const consequences = [
-    event.require_plate && "Your plate is erased right away.",
-    hasStarted ? "It has started, so you can't join again." : "You can join again while there's room.",
-  ];
-  const question = {
-    title: `Leave ${event.title}?`,
-    message: consequences.filter(Boolean).join(" "),
-    confirmLabel: "Leave event",
-    cancelLabel: "Stay",
-    onConfirm: () => leaveEvent(event.id),
-  };
+  const consequence = hasStarted
+    ? "It has started, so you can't join again."
+    : "You can join again while there's room.";
   return (
     <Row spread wrap gap={10}>
       <Row gap={6}>
@@ -84,7 +75,7 @@ export function AttendeeControls({
         </Text>
       </Row>
       {plate && (hasStarted ? <PlateBadge {...plate} /> : <EditablePlate eventId={event.id} plate={plate} />)}
-      <ConfirmButton kind="secondary" label="Leave" question={question} style={plate && styles.leaveButton} />
+      <LeaveButton event={event} consequence={consequence} style={plate && styles.leaveButton} />
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import { Notice } from "../../ui/Notice";
 import { StickyBottomBar } from "../../ui/StickyBottomBar";
 import { AttendeeControls } from "./AttendeeControls";
 import { JoinControls } from "./JoinControls";
+import { LeaveButton } from "./LeaveButton";
 
 interface Props {
   detail: EventDetail;
@@ -29,6 +30,9 @@ function PrimaryAction({ detail: { event, role }, phase }: Props): ReactElement 
             label="Host again"
             onPress={() => router.navigate(`/events/${event.id}/copy`)}
           />
+        )}
+        {role === "attendee" && phase === "cancelled" && (
+          <LeaveButton event={event} consequence="It comes off your list of events." />
         )}
       </>
     );

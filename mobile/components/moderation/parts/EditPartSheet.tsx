@@ -19,8 +19,7 @@ export function EditPartSheet({ part, onClose }: ReviewSheetProps): ReactElement
   return (
     <FormSheet
       title="Edit and approve"
-      changed={form.changed}
-      problem={form.problem}
+      form={form}
       footer={<Button icon="check" label="Save and approve" busy={form.saving} onPress={approvePart} />}
       onClose={onClose}
     >

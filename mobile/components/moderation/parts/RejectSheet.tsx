@@ -36,8 +36,7 @@ export function RejectSheet({ part, onClose }: ReviewSheetProps): ReactElement {
   return (
     <FormSheet
       title="Reject this part?"
-      changed={form.changed}
-      problem={form.problem}
+      form={form}
       footer={<Button kind="danger" label="Reject part" busy={form.saving} onPress={rejectPart} />}
       onClose={onClose}
     >

@@ -53,8 +53,7 @@ export function EnforcementSheet({ action, report, onClose }: Props): ReactEleme
   return (
     <FormSheet
       title={title}
-      changed={false}
-      problem={form.problem}
+      form={{ ...form, changed: false }}
       footer={<Button kind="danger" label={confirmLabel} busy={form.saving} onPress={applyEnforcement} />}
       onClose={onClose}
     >

@@ -37,8 +37,7 @@ export function ColumnsSheet({ columns, fields, onChange, onClose }: Props): Rea
   return (
     <FormSheet
       title="Columns"
-      changed={form.changed}
-      problem={form.problem}
+      form={form}
       footer={<Button label="Apply" onPress={applyFields} />}
       onClose={onClose}
     >

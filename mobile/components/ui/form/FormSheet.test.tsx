@@ -14,21 +14,21 @@ const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const OPTIONS = [{ value: "brakes", label: "Brakes" }];
 const schema = z.object({ category: z.string() });
 
-function ChangedForm({ onClose }: { onClose(): void }) {
+function ChangedForm({ saving, onClose }: { saving: boolean; onClose(): void }) {
   const { control } = useForm(schema, { category: "" });
   return (
-    <FormSheet title="Part" changed problem={null} onClose={onClose}>
+    <FormSheet title="Part" form={{ changed: true, saving, problem: null }} onClose={onClose}>
       <SelectField control={control} name="category" label="Category" options={OPTIONS} />
     </FormSheet>
   );
 }
 
-function renderChangedForm() {
+function renderChangedForm({ saving = false } = {}) {
   const onClose = jest.fn();
   render(
     <SafeAreaInsetsContext value={INSETS}>
       <QueryClientProvider client={new QueryClient()}>
-        <ChangedForm onClose={onClose} />
+        <ChangedForm saving={saving} onClose={onClose} />
       </QueryClientProvider>
     </SafeAreaInsetsContext>,
   );
@@ -41,6 +41,13 @@ test("a changed form closes once the discard is confirmed", async () => {
   expect(onClose).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole("button", { name: "Discard" }));
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test("a form cannot be closed while it is saving", async () => {
+  const onClose = renderChangedForm({ saving: true });
+  fireEvent.press(await screen.findByRole("button", { name: "Close" }));
+  expect(screen.queryByRole("button", { name: "Discard" })).toBeNull();
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 test("a picker inside the sheet displays the selected value", async () => {
