@@ -30,6 +30,8 @@ export function createNativeConfig(appId: string, assetsDirectory: string): Expo
       versionCode: 1,
       // The offline cache contains costs and private notes.
       allowBackup: false,
+      // Without it, Android 12 and later deliver a reminder at an approximate time.
+      permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
       adaptiveIcon: { foregroundImage: `${assetsDirectory}/adaptive-icon.png`, backgroundColor: canvas },
     },
     plugins: [

@@ -122,3 +122,15 @@ test("an edited profile's shared link opens after sign-in", async ({ page, signI
   await getButton(page, "Back").click();
   await expect(page.getByRole("tab", { name: "Discover" })).toBeVisible();
 });
+
+test("a new follower appears in the open garage", async ({ signIn }) => {
+  const owner = await makeMember();
+  const vehicle = await makeVehicle(owner);
+  await createFollow(await makeMember(), vehicle);
+  const page = await signIn(owner, "/garage");
+  await expect(page.getByRole("tab", { name: "Notifications, 1 unread" })).toBeVisible();
+
+  await createFollow(await makeMember(), vehicle);
+
+  await expect(page.getByRole("link", { name: "2 followers" })).toBeVisible();
+});

@@ -193,3 +193,17 @@ test("a moderator can open the build of a user who blocked them", async ({ signI
 
   await expect(page.getByRole("heading", { name: "Under Review" })).toBeVisible();
 });
+
+test("after blocking and unblocking its host, an event offers Join again", async ({ signIn }) => {
+  const [attendee, host] = await Promise.all([makeMember(), makeMember()]);
+  const event = await storeEvent(host);
+  await storeAttendees(event, [attendee]);
+  const page = await signIn(attendee, `/events/${event.id}`);
+  await getButton(page, "Report or block").click();
+  await getButton(page, `Block @${host.handle}`).click();
+  await getButton(page, "Block").click();
+
+  await getButton(page, `Unblock @${host.handle}`).click();
+
+  await expect(getButton(page, "Join")).toBeVisible();
+});

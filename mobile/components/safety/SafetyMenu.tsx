@@ -1,4 +1,5 @@
 import { REPORT_TARGET_STYLES } from "@constants/reports";
+import { useMe } from "@context/session";
 import type { Profile } from "@domain/accounts/profile";
 import type { ReportTarget } from "@domain/safety/report";
 import { blockUser, useBlock } from "@lib/safety/blocks";
@@ -22,13 +23,14 @@ export function SafetyMenu({
   owner,
   onBlocked,
 }: SafetySubject & { onBlocked(): void }): ReactElement {
+  const uid = useMe().id;
   const [openSheet, setOpenSheet] = useState<"report" | "block" | null>(null);
   const [isReported, setIsReported] = useState(false);
   const isBlocked = useBlock(owner.id)?.is_blocker === true;
   const closeSheet = (): void => setOpenSheet(null);
 
   const blockOwner = async (): Promise<void> => {
-    await blockUser(owner.id);
+    await blockUser(uid, owner.id);
     onBlocked();
     toastDone(`Blocked @${owner.handle}`);
   };

@@ -10,7 +10,7 @@ import { useDebounce } from "use-debounce";
 import { readDoc } from "../data/firestore";
 import { usePages, type Paged } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
-import { isParticipant, type EventDetail } from "./eventDetail";
+import { invalidateEventDetail, isParticipant, type EventDetail } from "./eventDetail";
 import { readAttendeePage, readMatchingAttendees } from "./readAttendees";
 
 const PREVIEW_SIZE = 4;
@@ -53,7 +53,12 @@ function useMatchingAttendees(detail: EventDetail, searchText: string): Paged<At
 /** Returns the result of `useMatchingAttendees` without hidden users. */
 export function useAttendees(detail: EventDetail, searchText: string): Paged<Attendee> {
   const attendees = useMatchingAttendees(detail, searchText);
-  return { ...attendees, data: useVisibleItems(attendees.data, "user_id") };
+  const refetch = (): Promise<unknown> => {
+    // The event holds the attendee count.
+    invalidateEventDetail(detail.event.id);
+    return attendees.refetch();
+  };
+  return { ...attendees, refetch, data: useVisibleItems(attendees.data, "user_id") };
 }
 
 /** Returns the first few attendees, or none for a member who may not see the list. */

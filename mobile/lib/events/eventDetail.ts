@@ -3,12 +3,14 @@ import type { ListedEvent } from "@domain/events/calls";
 import type { CarEvent } from "@domain/events/event";
 import { idSchema } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
-import { useQuery, type QueryKey } from "@tanstack/react-query";
+import { useQuery, type FetchQueryOptions, type QueryKey } from "@tanstack/react-query";
 import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
 import { findListedEvent, invalidateEventLists } from "./eventLists";
 import { discardReminder, syncReminders } from "./reminders";
+
+const DETAILS_KEY = ["event"];
 
 /** The signed-in member's relation to an event. */
 export type EventRole = "host" | "attendee" | "removed" | "visitor";
@@ -23,7 +25,7 @@ export function isParticipant(role: EventRole): boolean {
 }
 
 function getDetailKey(eventId: string): QueryKey {
-  return ["event", eventId];
+  return [...DETAILS_KEY, eventId];
 }
 
 function getRole(
@@ -57,16 +59,20 @@ async function readEventDetail(eventId: string, uid: string): Promise<EventDetai
   return { event, role };
 }
 
+function createDetailQuery(eventId: string, uid: string): FetchQueryOptions<EventDetail | null> {
+  return { queryKey: getDetailKey(eventId), queryFn: () => readEventDetail(eventId, uid), staleTime: 0 };
+}
+
 /** The data is null if no such event exists. Until the server responds, it is the copy from a cached list. */
 export function useEventDetail(eventId: string): Loadable<EventDetail | null> {
   const uid = useMe().id;
-  const { data, error, refetch } = useQuery({
-    queryKey: getDetailKey(eventId),
-    queryFn: () => readEventDetail(eventId, uid),
-    staleTime: 0,
-  });
+  const { data, error, refetch } = useQuery(createDetailQuery(eventId, uid));
   const listed = data === undefined ? findListedEvent(eventId) : undefined;
   return { data: listed ? toEventDetail(listed, uid) : data, error, refetch };
+}
+
+export function prefetchEventDetail(eventId: string, uid: string): Promise<void> {
+  return queryClient.prefetchQuery(createDetailQuery(eventId, uid));
 }
 
 /** Applies the response to a write to the event's screen, its reminder and the lists. */
@@ -81,4 +87,8 @@ export function cacheEventDetail(detail: EventDetail): void {
 
 export function invalidateEventDetail(eventId: string): void {
   void queryClient.invalidateQueries({ queryKey: getDetailKey(eventId) });
+}
+
+export function invalidateEventDetails(): void {
+  void queryClient.invalidateQueries({ queryKey: DETAILS_KEY });
 }

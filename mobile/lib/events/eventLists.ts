@@ -7,7 +7,7 @@ import {
   type ListedEvent,
   type OwnEventsQuery,
 } from "@domain/events/calls";
-import { DEFAULT_FILTER, type EventFilter, type SearchCircle } from "@domain/events/filter";
+import { DEFAULT_FILTER, type EventFilter, type SearchArea, type SearchCircle } from "@domain/events/filter";
 import type { Call } from "@domain/store/calls";
 import { PAGE_SIZE } from "@domain/store/documents";
 import { today } from "@domain/values/days";
@@ -94,6 +94,11 @@ function getCachedEvents(queryKey: readonly unknown[]): ListedEvent[] {
 export function findListedEvent(eventId: string): ListedEvent | undefined {
   const lastResults = queryClient.getQueryData<LastSearch>(LAST_SEARCH_KEY)?.events ?? [];
   return [...lastResults, ...getCachedEvents(OWN_EVENTS_KEY)].find(({ id }) => id === eventId);
+}
+
+/** The area from which the distances of `findListedEvent` were measured. */
+export function getLastSearchArea(): SearchArea {
+  return getInitialFilter().area;
 }
 
 export function invalidateEventLists(): void {

@@ -3,7 +3,7 @@ import { formatLocation, type CarEvent } from "@domain/events/event";
 import { formatSchedule } from "@domain/events/schedule";
 import { HOUR_MS } from "@domain/values/durations";
 import { useQuery } from "@tanstack/react-query";
-import { isEqual } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 import { queryClient } from "../data/queryClient";
 
 const REMINDERS_KEY = ["reminders"];
@@ -14,6 +14,10 @@ export type LeadHours = (typeof LEAD_HOURS)[number];
 
 function getReminderId(eventId: string, leadHours: LeadHours): string {
   return `event:${eventId}:${leadHours}`;
+}
+
+function parseEventId(reminderId: string): string | undefined {
+  return reminderId.split(":")[1];
 }
 
 function buildReminder(event: CarEvent, leadHours: LeadHours): Reminder {
@@ -58,6 +62,16 @@ export async function setReminder(event: CarEvent, leadHours: LeadHours | null):
 
 export function discardReminder(eventId: string): Promise<void> {
   return replaceReminder(eventId, null).catch(logFailure);
+}
+
+export async function listRemindedEventIds(): Promise<string[]> {
+  try {
+    const scheduled = await getServices().notifications.listReminders();
+    return compact(scheduled.map(({ id }) => parseEventId(id)));
+  } catch (error) {
+    logFailure(error);
+    return [];
+  }
 }
 
 /** Called at sign-out, so that the device's next user does not see this member's events. */

@@ -2,19 +2,28 @@ import { useVisibleItems } from "@context/hiddenAuthors";
 import { useMe } from "@context/session";
 import { markAllNotificationsReadCall } from "@domain/notifications/calls";
 import type { Notification } from "@domain/notifications/notification";
-import { PAGE_SIZE } from "@domain/store/documents";
+import { PAGE_SIZE, type Instant } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { noop } from "es-toolkit";
-import { limit, orderBy, query, where, type Query, type QueryConstraint } from "firebase/firestore";
+import {
+  limit,
+  orderBy,
+  query,
+  where,
+  type Query,
+  type QueryConstraint,
+  type Unsubscribe,
+} from "firebase/firestore";
 import { useEffect, useMemo, useState } from "react";
 import { collectionAt, commit, docAt } from "../data/firestore";
-import { listenToQuery } from "../data/listenToQuery";
+import { listenToQuery, parseSnapshot } from "../data/listenToQuery";
 import type { Paged } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
 import { callFunction } from "../data/request";
 import { useLivePages } from "../data/useLivePages";
+import { revalidateTarget } from "./revalidateTarget";
 
 /** The badge shows "9+" above this count, which bounds the documents that its listener reads. */
 const MAX_BADGE_COUNT = 9;
@@ -40,16 +49,36 @@ export function useNotifications(): Paged<Notification> {
   return { ...live, data: useVisibleItems(live.data ?? offlineCopy.data, "actor_id") };
 }
 
+/** Reports the unread count, and revalidates the target of each notification that arrives after the first result. */
+function listenToUnread(uid: string, onCount: (unreadCount: number) => void): Unsubscribe {
+  let latestCreatedAt: Instant | undefined;
+  return listenToQuery(
+    queryNotifications(
+      uid,
+      where("read", "==", false),
+      orderBy("created_at", "desc"),
+      limit(MAX_BADGE_COUNT + 1),
+    ),
+    (snapshots) => {
+      const unread = snapshots.map(parseSnapshot<Notification>);
+      onCount(unread.length);
+      for (const notification of unread) {
+        if (latestCreatedAt !== undefined && notification.created_at > latestCreatedAt)
+          revalidateTarget(notification);
+      }
+      latestCreatedAt = Math.max(latestCreatedAt ?? 0, unread[0]?.created_at ?? 0);
+    },
+    // The Notifications screen reports connection errors. The badge keeps its last value.
+    noop,
+  );
+}
+
 /** Returns the unread count as badge text, or undefined when it is zero. */
 export function useUnreadBadge(): string | undefined {
   const uid = useMe().id;
   const [unreadCount, setUnreadCount] = useState(0);
 
-  useEffect(() => {
-    const unread = queryNotifications(uid, where("read", "==", false), limit(MAX_BADGE_COUNT + 1));
-    // The Notifications screen reports connection errors. The badge keeps its last value.
-    return listenToQuery(unread, (snapshots) => setUnreadCount(snapshots.length), noop);
-  }, [uid]);
+  useEffect(() => listenToUnread(uid, setUnreadCount), [uid]);
 
   if (unreadCount === 0) return undefined;
   return unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount);

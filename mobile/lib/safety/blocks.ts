@@ -12,7 +12,7 @@ import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
 import { callFunction } from "../data/request";
 import { invalidateFollows } from "../discovery/follows";
-import { invalidateEventLists } from "../events/eventLists";
+import { revalidateEvents } from "../events/revalidateEvents";
 
 const BLOCKS_KEY = mirroredKey("essential", "blocks");
 
@@ -49,10 +49,10 @@ export function listenToBlocks(uid: string): Unsubscribe {
   );
 }
 
-export async function blockUser(userId: string): Promise<void> {
-  await callFunction(blockUserCall, { user_id: userId });
+export async function blockUser(uid: string, blockedUserId: string): Promise<void> {
+  await callFunction(blockUserCall, { user_id: blockedUserId });
   invalidateFollows();
-  invalidateEventLists();
+  revalidateEvents(uid);
 }
 
 export async function unblockUser(userId: string): Promise<void> {

@@ -40,6 +40,10 @@ export function useGarage(): Loadable<Vehicle[]> {
   return useQuery({ queryKey: GARAGE_KEY, queryFn: () => readGarage(id), staleTime: 30 * MINUTE_MS });
 }
 
+export function invalidateGarage(): void {
+  void queryClient.invalidateQueries({ queryKey: GARAGE_KEY });
+}
+
 /** Inserts or replaces `vehicle` in the cached garage. */
 export function cacheOwnVehicle(vehicle: Vehicle): void {
   amendQuery<Vehicle[]>(GARAGE_KEY, (garage) =>

@@ -27,7 +27,7 @@ async function readVisitedVehicle(id: string): Promise<Vehicle | null> {
 }
 
 /** Reads one of the member's own vehicles again, for the figures that the server keeps on it. */
-async function refreshOwnVehicle(id: string): Promise<Vehicle | null> {
+export async function refreshOwnVehicle(id: string): Promise<Vehicle | null> {
   const vehicle = await readVehicle(id);
   if (vehicle) cacheOwnVehicle(vehicle);
   else evictOwnVehicle(id);

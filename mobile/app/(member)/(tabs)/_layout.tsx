@@ -1,4 +1,5 @@
 import { TabBar } from "@components/shell/TabBar";
+import { useReminderRevalidation } from "@lib/events/revalidateEvents";
 import { useNotificationNavigation, usePushRegistration } from "@lib/notifications/device";
 import { useUnreadBadge } from "@lib/notifications/notifications";
 import { Tabs } from "expo-router/js-tabs";
@@ -8,6 +9,7 @@ export default function TabsLayout(): ReactElement {
   const unreadBadge = useUnreadBadge();
   usePushRegistration();
   useNotificationNavigation();
+  useReminderRevalidation();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {/* Android's back button returns to the first screen. */}

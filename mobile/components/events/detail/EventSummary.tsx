@@ -7,7 +7,7 @@ import { formatDates, formatTimes } from "@domain/events/schedule";
 import { STATE_NAMES } from "@domain/events/states";
 import type { Instant } from "@domain/store/documents";
 import type { EventDetail } from "@lib/events/eventDetail";
-import { findListedEvent } from "@lib/events/eventLists";
+import { findListedEvent, getLastSearchArea } from "@lib/events/eventLists";
 import type { ReactElement } from "react";
 import { IconTile } from "../../ui/Icon";
 import { Column, Row } from "../../ui/Layout";
@@ -45,11 +45,13 @@ function InfoRow({
 function LocationRow({ event }: { event: CarEvent }): ReactElement {
   const region = event.spot_name ? formatPlace(getEventPlace(event)) : STATE_NAMES[event.place_state];
   const distanceMiles = findListedEvent(event.id)?.distance_miles ?? null;
+  const area = getLastSearchArea();
+  const origin = area.kind === "place" ? `from ${area.place.name}` : "away";
   return (
     <InfoRow
       icon="map-marker-outline"
       title={event.spot_name ?? event.place_name}
-      subtitle={distanceMiles === null ? region : `${region} · ${formatDistance(distanceMiles)} away`}
+      subtitle={distanceMiles === null ? region : `${region} · ${formatDistance(distanceMiles)} ${origin}`}
     />
   );
 }

@@ -1,0 +1,23 @@
+import type { Notification } from "@domain/notifications/notification";
+import { noop } from "es-toolkit";
+import { revalidateEvents } from "../events/revalidateEvents";
+import { invalidateGarage } from "../vehicles/garage";
+import { refreshOwnVehicle } from "../vehicles/vehicle";
+
+/** Refreshes the cached data that a new notification shows to be outdated. Logs and comments have their own listeners. */
+export function revalidateTarget({ kind, user_id, target_id }: Notification): void {
+  switch (kind) {
+    case "follow":
+      refreshOwnVehicle(target_id).catch(noop);
+      break;
+    case "event_changed":
+    case "event_cancelled":
+    case "event_removed":
+      revalidateEvents(user_id);
+      break;
+    case "content_removed":
+      invalidateGarage();
+      revalidateEvents(user_id);
+      break;
+  }
+}
