@@ -1,10 +1,12 @@
 import { compact } from "es-toolkit";
-import { findForeignCurrency, isPrice } from "./amounts";
+import { findForeignCurrency, isPrice, parseCount } from "./amounts";
 import { sampleColumn } from "./columns";
 import { isPartialDate, isWrittenDate } from "./dates";
 import { isMostly } from "./majority";
 import type { ColumnFields, ReadProblem, Source } from "./source";
 import { isYesOrNo } from "./statuses";
+
+const PLAIN_PRICE_HEADER = /^(?:price|preis|prix|precio|prijs)(?: ?\(.{1,3}\))?$/i;
 
 function findColumnWarning(source: Source, fields: ColumnFields, column: number): string | null {
   const cells = source.rows.map((row) => row.cells[column] ?? "");
@@ -40,10 +42,24 @@ function findColumnWarning(source: Source, fields: ColumnFields, column: number)
   }
 }
 
+/** Beside a quantity, a column named only "Price" can be for one unit or for all of them. */
+function findUnitPriceWarning(
+  { headers, rows }: Source,
+  fields: ColumnFields,
+  column: number,
+): string | null {
+  if (fields[column] !== "cost" || !PLAIN_PRICE_HEADER.test(headers[column] ?? "")) return null;
+  const quantityColumn = fields.indexOf("quantity");
+  const hasMultiples = rows.some(({ cells }) => (parseCount(cells[quantityColumn] ?? "") ?? 1) > 1);
+  return hasMultiples
+    ? "Each amount is read as its row's total. If it's for one unit, read it as Cost each"
+    : null;
+}
+
 /** Lists what the owner should know about how whole columns are read. No row is left out because of these. */
 export function listColumnWarnings(source: Source, fields: ColumnFields): ReadProblem[] {
   return source.headers.flatMap((header, column) => {
-    const reason = findColumnWarning(source, fields, column);
-    return reason ? [{ row: null, column: header, reason }] : [];
+    const reasons = [findColumnWarning(source, fields, column), findUnitPriceWarning(source, fields, column)];
+    return compact(reasons).map((reason) => ({ row: null, column: header, reason }));
   });
 }

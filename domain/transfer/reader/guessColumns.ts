@@ -15,6 +15,7 @@ type CellTest = (cell: string) => boolean;
 const hasDigit: CellTest = (cell) => /\d/.test(cell);
 const isCode: CellTest = (cell) => /^[\w./-]{4,}$/.test(cell) && hasDigit(cell);
 const isWords: CellTest = (cell) => /\p{L}/u.test(cell) && !isCode(cell);
+const isShortText: CellTest = (cell) => cell.split(" ").length <= 3 && !hasDigit(cell);
 
 /** What most cells must look like for a column to be preferred for a field. */
 const CONTENT_TESTS: Partial<Record<Field, CellTest>> = {
@@ -69,8 +70,8 @@ function getMeanLength({ samples }: { samples: string[] }): number {
 }
 
 /**
- * Of the first two text columns, the name is the one that names more kinds of part, or else the longer.
- * A brand precedes or follows it, and notes come last.
+ * The name is the first text column. If that could be a brand, it is whichever of the first two names more kinds
+ * of part, or else the longer. A brand precedes or follows it, and notes come last.
  */
 export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): ColumnFields {
   const fields: ColumnFields = Array.from({ length: columnCount }, () => null);
@@ -89,7 +90,10 @@ export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): Co
   const leadingColumns = listFreeColumns(isWords).slice(0, 2);
   const [first, second] = leadingColumns;
   const isBrandAndName =
-    first && second?.index === first.index + 1 && second.samples.length >= first.samples.length;
+    first &&
+    second?.index === first.index + 1 &&
+    second.samples.length >= first.samples.length &&
+    isMostly(first.samples, isShortText);
   const nameColumn = isBrandAndName ? sortBy(leadingColumns, [countPartNames, getMeanLength]).at(-1) : first;
   assignField("name", nameColumn);
 

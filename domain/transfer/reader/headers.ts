@@ -19,8 +19,8 @@ const HEADER_NAMES: Record<Field, string> = {
   cost: `actual cost, actual price, cost actual, price actual, actual, price paid, amount paid, paid, total cost,
     total price, line total, total, extended price, ext price, subtotal, purchase price, final price, part cost,
     parts cost, part price, cost, costs, price, spent, amount, parts, preis, kosten, betrag, prix, coût, precio, prijs`,
-  unit_cost: `cost each, price each, cost ea, price ea, unit cost, unit price, cost per unit, price per unit,
-    cost unit, price unit, each, einzelpreis, stückpreis`,
+  unit_cost: `cost each, price each, cost ea, price ea, unit cost, unit price, cost per unit, price per unit, each,
+    einzelpreis, stückpreis`,
   date: `date installed, install date, installation date, installed on, installed date, date fitted, installed, fitted,
     date completed, completed, date, when, service date, purchase date, date purchased, purchased, date bought, bought,
     order date, date ordered, ordered, date added, date created, datum, einbaudatum, fecha`,
@@ -49,9 +49,12 @@ function listHeaderKeys(header: string): string[] {
 
 /** Returns how well `header` names `field`: 0 is best, and Infinity is not at all. */
 export function rankHeader(header: string, field: Field): number {
-  if (ESTIMATE.test(header) || (field === "cost" && PER_UNIT.test(header))) return Infinity;
+  const isPerUnit = PER_UNIT.test(header);
+  if (ESTIMATE.test(header) || (isPerUnit && field === "cost")) return Infinity;
+  const fieldKeys =
+    isPerUnit && field === "unit_cost" ? [...HEADER_KEYS.unit_cost, ...HEADER_KEYS.cost] : HEADER_KEYS[field];
   const keys = listHeaderKeys(header);
-  const rank = HEADER_KEYS[field].findIndex((key) => keys.includes(key));
+  const rank = fieldKeys.findIndex((key) => keys.includes(key));
   return rank === -1 ? Infinity : rank;
 }
 

@@ -15,19 +15,21 @@ const TOPIC_WORDS = createWordSet(
    styling suspension tire tires transmission tuning tyres upgrades wheel wheels`,
 );
 const STATE_WORDS = createWordSet(
-  `awaiting be bought buy come coming completed current currently do done future garage install installed next
-   not on order ordered plan planned plans previous previously removed shopping sold soon todo up upcoming
-   waiting wanted way wish wishlist yet`,
+  `awaiting be bought buy come coming completed current currently do done future garage go goals install installed need
+   next not on order ordered plan planned plans previous previously removed sale shopping sold soon still todo up
+   upcoming waiting want wanted way wish wishlist yet`,
 );
 const FILLER_WORDS = createWordSet(
-  `all and bay bits car components etc far for forced front full hardware in items list management my of rear
-   setup so stuff system the to`,
+  `all and bay bits car components etc far for forced front full hardware i in items list management my of rear
+   setup so stuff system the things to what whats`,
 );
 const TOTAL_WORDS = createWordSet(
   `amount approx build cost costs damage date est estimate estimated grand invested investment overall paid price
    project running spend spent`,
 );
 const TOTAL = /^(?:totals?|sum|summe|gesamt|gesamtsumme|spent|invested)$/;
+const SUMMARY_LABEL =
+  /^(?:all in|balance|budget|(?:budget )?(?:left|remaining)|remaining budget|discount|shipping|(?:sales )?tax|vat):?$/i;
 
 /** Each of these can name one part as well as a group of parts. */
 const PART_OR_GROUP =
@@ -46,7 +48,7 @@ const BROAD_HEADINGS: [RegExp, Category][] = [
 /** Whether `text` only names a group of parts: "Wheels & Tires", "Future mods", "Phase 2". */
 export function isSectionName(text: string): boolean {
   if (NUMBERED_SECTION.test(text)) return true;
-  const words = wordsOf(text).filter((word) => !FILLER_WORDS.has(word));
+  const words = wordsOf(text.replace(/['’]/g, "")).filter((word) => !FILLER_WORDS.has(word));
   return (
     words.every((word) => TOPIC_WORDS.has(word) || STATE_WORDS.has(word)) &&
     (words.some((word) => TOPIC_WORDS.has(word)) || inferState(text) !== null)
@@ -61,9 +63,14 @@ export function isStatusHeading(heading: string): boolean {
   );
 }
 
-/** Stricter than `isStatusHeading`, because a sheet titled "Build plan" also lists installed parts. */
+/** Stricter than `isStatusHeading`, for a line that could also be prose or a title. */
+export function isStatusName(text: string): boolean {
+  return isSectionName(text) && inferState(text) !== null;
+}
+
+/** Whether `title` sets the state of a whole table. "Mods & wishlist" and "Build plan" also cover installed parts. */
 export function isStatusTitle(title: string): boolean {
-  return /\bwish ?list\b/i.test(title) || (isSectionName(title) && inferState(title) !== null);
+  return !/[&/+,]| and /i.test(title) && (/\bwish ?list:?$/i.test(title) || isStatusName(title));
 }
 
 /** Returns the categories that a heading or a category cell names: two for "Wheels & Tires". */
@@ -85,9 +92,10 @@ export function isPlainHeading(text: string, nextText: string | undefined): bool
   return nextCategory === null || listCategories(text).includes(nextCategory);
 }
 
-/** Matches "Subtotal - Repair", "Engine total" and "Total so far", but not "Total Seal piston rings". */
+/** Matches "Subtotal - Repair", "Engine total", "Total so far" and "Tax", but not "Total Seal piston rings". */
 export function isTotalLabel(text: string): boolean {
-  if (/\b(?:sub[ -]?totals?|grand total|zwischensumme)\b/i.test(text)) return true;
+  if (/\b(?:sub[ -]?totals?|grand total|zwischensumme)\b/i.test(text) || SUMMARY_LABEL.test(text))
+    return true;
   const words = wordsOf(text.replace(/\(.*\)/, ""));
   const isQualifier = (word: string): boolean =>
     [TOTAL_WORDS, FILLER_WORDS, TOPIC_WORDS, STATE_WORDS].some((set) => set.has(word));

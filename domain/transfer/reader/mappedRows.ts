@@ -2,6 +2,8 @@ import { mapValues } from "es-toolkit";
 import { unescapeCell } from "../cellText";
 import { FIELD_LABELS, type FieldTexts } from "../fields";
 import { parseCost } from "./amounts";
+import { isWrittenDate } from "./dates";
+import { rankHeader } from "./headers";
 import { isPlainHeading, isSectionName, isTotalLabel } from "./headings";
 import type { ColumnFields, Source, SourceRow } from "./source";
 import { classifyRow } from "./table/classifyRow";
@@ -30,6 +32,21 @@ function mapCells(cells: string[], source: Source, fields: ColumnFields): FieldT
   };
 }
 
+/** Returns the index of an order date column that is left over beside the install date column, or -1. */
+function findOrderDateColumn({ headers }: Source, fields: ColumnFields): number {
+  if (!/install|fitted/i.test(headers[fields.indexOf("date")] ?? "")) return -1;
+  return headers.findIndex(
+    (header, column) =>
+      !fields[column] && /order|purchase|bought/i.test(header) && rankHeader(header, "date") < Infinity,
+  );
+}
+
+/** A part with an order date, but with neither an install date nor a status, is still on order. */
+function applyOrderDate(texts: FieldTexts, orderDate = ""): FieldTexts {
+  const isOnOrder = texts.date === "" && texts.status === "" && orderDate !== "" && isWrittenDate(orderDate);
+  return isOnOrder ? { ...texts, status: "Ordered", date: orderDate } : texts;
+}
+
 function getCostCents({ texts }: MappedRow): number {
   const cost = parseCost(texts.cost);
   return "value" in cost ? (cost.value ?? 0) : 0;
@@ -52,10 +69,11 @@ function isHeadingWithSubtotal(row: MappedRow, rows: MappedRow[]): boolean {
 
 /** Assigns each row's cells to `fields`, and marks the headings and subtotals that depend on that assignment. */
 export function listMappedRows(source: Source, fields: ColumnFields): MappedRow[] {
+  const orderDateColumn = findOrderDateColumn(source, fields);
   const rows = source.rows.map((row, index) => ({
     ...row,
     index,
-    texts: mapCells(row.cells, source, fields),
+    texts: applyOrderDate(mapCells(row.cells, source, fields), row.cells[orderDateColumn]),
   }));
   return rows.map((row) => {
     if (row.error || row.skipReason) return row;

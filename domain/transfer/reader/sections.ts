@@ -3,6 +3,7 @@ import type { Category } from "../../catalog/categories";
 import { inferCategory } from "../../catalog/inferCategory";
 import { getFallbackCategory, isStatusHeading, listCategories } from "./headings";
 import { getRowLabel, type MappedRow } from "./mappedRows";
+import { inferState } from "./statuses";
 
 /** A row with what it inherits from the headings above it. */
 export interface PartRow extends MappedRow {
@@ -22,11 +23,14 @@ const MIN_AGREEMENT = 0.25;
 
 /**
  * A status heading without parts of its own ("Wishlist", then "Engine") covers the sections after it. One with
- * parts may or may not, so those sections get a separate status value, which the owner can change on its own.
+ * parts may or may not. If it is private, those sections stay private, under a status value of their own.
  */
 function getInheritedStatus(statusSection: Section | undefined): string {
   if (!statusSection) return "";
-  return statusSection.rows.length === 0 ? statusSection.status : `Below “${statusSection.status}”`;
+  const { status, rows } = statusSection;
+  if (rows.length === 0) return status;
+  const state = inferState(status);
+  return state === "planned" || state === "ordered" ? `Below “${status}”` : "";
 }
 
 function splitSections(rows: MappedRow[]): Section[] {

@@ -7,16 +7,16 @@ const EMPTY_TICK = /^(?:n|no|false|0|\[ ?\])$|[📋☐⬜❌✗✘]/iu;
 const STATE_PATTERNS: [RecordState, RegExp][] = [
   [
     "planned",
-    /\b(?:not|to[ -]?(?:be|do|buy|get|order|come)|plan(?:s|ned|ning)?|wish ?list|want(?:s|ed)?|need(?:s|ed)?|future|next|soon|upcoming|someday|maybe|backlog|shopping list)\b/i,
+    /\b(?:not|to[ -]?(?:be|do|buy|get|order|come)|plan(?:s|ned|ning)?|wish ?list|want(?:s|ed)?|need(?:s|ed)?(?! to install)|future|next|soon|upcoming|someday|maybe|backlog|shopping list)\b/i,
   ],
   ["planned", EMPTY_TICK],
   [
     "removed",
-    /\b(?:removed|uninstalled|sold|returned|previous(?:ly)?|former|retired|taken off|struck out)\b/i,
+    /\b(?:removed|uninstalled|sold|returned|previous(?:ly)?|former|retired|taken off|for sale|struck out)\b/i,
   ],
   [
     "ordered",
-    /\b(?:(?:back)?ordered|on (?:back)?order|on (?:the|its) way|in transit|shipped|delivered|received|arrived|bought|purchased|in hand|(?:in|on) the (?:garage|box|mail|shelf)|a?waiting|to install|in ?progress)\b|[🛒📦🚚]/iu,
+    /\b(?:(?:back)?ordered|on (?:back)?order|on (?:the|its) way|in transit|shipped|delivered|received|arrived|bought|purchased|in hand|(?:in|on) (?:the )?(?:garage|box|mail|shelf)|a?waiting|to install|in ?progress)\b|[🛒📦🚚]/iu,
   ],
   ["installed", /\b(?:installed|fitted|done|completed?|finished|current(?:ly)?|testing|on (?:the )?car)\b/i],
   ["installed", TICK],

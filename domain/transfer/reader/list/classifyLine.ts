@@ -1,7 +1,7 @@
 import { once } from "es-toolkit";
 import { inferCategory } from "../../../catalog/inferCategory";
 import { isKnownHeader } from "../headers";
-import { isPlainHeading, isSectionName, isStatusHeading, isTotalLabel } from "../headings";
+import { isPlainHeading, isSectionName, isStatusName, isTotalLabel } from "../headings";
 import type { SkipReason } from "../source";
 import type { PlainLine } from "./markup";
 import { parseItem } from "./parseItem";
@@ -19,8 +19,12 @@ const PROSE_PATTERNS = [
   /^i (?!beam)[a-z]|\bi['’](?:m|ve|ll|d)\b| i (?:am|was|have|had|got|just|bought|did|will|think|plan|want)\b/i,
   /\b(?:here['’]?s|here (?:is|are)|thanks|cheers|let me know|sent from my|last edited|more to come|stay tuned)\b/i,
 ];
+/** A detail of the vehicle or its owner: "Mileage: 88,200". */
+const ATTRIBUTE =
+  /^(?:year|make|model|trim|colou?r|mileage|miles|odometer|vin|owner|location|ig|instagram|youtube) ?[:–—-] /i;
 const MODEL_YEAR = /^(?:my |project )?(?:(?:19|20)\d\d|['’]\d\d) \w|^my\d\d\b/i;
-const LIST_TITLE = /\b(?:build(?: list| thread| sheet| log)?|(?:mods?|parts?) ?list|mods|so far)$/i;
+const LIST_TITLE =
+  /\b(?:build(?: list| thread| sheet| log)?|(?:mods?|parts?) ?list|mods|so far|stuff|to[ -]?do)$/i;
 
 /** Whether `firstName`, the first unpriced item of a list, names the vehicle, the list or its column. */
 export function isListTitle(firstName: string, precedesHeading: boolean): boolean {
@@ -51,9 +55,11 @@ export function classifyLine(line: ListLine, nextLine: ListLine | undefined): Sk
   const getName = once(() => parseItem(line.text).name);
   const hasPrice = countPrices(line.text) > 0;
   if (isTotalLabel(getTextBeforePrice(line.text))) return "subtotal";
+  if (!hasPrice && ATTRIBUTE.test(line.text)) return "text";
   if (!line.hasBullet && !line.isTitle) {
     if (hasPrice && line.followsBlankLine && getName() === "") return "subtotal";
-    if (!hasPrice && /[:?]$/.test(line.text) && isStatusHeading(line.text)) return "heading";
+    // "Parts I want" would otherwise count as prose.
+    if (!hasPrice && isStatusName(line.text)) return "heading";
     if (!hasPrice && (getName() === "" || PROSE_PATTERNS.some((pattern) => pattern.test(line.text))))
       return "text";
   }

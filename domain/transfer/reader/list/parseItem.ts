@@ -10,21 +10,27 @@ export type ListItem = Pick<
 
 const LINK = /https?:\/\/[^\s)\]]+/;
 const ORDER_NUMBER = /\b(?:order|invoice|tracking) ?(?:#|no\.?|number)? ?:? ?[\w-]*\d{3}[\w-]*/;
-const SELLER = /\b(?:bought|purchased) (?:from|off) .+?(?=$|[()\]]|,? (?:[-–—] |(?:for )?[$€£]|installed\b))/;
+/** Without "from", a phone number has the shape of a part number. */
+const SELLER_WITH_PHONE = /\bfrom [a-z ,]{1,30}\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}\b\)?/;
 const PAYMENT_WITHOUT_CURRENCY = /\bpaid \d+(?:[.,]\d+)*(?: cash)?(?=$|, |[)\]])/;
 /** Moved out of the name, which is public. */
 const PRIVATE_TEXT = new RegExp(
-  [LINK, ORDER_NUMBER, SELLER, PAYMENT_WITHOUT_CURRENCY].map(({ source }) => source).join("|"),
+  [LINK, ORDER_NUMBER, SELLER_WITH_PHONE, PAYMENT_WITHOUT_CURRENCY].map(({ source }) => source).join("|"),
   "gi",
 );
+
+/** Also private. It has no end marker, so it is matched only after every other detail is taken out. */
+const SELLER = /\b(?:bought|purchased|got)(?: it| them)? (?:from|off) [^()\]]+/i;
 
 // Each of the following patterns captures its value in the first group.
 const PART_NUMBER =
   /(?:\b(?:p\/n|pn|mpn|sku|part (?:no\.?|number))[ :#]+|\bpart ?#:? ?|(?<=^|[\s([])#)((?=[\w./-]*\d)\w[\w./-]{2,}\w)/i;
 const DATE = new RegExp(String.raw`(?:\b(?:on|in) )?(?<![\w./-])(${DATE_PATTERN})(?![\w/"+]|[.-]\d)`, "i");
 const STATUS =
-  /(?<=[-–—,:] |[([]|\d )(not (?:yet )?installed(?: yet)?|installed|fitted|done|planned|wish ?list|(?:coming )?soon|(?:back)?ordered|on order|on the way|in the garage|(?:awaiting|waiting (?:on|for|to)) install|removed|sold)(?=\s*(?:$|[-–—,!()\]]|for [$€£]))/i;
+  /(?<=[-–—,:] |[([]|\d )(not (?:yet )?installed(?: yet)?|installed|fitted|done|planned|future|someday|want(?:ed)?|(?:need )?to (?:buy|order|install)|wish ?list|(?:coming )?soon|(?:back)?ordered|on order|on the way|shipped|delivered|(?:sitting )?in (?:the )?(?:garage|box)|(?:awaiting|waiting (?:on|for|to)) install|removed|sold)(?=\s*(?:$|[-–—,!()\]]|for [$€£]))/i;
 const DATED_STATUS = /\b(installed|fitted|ordered|removed|sold):?\s*$/i;
+/** The verb of a diary line, once its date is taken out: "6/1/21 - removed roof rack". */
+const LEADING_VERB = /^[\s:–—-]*(installed|fitted|ordered|removed|sold) /i;
 /** "4 x $150" and "$150 x 4", in which the price is per unit. */
 const MULTIPLIERS = [
   /(?<=^|[\s(])(\d\d?) ?[x×] ?(?=[$€£]\d)/,
@@ -86,7 +92,10 @@ export function parseItem(text: string): ListItem {
   if (datedStatus)
     remainder = remainder.replace(textBeforeDate, () => textBeforeDate.replace(DATED_STATUS, ""));
   const date = hasDate ? extractValue(DATE) : "";
-  const status = datedStatus ?? extractValue(STATUS);
+  const verb = hasDate ? extractValue(LEADING_VERB) : "";
+  const status = datedStatus ?? (verb || extractValue(STATUS));
+  // The amount of a sale was received, not paid.
+  if (/^sold$/i.test(verb)) remainder = remainder.replace(/(?:for )?(?=[$€£]\d)/, "sold for ");
   const multiplier = extractValue(...MULTIPLIERS);
   const quantity = multiplier || extractValue(...QUANTITIES);
 
@@ -95,14 +104,15 @@ export function parseItem(text: string): ListItem {
   const [name = "", ...comments] = compact(
     [before, after].map((part) => balanceBrackets(cleanPunctuation(part))),
   );
+  const seller = SELLER.exec(name)?.[0].trim();
   return {
-    name,
+    name: seller ? cleanPunctuation(name.replace(SELLER, "")) : name,
     part_number,
     quantity,
     cost: isUnitPrice ? "" : price,
     unit_cost: isUnitPrice ? price : "",
     date,
     status,
-    notes: [...comments, ...privateTexts].join("\n"),
+    notes: compact([seller, ...comments, ...privateTexts]).join("\n"),
   };
 }

@@ -65,12 +65,20 @@ describe("an item", () => {
     ["Plugs, order #A10293", { notes: "order #A10293", part_number: null }],
     ["Plugs (bought from Dave, 555-0142) - $48", { notes: "bought from Dave, 555-0142", cost_cents: 4800 }],
     ["Plugs, bought from Dave for $48", { notes: "bought from Dave", cost_cents: 4800 }],
+    ["Plugs bought from Mike, not installed", { notes: "bought from Mike", state: "planned" }],
+    ["Plugs bought from Dave on 2024-05-04 x4 48 USD", { date: "2024-05-04", quantity: 4, cost_cents: 4800 }],
     ["Plugs, paid 48 cash", { notes: "paid 48 cash" }],
     ["[url=https://shop.example/p]Plugs[/url]", { notes: "https://shop.example/p" }],
     ["Plugs (installed Aug 3rd, 2022)", { date: "2022-08-03", state: "installed" }],
     ["3/14/21 - Plugs", { date: "2021-03-14" }],
     ["Plugs (sold 1/15/2023)", { state: "removed", removed_on: "2023-01-15" }],
     ["Plugs - on order", { state: "ordered" }],
+    ["Plugs (someday)", { state: "planned" }],
+    ["Plugs - need to install", { state: "ordered" }],
+    ["6/21/21 - removed Plugs", { state: "removed", removed_on: "2021-06-21" }],
+    ["6/21/21 - sold Plugs for $30", { state: "removed", cost_cents: null, notes: "sold for $30" }],
+    ["Plugs from Dave (555-867-5309) $48", { notes: "from Dave (555-867-5309)", cost_cents: 4800 }],
+    ["Plugs - got them off eBay for $48", { notes: "got them off eBay", cost_cents: 4800 }],
     ["[ ] Plugs", { state: "planned" }],
     ["~~Plugs~~", { state: "removed" }],
   ])("takes the details out of %j", (line, expected) => {
@@ -137,9 +145,37 @@ describe("headings", () => {
     expect(rows.map((row) => row.state)).toEqual(["planned", "installed"]);
   });
 
-  test.each(["Parts I want:", "What's next?"])("%j is a status heading, not prose", (heading) => {
-    const rows = readRows(`- Cam\n\n${heading}\n- Turbo`);
-    expect(rows.map((row) => row.state)).toEqual(["installed", "planned"]);
+  test.each(["Parts I want:", "Parts I want", "Still need to buy", "What's next?"])(
+    "%j is a status heading, not prose",
+    (heading) => {
+      const rows = readRows(`- Cam\n\n${heading}\n- Turbo`);
+      expect(rows.map((row) => row.state)).toEqual(["installed", "planned"]);
+    },
+  );
+
+  test.each(["What should I do next?", "Here's what I've bought so far:"])(
+    "the sentence %j sets no status",
+    (sentence) => {
+      expect(readRows(`${sentence}\nEngine:\n- Cam`)).toMatchObject([{ state: "installed" }]);
+    },
+  );
+
+  test("a section below removed parts is installed", () => {
+    const rows = readRows("Removed:\n- Airbox\nWheels:\n- RPF1");
+    expect(rows.map((row) => row.state)).toEqual(["removed", "installed"]);
+  });
+
+  test("date headings date the parts below them", () => {
+    const rows = readRows("3/14/2021\n- Cam\n\n5/22/2021:\n- Turbo");
+    expect(rows.map((row) => row.date)).toEqual(["2021-03-14", "2021-05-22"]);
+  });
+
+  test("a single date line dates no part", () => {
+    expect(readRows("3/14/2021\n- Cam")).toMatchObject([{ date: null }]);
+  });
+
+  test("details of the vehicle are skipped", () => {
+    expect(readNames("Mileage: 88,200\nColor: Silver\n- Intake $300")).toEqual(["Intake"]);
   });
 
   test("category words in a plain list are parts", () => {

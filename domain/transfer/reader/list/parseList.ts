@@ -7,6 +7,7 @@ import type { Source } from "../source";
 import { inferState } from "../statuses";
 import { applyBarePrices, listPriceWarnings } from "./barePrices";
 import { classifyLine, isListTitle, type ListLine } from "./classifyLine";
+import { applyDateHeadings } from "./dateHeadings";
 import { isUnpricedPart, type ListRow } from "./listRow";
 import { parseMarkupLine, splitMarkupLine } from "./markup";
 import { parseItem } from "./parseItem";
@@ -100,7 +101,7 @@ export function parseList(rawLines: string[]): Source {
     lines.length <= MAX_SIGNATURE_LINES ||
     isMostly(lines, ({ text }) => countStrongSeparators(text.slice(0, MAX_LINE_LENGTH)) > 0);
   const parsedRows = lines.flatMap((line, index) => parseRows(line, lines[index + 1], isSignature));
-  const rows = applyBarePrices(markTitleRow(parsedRows, lines));
+  const rows = applyDateHeadings(applyBarePrices(markTitleRow(parsedRows, lines)));
   return {
     format: "list",
     headers: LIST_FIELDS.map((field) => FIELD_LABELS[field]),

@@ -80,7 +80,7 @@ describe("columns", () => {
     expect(readRows(content)).toMatchObject([expected]);
   });
 
-  test.each(["Price (each)", "Cost/ea", "Price/Unit", "Cost (per unit)"])(
+  test.each(["Price (each)", "Cost/ea", "Price/Unit", "Cost (per unit)", "Paid (each)"])(
     "multiplies %s by the quantity",
     (header) => {
       expect(readRows(`Part,Qty,${header}\nTires,4,212.00`)).toMatchObject([{ cost_cents: 84_800 }]);
@@ -97,10 +97,28 @@ describe("columns", () => {
     },
   );
 
+  test("warns that a price beside a quantity may be per unit", () => {
+    expect(readContent("Part,Qty,Price\nTires,4,212").warnings).toMatchObject([
+      { column: "Price", reason: expect.stringContaining("Cost each") },
+    ]);
+  });
+
+  test("reads a part with only an order date as ordered", () => {
+    const rows = readRows("Part,Date Ordered,Date Installed\nHeader,1/15/2023,2/20/2023\nTuner,3/18/2023,");
+    expect(rows).toMatchObject([
+      { state: "installed", date: "2023-02-20" },
+      { state: "ordered", date: "2023-03-18" },
+    ]);
+  });
+
   test("keeps the notes of a headerless table out of the name", () => {
     expect(readRows("Coilovers\tOrder 114-2231 from Dave, 555-0142\t$1,195.00")).toMatchObject([
       { name: "Coilovers", brand: null, notes: "Order 114-2231 from Dave, 555-0142" },
     ]);
+  });
+
+  test("keeps notes that name a kind of part out of the name", () => {
+    expect(readNames("Enkei RPF1 17x9\twheels from Dave 555-0142\t$1200")).toEqual(["Enkei RPF1 17x9"]);
   });
 
   test("leaves the choice between two unnamed price columns to the owner", () => {
@@ -135,6 +153,9 @@ describe("headings and subtotals", () => {
     "Interior:,$0.00,FALSE",
     "Subtotal - Repair:,$450-650,",
     "Engine total,$900,",
+    "Budget,5000,",
+    "Remaining,4630,",
+    "Sales tax,25,",
     ",$0.00,FALSE",
   ])("skips %s", (row) => {
     expect(readContent(`Part,Cost,Done\n${row}\nWidget,5,TRUE`)).toMatchObject({
@@ -155,6 +176,8 @@ describe("headings and subtotals", () => {
     ["Future mods", "planned"],
     ["My WRX wishlist", "planned"],
     ["WRX build plan", "installed"],
+    ["Mods & wishlist", "installed"],
+    ["Wishlist,2000", "installed"],
   ])("under the title %j a part without a status is %s", (title, state) => {
     expect(readRows(`${title}\nPart,Cost\nSeats,2400`)).toMatchObject([{ state }]);
   });

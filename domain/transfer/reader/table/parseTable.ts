@@ -1,4 +1,4 @@
-import { isEqual, range } from "es-toolkit";
+import { compact, isEqual, range } from "es-toolkit";
 import { findRowError } from "../../../tables/readTable";
 import { parseCells, parseRows } from "../../../tables/rows";
 import { guessFieldsFromCells, guessFieldsFromHeaders } from "../guessColumns";
@@ -97,11 +97,12 @@ export function parseTable(lines: string[], { delimiter, headerIndex }: TableLay
 
   const titleRows = lines.slice(0, Math.max(0, headerIndex)).map((line, index): SourceRow => {
     const cells = cleanCells(parseCells(line, delimiter));
+    const [title = "", ...otherCells] = compact(cells);
     return {
       number: index + 1,
       cells,
       error: null,
-      skipReason: isStatusTitle(cells.join(" ")) ? "heading" : "text",
+      skipReason: otherCells.length === 0 && isStatusTitle(title) ? "heading" : "text",
     };
   });
   return {
