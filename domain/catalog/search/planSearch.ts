@@ -1,5 +1,6 @@
 import { partition, uniq, uniqBy } from "es-toolkit";
 import { fold } from "../../values/text";
+import { findGeneration, replaceGeneration } from "./generations";
 import { buildExactKey, buildPrefixKey, MAX_SHORT_WORD_LENGTH, MIN_PREFIX_LENGTH } from "./keys";
 import { listPartNumberCandidates, type PartNumberCandidate } from "./partNumbers";
 import { dropStopWords, normalizeQueryWords } from "./queryWords";
@@ -10,7 +11,7 @@ import { getFrequency, getPrefixFrequency, type Vocabulary } from "./vocabulary"
 /** One interpretation of a query. A part matches if it has every key. */
 export interface SearchPlan {
   keys: string[];
-  /** The query after spelling correction, or null if the plan follows the query as typed. */
+  /** The rewritten query, or null if the plan follows the query as typed. */
   correctedText: string | null;
 }
 
@@ -30,7 +31,13 @@ function selectKey(word: string, vocabulary: Vocabulary): string {
 }
 
 function listNormalizedKeys(words: string[], vocabulary: Vocabulary): string[] {
-  return normalizeQueryWords(words, vocabulary).map((word) => selectKey(word, vocabulary));
+  // The "va" of "va wrx" is not the start of "Varex".
+  const generationCode = findGeneration(words)?.code;
+  return normalizeQueryWords(words, vocabulary).map((word) =>
+    word === generationCode && word.length <= MAX_SHORT_WORD_LENGTH
+      ? buildExactKey(word)
+      : selectKey(word, vocabulary),
+  );
 }
 
 /** Every word as a plain prefix. It needs no vocabulary, so it finds parts that a cached vocabulary predates. */
@@ -68,12 +75,27 @@ export function planSearch(text: string, vocabulary: Vocabulary): SearchPlan[] {
     createPlan(listNormalizedKeys(words, vocabulary)),
     createPlan(listLiteralKeys(words)),
     ...unlikelyNumbers.map(planPartNumber),
+    createPlan(listNormalizedKeys(singularizeModelCodes(words, vocabulary), vocabulary)),
+    ...planGeneration(words, vocabulary),
     ...planCorrection(text, vocabulary),
   ];
   return uniqBy(
     plans.filter(({ keys }) => keys.length > 0),
     ({ keys }) => [...keys].sort().join(" "),
   );
+}
+
+/** Reads "te37s" as "te37". It is only a fallback, because a part number can also end in an "s". */
+function singularizeModelCodes(words: string[], vocabulary: Vocabulary): string[] {
+  return words.map((word) => {
+    const stem = word.slice(0, -1);
+    return /\d.*s$/.test(word) && getFrequency(vocabulary, stem) > 0 ? stem : word;
+  });
+}
+
+function planGeneration(words: string[], vocabulary: Vocabulary): SearchPlan[] {
+  const correctedText = replaceGeneration(words);
+  return correctedText === null ? [] : [{ keys: listPhraseKeys(correctedText, vocabulary), correctedText }];
 }
 
 /** Corrects the words in place, so that sizes and punctuation are displayed as they were typed. */

@@ -40,6 +40,7 @@ const CASES_BY_KIND = {
     ["radiators", "radiator"],
     ["spring", "springs"],
     ["camaro clutches", "clutch2"],
+    ["rpf1s", "wheel"],
   ],
   "split and joined words": [
     ["coil overs", "coilovers"],
@@ -66,6 +67,11 @@ const CASES_BY_KIND = {
     ["2009 civic", "coilovers"],
     ["'94 miata", "springs"],
     ["wrx 09", "radiator"],
+  ],
+  generations: [
+    ["vb wrx sway bar", "swayBar"],
+    ["10th gen civic hose", "hose"],
+    ["miata na springs", "springs"],
   ],
   "an omitted make": [["subaru wrx sway bar", "swayBar"]],
   sizes: [
