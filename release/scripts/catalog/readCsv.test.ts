@@ -22,6 +22,23 @@ test.each([
   expect(readRow(row)).toEqual({ line: 2, error: expect.stringMatching(expectedError) });
 });
 
+test.each([
+  "Brand,Item,Description",
+  "Vendor,Variant SKU,Title",
+  "Brands,SKU,LongDescription",
+  "Hersteller,Artikelnummer,Bezeichnung",
+])("reads the header %j", (header) => {
+  expect([...readCsv([`${header}\nAcme,942546,Muffler`])]).toMatchObject([
+    { part: { brand: "Acme", part_number: "942546", name: "Muffler" } },
+  ]);
+});
+
+test("an Item column that names the part is not its number", () => {
+  expect([...readCsv(["Brand,Item\nEnkei,RPF1"])]).toMatchObject([
+    { part: { name: "RPF1", part_number: null } },
+  ]);
+});
+
 test("throws without a brand column", () => {
   expect(() => [...readCsv(["name,price\nSway Bar,5"])]).toThrow(/no header row/);
 });

@@ -2,10 +2,13 @@ import { readTable, type TableSchema } from "@domain/tables/readTable";
 import { InputError } from "../command";
 import { parseFeedRow, type FeedRow, type FeedValues } from "./feedRow";
 
-const SCHEMA: TableSchema<keyof FeedValues> = {
+const PART_NUMBER = /^(?=.*\d)\S{4,}$/;
+
+const SCHEMA: TableSchema<keyof FeedValues | "item"> = {
   headerNames: {
     brand: [
       "brand",
+      "brands",
       "brand name",
       "brand label",
       "manufacturer",
@@ -17,6 +20,10 @@ const SCHEMA: TableSchema<keyof FeedValues> = {
       "maker",
       "vendor",
       "vendor name",
+      "hersteller",
+      "marke",
+      "marque",
+      "marca",
     ],
     name: [
       "name",
@@ -26,11 +33,16 @@ const SCHEMA: TableSchema<keyof FeedValues> = {
       "title",
       "product title",
       "short description",
+      "short desc",
       "part description",
       "product description",
       "item description",
       "description",
       "desc",
+      "long description",
+      "bezeichnung",
+      "désignation",
+      "descripción",
       "product",
       "item",
       "part",
@@ -59,15 +71,27 @@ const SCHEMA: TableSchema<keyof FeedValues> = {
       "item number",
       "item no",
       "sku",
+      "variant sku",
+      "artikelnummer",
+      "référence",
+      "referencia",
     ],
+    // Beside a description, such a column usually holds the part number.
+    item: ["item", "part"],
     url: ["url", "product url", "link", "product link", "product page", "web page", "website"],
   },
   requiredColumns: ["brand", "name"],
 };
 
+function fillPartNumber({ item, ...values }: FeedValues & { item: string }): FeedValues {
+  const isItemNumber = values.part_number === "" && item !== values.name && PART_NUMBER.test(item);
+  return isItemNumber ? { ...values, part_number: item } : values;
+}
+
 export function* readCsv(textChunks: Iterable<string>): Generator<FeedRow> {
   const table = readTable(textChunks, SCHEMA);
   if (!table)
     throw new InputError('no header row with "brand" and "name" columns. Expected CSV or PIES XML.');
-  for (const row of table.rows) yield "error" in row ? row : parseFeedRow(row.line, row.values);
+  for (const row of table.rows)
+    yield "error" in row ? row : parseFeedRow(row.line, fillPartNumber(row.values));
 }
