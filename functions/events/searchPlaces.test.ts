@@ -25,6 +25,9 @@ test("a result has a name, a state code, coordinates and a time zone", async () 
 
 test.each([
   ["  PORTLAND ", "Portland, OR"],
+  ["Irvine, CA, USA", "Irvine, CA"],
+  ["123 Main St, Dallas, TX", "Dallas, TX"],
+  ["philly", "Philadelphia, PA"],
   ["portland, me", "Portland, ME"],
   ["Portland Maine", "Portland, ME"],
   ["portland mai", "Portland, ME"],

@@ -7,6 +7,9 @@ const MAX_RESULTS = 10;
 
 /** Matches a query that ends in a ZIP code, a ZIP+4 code or the first digits of one. */
 const ZIP_CODE_PATTERN = /(?:^|[\s,])(\d{2,5})(?:-\d{0,4})?$/;
+const COUNTRY_SUFFIX = /(?:, ?us|[ ,]+(?:usa|united states))$/i;
+/** "123 Main St, " */
+const STREET_PREFIX = /^\d+ [^,]+,/;
 
 // Imported on first use, so that no other function's instance loads the data.
 const loadTowns = once(async () => {
@@ -20,9 +23,10 @@ const loadZipCodes = once(async () => {
 
 /** Returns the US towns or ZIP codes that best match `query`. */
 export async function searchPlaces(query: string): Promise<{ places: Place[] }> {
-  const zipPrefix = ZIP_CODE_PATTERN.exec(query.trim())?.[1];
+  const address = query.trim().replace(COUNTRY_SUFFIX, "");
+  const zipPrefix = ZIP_CODE_PATTERN.exec(address)?.[1];
   const matches = zipPrefix
     ? (await loadZipCodes()).filter(({ zip_code }) => zip_code?.startsWith(zipPrefix))
-    : searchTowns(await loadTowns(), query);
+    : searchTowns(await loadTowns(), address.replace(STREET_PREFIX, ""));
   return { places: matches.slice(0, MAX_RESULTS) };
 }

@@ -19,6 +19,9 @@ const ALIASES = new Map([
   ["New York City, NY", ["New York", "NYC"]],
   ["The Bronx, NY", ["Bronx"]],
   ["Los Angeles, CA", ["LA"]],
+  ["Oklahoma City, OK", ["OKC"]],
+  ["Philadelphia, PA", ["Philly"]],
+  ["Salt Lake City, UT", ["SLC"]],
   ["San Francisco, CA", ["SF"]],
   ["Washington, DC", ["DC"]],
 ]);
