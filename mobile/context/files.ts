@@ -8,6 +8,8 @@ export interface Files {
     file: { name: string; mimeType: string },
     produce: (append: AppendBytes) => Promise<Result>,
   ): Promise<Result>;
+  /** Deletes the app's own copies of the files that it has shared. */
+  deleteExports(): Promise<void>;
 }
 
 /** `html` must be self-contained: the renderer has neither the user's token nor the app's assets. */

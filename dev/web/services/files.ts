@@ -16,4 +16,7 @@ export const files: Files = {
     downloadBlob(new Blob(parts, { type: mimeType }), name);
     return result;
   },
+
+  // A download leaves no copy in the page.
+  deleteExports: async () => {},
 };

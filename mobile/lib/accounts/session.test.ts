@@ -4,6 +4,7 @@ import { beforeEach, expect, test, vi } from "vitest";
 import { discardAllReminders } from "../events/reminders";
 
 const onIdTokenChanged = vi.hoisted(() => vi.fn());
+const deleteExports = vi.fn(async () => {});
 
 vi.mock("firebase/auth", () => ({ onIdTokenChanged }));
 vi.mock("expo-image", () => ({ Image: { clearMemoryCache: vi.fn(), clearDiskCache: vi.fn() } }));
@@ -25,7 +26,7 @@ async function startSessionAs(lastUid: string | null, authUid: string | null) {
     setItem: async () => {},
     removeItem: async () => {},
   };
-  provideServices({ sessionStorage, firebase: {} } as unknown as Services);
+  provideServices({ sessionStorage, firebase: {}, files: { deleteExports } } as unknown as Services);
 
   await startSession();
   const [, reportUser] = onIdTokenChanged.mock.calls[0];
@@ -39,12 +40,13 @@ test.each([
   { lastUid: "user-a", authUid: null, expectedCount: 1 },
   { lastUid: null, authUid: null, expectedCount: 1 },
 ])(
-  "photos and reminders are cleared unless the same user returns: $lastUid, then $authUid",
+  "photos, reminders and exports are cleared unless the same user returns: $lastUid, then $authUid",
   async ({ lastUid, authUid, expectedCount }) => {
     await startSessionAs(lastUid, authUid);
 
     expect(Image.clearMemoryCache).toHaveBeenCalledTimes(expectedCount);
     expect(Image.clearDiskCache).toHaveBeenCalledTimes(expectedCount);
+    expect(deleteExports).toHaveBeenCalledTimes(expectedCount);
     expect(discardAllReminders).toHaveBeenCalledTimes(expectedCount);
   },
 );

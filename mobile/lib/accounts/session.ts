@@ -38,6 +38,7 @@ function storeLastUid(uid: string | null): Promise<void> {
 function clearSharedDeviceData(): void {
   void discardAllReminders();
   clearPhotoCache().catch(logStorageFailure);
+  getServices().files.deleteExports().catch(logStorageFailure);
 }
 
 async function switchUser(uid: string | null): Promise<void> {

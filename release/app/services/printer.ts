@@ -1,8 +1,9 @@
 import { PAGE_MARGIN_POINTS } from "@constants/print";
 import type { Printer } from "@context/files";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { createExportDirectory } from "./exportDirectory";
 
 /** iOS takes the margins as an option. Android takes them from the document's `@page` rule. */
 const margins = {
@@ -25,8 +26,8 @@ export const printer: Printer = {
   async sharePdf(html, fileName) {
     const { uri } = await printToFileAsync({ html, margins });
     // The rendered file has a random name, which the recipient would see.
-    const namedFile = new File(Paths.cache, fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
+    const namedFile = new File(createExportDirectory(), fileName);
+    await new File(uri).move(namedFile);
     await shareAsync(namedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 };

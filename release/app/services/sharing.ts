@@ -1,7 +1,8 @@
 import type { Sharing } from "@context/services";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { createExportDirectory } from "./exportDirectory";
 
 export const sharing: Sharing = {
   async shareText(message) {
@@ -10,8 +11,8 @@ export const sharing: Sharing = {
 
   async shareFile({ name, mimeType, text }) {
     // `name` can contain user input with path separators, such as "Charger R/T".
-    const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, "-"));
-    file.create({ overwrite: true });
+    const file = new File(createExportDirectory(), name.replace(/[^\w.-]+/g, "-"));
+    file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
