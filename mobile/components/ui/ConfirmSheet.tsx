@@ -1,5 +1,6 @@
 import { describeProblem } from "@lib/data/problems";
 import { useMutation } from "@tanstack/react-query";
+import { noop } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { Button, type ButtonProps } from "./Button";
 import { Problem } from "./Notice";
@@ -33,7 +34,7 @@ export function ConfirmSheet({
     </>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} onClose={confirm.isPending ? noop : onClose}>
       <Text tone="text2">{message}</Text>
     </Sheet>
   );
