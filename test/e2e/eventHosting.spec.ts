@@ -1,7 +1,7 @@
 import { getDistanceMiles } from "@domain/events/geo";
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/browser";
-import { buildProfiles, getTimesInDays } from "../support/eventFixtures";
+import { buildProfiles } from "../support/eventFixtures";
 import { readEvent, readEventNotifications, storeAttendees, storeEvent } from "../support/events";
 import { getButton, getTextField } from "../support/locators";
 import { makeMember } from "../support/members";
@@ -100,7 +100,12 @@ test("a host finds an attendee beyond the first page and removes them", async ({
 
 test("a host copies a past event with Host again", async ({ signIn }) => {
   const host = await makeMember();
-  const pastEvent = await storeEvent(host, { ...getTimesInDays(-10), title: "Dyno Day", capacity: 12 });
+  const pastEvent = await storeEvent(host, {
+    starts_at: Date.parse("2024-06-01T16:00Z"),
+    ends_at: Date.parse("2024-06-01T19:00Z"),
+    title: "Dyno Day",
+    capacity: 12,
+  });
   const page = await signIn(host, "/events");
 
   await page.getByRole("tab", { name: "Mine" }).click();

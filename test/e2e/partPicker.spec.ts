@@ -56,8 +56,10 @@ test("the brand, category and model filters narrow results that load in pages of
   await page.getByRole("radio", { name: brand }).click();
   await expect(page.getByText("Showing 30")).toBeVisible();
   await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, 4000);
-  await expect(page.getByText("35 parts")).toBeVisible();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByText("35 parts")).toBeVisible({ timeout: 500 });
+  }).toPass();
 
   await page.getByRole("radio", { name: "Brakes" }).click();
   await expect(page.getByText("2 parts", { exact: true })).toBeVisible();
