@@ -52,6 +52,7 @@ function matchesSearch(vehicle: SearchableFields, searchText: string) {
 test.each([
   ["98 supra", ["supra"]],
   ["’98 SUPRA", ["supra"]],
+  ["supra/turbo", ["supra"]],
   ["sup toy", ["supra"]],
   ["2jz", ["supra"]],
   ["97 supra", []],

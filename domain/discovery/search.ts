@@ -15,6 +15,9 @@ const MAX_KEY_LENGTH = HANDLE_LENGTH.max;
 /** Each term is one query filter, and Firestore limits their number. */
 export const MAX_SEARCH_TERMS = 12;
 
+/** A slash separates "wrx/sti", but is part of "r/t". */
+const WORD_SEPARATOR = /[\s,]+|(?<=\w\w)\/(?=\w\w)/;
+
 const ALIASES_BY_MAKE = new Map(Object.entries(modelsByMake).map(([make, { aliases }]) => [make, aliases]));
 
 /** Counts code points, because half of a surrogate pair is not a valid field name. */
@@ -63,7 +66,7 @@ function parseWord(word: string): string[] {
 
 /** A word that starts with @ matches only handles. */
 export function parseSearchTerms(searchText: string): string[] {
-  return uniq(searchText.split(/[\s,]+/).flatMap(parseWord)).slice(0, MAX_SEARCH_TERMS);
+  return uniq(searchText.split(WORD_SEPARATOR).flatMap(parseWord)).slice(0, MAX_SEARCH_TERMS);
 }
 
 export function matchesHandle(handle: string, terms: string[]): boolean {
