@@ -31,3 +31,10 @@ test("the parts of a day are attributed to its second run", () => {
   const log = buildLog({ records, milestones: [baseline, secondRun] });
   expect(getChangesSincePreviousRun(log, secondRun)?.installed).toEqual(records);
 });
+
+test("the parts of a day are not attributed to the first of its two runs", () => {
+  const secondRun = { ...tunedRun, id: "second", power_hp: 300, created_at: tunedRun.created_at + 1 };
+  const records = [buildRecord({ installed_on: tunedRun.happened_on })];
+  const log = buildLog({ records, milestones: [baseline, tunedRun, secondRun] });
+  expect(getChangesSincePreviousRun(log, tunedRun)?.installed).toEqual([]);
+});

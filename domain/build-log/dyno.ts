@@ -1,3 +1,4 @@
+import { addDays } from "../values/days";
 import type { BuildLog } from "./log";
 import { sortMilestones, type Milestone } from "./milestone";
 import { sortRecords } from "./partList";
@@ -30,5 +31,9 @@ export function getChangesSincePreviousRun(log: BuildLog, milestone: Milestone):
   if (previousRun.happened_on === milestone.happened_on) {
     return groupChangesByDay(log.records).get(milestone.happened_on) ?? { installed: [], removed: [] };
   }
-  return diffBuild(sortRecords(log.records), previousRun.happened_on, milestone.happened_on);
+  const isFollowedOnSameDay = getDynoRuns(log.milestones).some(
+    ({ id, happened_on }) => id !== milestone.id && happened_on === milestone.happened_on,
+  );
+  const lastDay = isFollowedOnSameDay ? addDays(milestone.happened_on, -1) : milestone.happened_on;
+  return diffBuild(sortRecords(log.records), previousRun.happened_on, lastDay);
 }

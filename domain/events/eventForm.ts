@@ -1,10 +1,10 @@
 import { z } from "zod";
 import type { Instant } from "../store/documents";
-import { daySchema } from "../values/days";
+import { addDays, daySchema } from "../values/days";
 import { eventFieldsSchema, getEventPlace, type CarEvent, type EventFields } from "./event";
 import { findViolation, type EventRuleViolation } from "./eventRules";
 import { placeSchema, type Place } from "./place";
-import { addDays, toDateTime, toInstant, toLocalTime } from "./schedule";
+import { toDateTime, toInstant, toLocalTime } from "./schedule";
 
 const SKIPPED_TIME = "The clocks skip that time for daylight saving";
 

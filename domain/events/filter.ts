@@ -1,9 +1,8 @@
 import { DateTime } from "luxon";
 import { z } from "zod";
-import { daySchema, formatDayInYear, type Day } from "../values/days";
+import { addDays, daySchema, formatDayInYear, type Day } from "../values/days";
 import type { Circle } from "./geo";
 import type { Place } from "./place";
-import { addDays } from "./schedule";
 
 export const RADII_MILES = [25, 50, 100, 250] as const;
 export type RadiusMiles = (typeof RADII_MILES)[number];

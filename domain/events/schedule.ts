@@ -37,10 +37,6 @@ export function toInstant({ day, time }: LocalTime, timezone: string): Instant |
   return Math.min(...dateTime.getPossibleOffsets().map((occurrence) => occurrence.toMillis()));
 }
 
-export function addDays(day: Day, days: number): Day {
-  return DateTime.fromISO(day, { zone: "utc", locale: "en-US" }).plus({ days }).toFormat("yyyy-MM-dd");
-}
-
 function getInterval({ starts_at, ends_at, timezone }: Schedule): { start: DateTime; end: DateTime } {
   return { start: toDateTime(starts_at, timezone), end: toDateTime(ends_at, timezone) };
 }

@@ -1,3 +1,4 @@
+import { DateTime } from "luxon";
 import { z } from "zod";
 
 /** A calendar day as YYYY-MM-DD. It has no time zone, so it reads the same everywhere and sorts as text. */
@@ -16,6 +17,10 @@ export function dayOf(moment: Date): Day {
 
 export function today(): Day {
   return dayOf(new Date());
+}
+
+export function addDays(day: Day, days: number): Day {
+  return DateTime.fromISO(day, { zone: "utc", locale: "en-US" }).plus({ days }).toFormat("yyyy-MM-dd");
 }
 
 /** Local noon, which every day has whatever daylight saving does. */

@@ -1,6 +1,5 @@
 import { dayRangeSchema, formatDayRange, getDayRangePresets, type DayRange } from "@domain/events/filter";
-import { addDays } from "@domain/events/schedule";
-import { today } from "@domain/values/days";
+import { addDays, today } from "@domain/values/days";
 import type { ReactElement } from "react";
 import { Button } from "../../ui/Button";
 import { Row } from "../../ui/Layout";
