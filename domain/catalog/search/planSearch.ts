@@ -73,10 +73,10 @@ export function planSearch(text: string, vocabulary: Vocabulary): SearchPlan[] {
   const plans = [
     ...likelyNumbers.map(planPartNumber),
     createPlan(listNormalizedKeys(words, vocabulary)),
+    ...planGeneration(words, vocabulary),
     createPlan(listLiteralKeys(words)),
     ...unlikelyNumbers.map(planPartNumber),
     createPlan(listNormalizedKeys(singularizeModelCodes(words, vocabulary), vocabulary)),
-    ...planGeneration(words, vocabulary),
     ...planCorrection(text, vocabulary),
   ];
   return uniqBy(

@@ -150,6 +150,15 @@ describe("findRelaxedSearch", () => {
   });
 });
 
+test("a generation code is not read as the start of a word", async () => {
+  const catalog = createMemoryCatalog({
+    earlierExhaust: ["XFORCE", "Varex Exhaust 2002-2007 WRX"],
+    laterExhaust: ["Invidia", "Q300 Exhaust 2015-2021 WRX"],
+  });
+  const parts = await searchParts({ text: "va wrx exhaust" }, catalog.vocabulary, catalog.readParts, 30);
+  expect(parts).toMatchObject([{ id: "laterExhaust" }]);
+});
+
 test("any text is planned as a bounded number of valid Firestore field names", () => {
   fc.assert(
     fc.property(fc.oneof(fc.string({ maxLength: 120 }), fc.string({ unit: "grapheme" })), (text) => {
