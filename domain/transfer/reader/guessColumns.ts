@@ -1,5 +1,4 @@
-import { meanBy, sortBy } from "es-toolkit";
-import { inferCategory } from "../../catalog/inferCategory";
+import { maxBy, meanBy, sortBy } from "es-toolkit";
 import { FIELDS, type Field } from "../fields";
 import { isAmount, isPrice } from "./amounts";
 import { sampleColumn } from "./columns";
@@ -15,7 +14,7 @@ type CellTest = (cell: string) => boolean;
 const hasDigit: CellTest = (cell) => /\d/.test(cell);
 const isCode: CellTest = (cell) => /^[\w./-]{4,}$/.test(cell) && hasDigit(cell);
 const isWords: CellTest = (cell) => /\p{L}/u.test(cell) && !isCode(cell);
-const isShortText: CellTest = (cell) => cell.split(" ").length <= 3 && !hasDigit(cell);
+const isNote: CellTest = (cell) => /\b(?:order(?:ed)?|invoice|bought|got|paid|from)\b|https?:/i.test(cell);
 
 /** What most cells must look like for a column to be preferred for a field. */
 const CONTENT_TESTS: Partial<Record<Field, CellTest>> = {
@@ -61,18 +60,7 @@ function isRowCounter(samples: string[]): boolean {
   return samples.length > 2 && samples.every((cell, index) => cell === String(index + 1));
 }
 
-function countPartNames({ samples }: { samples: string[] }): number {
-  return samples.filter((cell) => inferCategory(cell) !== null).length;
-}
-
-function getMeanLength({ samples }: { samples: string[] }): number {
-  return meanBy(samples, (cell) => cell.length);
-}
-
-/**
- * The name is the first text column. If that could be a brand, it is whichever of the first two names more kinds
- * of part, or else the longer. A brand precedes or follows it, and notes come last.
- */
+/** Among the text columns, the name is the fullest and longest. A brand precedes or follows it, and notes come last. */
 export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): ColumnFields {
   const fields: ColumnFields = Array.from({ length: columnCount }, () => null);
   const columns = fields
@@ -93,11 +81,13 @@ export function guessFieldsFromCells(columnCount: number, rows: SourceRow[]): Co
     first &&
     second?.index === first.index + 1 &&
     second.samples.length >= first.samples.length &&
-    isMostly(first.samples, isShortText);
-  const nameColumn = isBrandAndName ? sortBy(leadingColumns, [countPartNames, getMeanLength]).at(-1) : first;
+    !isMostly(second.samples, isNote);
+  const nameColumn = isBrandAndName
+    ? maxBy(leadingColumns, ({ samples }) => meanBy(samples, (cell) => cell.length))
+    : first;
   assignField("name", nameColumn);
 
-  const shortColumns = listFreeColumns((cell) => /^\p{Lu}\S*(?: \p{Lu}\S*){0,2}$/u.test(cell));
+  const shortColumns = listFreeColumns((cell) => /^\d*\p{Lu}\S*(?: \p{Lu}\S*){0,2}$/u.test(cell));
   assignField(
     "brand",
     shortColumns.find(({ index }) => nameColumn && Math.abs(index - nameColumn.index) === 1),

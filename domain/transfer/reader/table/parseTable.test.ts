@@ -121,6 +121,12 @@ describe("columns", () => {
     expect(readNames("Enkei RPF1 17x9\twheels from Dave 555-0142\t$1200")).toEqual(["Enkei RPF1 17x9"]);
   });
 
+  test("reads a brand with digits in a headerless table", () => {
+    expect(readRows("27WON Performance\tCold Air Intake System\t$400")).toMatchObject([
+      { brand: "27WON Performance", name: "Cold Air Intake System" },
+    ]);
+  });
+
   test("leaves the choice between two unnamed price columns to the owner", () => {
     const { rows, warnings } = readContent("Muffler,$60,$54.10\nTail pipe,$40,$38.00");
     expect(rows.map((row) => row.cost_cents)).toEqual([null, null]);
