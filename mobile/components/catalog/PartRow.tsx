@@ -4,6 +4,7 @@ import type { IconName } from "@constants/icons";
 import { CARD_PADDING } from "@constants/layout";
 import { splitPartName } from "@domain/build-log/partList";
 import type { PartRecord } from "@domain/build-log/record";
+import { useIsNarrow } from "@utils/useIsNarrow";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { IconTile } from "../ui/Icon";
@@ -28,10 +29,10 @@ const MAX_SHORT_NAME_LENGTH = 22;
 /** A part's name with its fitment de-emphasized. `lines={0}` disables truncation. */
 export function PartName({
   part,
-  lines = 2,
+  lines,
 }: {
   part: Pick<PartRecord, "name" | "status">;
-  lines?: number;
+  lines: number;
 }): ReactElement {
   const { product, fitment } = splitPartName(part);
   const separator = lines === 0 || product.length <= MAX_SHORT_NAME_LENGTH ? "\n" : " ";
@@ -60,6 +61,8 @@ interface Props {
 /** The row layout shared by every list of parts. */
 export function PartRow({ part, hue = "neutral", tile, corner, trailing, children }: Props): ReactElement {
   const category = CATEGORY_STYLES[part.category];
+  // On a narrow phone two lines would cut off the fitment, which tells similar parts apart.
+  const nameLineCount = useIsNarrow() ? 3 : 2;
   return (
     <Row gap={12} style={styles.row}>
       <Row grow gap={12} align="flex-start">
@@ -77,7 +80,7 @@ export function PartRow({ part, hue = "neutral", tile, corner, trailing, childre
             </Text>
             {corner && <Column>{corner}</Column>}
           </Row>
-          <PartName part={part} />
+          <PartName part={part} lines={nameLineCount} />
           {children}
         </Column>
       </Row>
