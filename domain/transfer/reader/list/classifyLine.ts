@@ -32,11 +32,22 @@ export function isListTitle(firstName: string, precedesHeading: boolean): boolea
   return (precedesHeading || MODEL_YEAR.test(firstName)) && !inferCategory(firstName);
 }
 
+/** "Parts I want" is in the first person, but is a heading. */
+function isProse(text: string): boolean {
+  return PROSE_PATTERNS.some((pattern) => pattern.test(text)) && !isStatusName(text);
+}
+
+/** Matches "Wishlist: wheels, exhaust", which lists parts although each word could be in a heading. */
+function hasStatusLabel(text: string): boolean {
+  const [label = "", body = ""] = text.split(":");
+  return body !== "" && isStatusName(label);
+}
+
 function isHeading(line: ListLine, getName: () => string, nextLine: ListLine | undefined): boolean {
   if (line.isTitle) return true;
   const hasChildren = nextLine?.hasBullet === true && (!line.hasBullet || nextLine.indent > line.indent);
   if (hasChildren && isSectionName(getName())) return true;
-  if (countPrices(line.text) > 0) return false;
+  if (countPrices(line.text) > 0 || hasStatusLabel(line.text)) return false;
   const name = getName();
   if (line.text.endsWith(":")) return !line.hasBullet || isSectionName(name);
   if (line.hasBullet) return false;
@@ -58,10 +69,7 @@ export function classifyLine(line: ListLine, nextLine: ListLine | undefined): Sk
   if (!hasPrice && ATTRIBUTE.test(line.text)) return "text";
   if (!line.hasBullet && !line.isTitle) {
     if (hasPrice && line.followsBlankLine && getName() === "") return "subtotal";
-    // "Parts I want" would otherwise count as prose.
-    if (!hasPrice && isStatusName(line.text)) return "heading";
-    if (!hasPrice && (getName() === "" || PROSE_PATTERNS.some((pattern) => pattern.test(line.text))))
-      return "text";
+    if (!hasPrice && (getName() === "" || isProse(line.text))) return "text";
   }
   return isHeading(line, getName, nextLine) ? "heading" : null;
 }

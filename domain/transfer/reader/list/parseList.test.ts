@@ -165,6 +165,13 @@ describe("headings", () => {
     expect(rows.map((row) => row.state)).toEqual(["removed", "installed"]);
   });
 
+  test.each([
+    ["Exhaust (ordered)", "ordered"],
+    ["Wishlist: Exhaust", "planned"],
+  ])("%j is a part, not a status heading", (line, state) => {
+    expect(readRows(`Coilovers\n${line}`)[1]).toMatchObject({ name: "Exhaust", state });
+  });
+
   test("date headings date the parts below them", () => {
     const rows = readRows("3/14/2021\n- Cam\n\n5/22/2021:\n- Turbo");
     expect(rows.map((row) => row.date)).toEqual(["2021-03-14", "2021-05-22"]);
