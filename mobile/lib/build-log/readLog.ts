@@ -11,20 +11,26 @@ import { BULK_PAGE_SIZE, collectionAt, readDoc, readPage, readToEnd, type Page }
 /** The order of the parts list ("installed" sorts first), so that the first page is the first screenful. */
 const DISPLAY_ORDER = [orderBy("state"), orderBy("category_order"), orderBy("brand"), orderBy("name")];
 const VISITOR_FILTERS = [where("status", "in", PUBLIC_STATUSES), where("state", "in", PUBLIC_STATES)];
+/** These pages arrive during a scroll, which parsing a larger one would stall. */
+const VISITOR_NEXT_PAGE_SIZE = 100;
 
 /** Receives the first page of a long log before the rest is requested. */
 type FirstPageListener = (partialLog: BuildLog) => void;
 
-function readRecordPage(vehicleId: string, filters: QueryConstraint[]): Promise<Page<PartRecord>> {
+function readRecordPage(
+  vehicleId: string,
+  filters: QueryConstraint[],
+  nextPageSize: number,
+): Promise<Page<PartRecord>> {
   return readPage(
     query(collectionAt(paths.records(vehicleId)), ...filters, ...DISPLAY_ORDER),
     PAGE_SIZE,
-    BULK_PAGE_SIZE,
+    nextPageSize,
   );
 }
 
 export function readPublicRecordPage(vehicleId: string): Promise<Page<PartRecord>> {
-  return readRecordPage(vehicleId, VISITOR_FILTERS);
+  return readRecordPage(vehicleId, VISITOR_FILTERS, VISITOR_NEXT_PAGE_SIZE);
 }
 
 export function readMilestonePage(vehicleId: string): Promise<Page<Milestone>> {
@@ -41,7 +47,7 @@ async function readCosts(vehicleId: string, ...filters: QueryConstraint[]): Prom
 
 export async function readOwnerLog(vehicleId: string, onFirstPage: FirstPageListener): Promise<BuildLog> {
   const [page, milestones] = await Promise.all([
-    readRecordPage(vehicleId, []),
+    readRecordPage(vehicleId, [], BULK_PAGE_SIZE),
     readMilestonePage(vehicleId).then(readToEnd),
   ]);
   if (page.readNext) {
