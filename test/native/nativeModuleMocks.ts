@@ -20,7 +20,10 @@ jest.mock("expo-network", () => ({
 }));
 
 // Without layout measurements FlashList renders no rows, and the package's own jestSetup is broken in 2.0.2.
-jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-native").FlatList }));
+jest.mock("@shopify/flash-list", () => ({
+  FlashList: jest.requireActual("react-native").FlatList,
+  useFlashListContext: jest.fn(),
+}));
 
 jest.mock("react-native-maps", () => {
   const { View } = jest.requireActual("react-native");

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from
 import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
 import { ErrorState } from "./EmptyState";
+import { ListCell } from "./ListCell";
 import { RowsSkeleton } from "./Skeleton";
 
 /** Fewer items than this may not fill the screen, and then nobody could scroll to ask for more. */
@@ -74,6 +75,7 @@ export function List<Item extends { id: string }>({
           {renderItem(item, { first: index === 0, last: item === items?.at(-1) }, index)}
         </View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? (loadMore ? null : empty) : placeholder}
       ListFooterComponent={

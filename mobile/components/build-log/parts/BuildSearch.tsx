@@ -5,8 +5,9 @@ import type { RecordState } from "@domain/build-log/record";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { useCompleteLog } from "@lib/build-log/log";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useDebounce } from "use-debounce";
 import { ChipChoice } from "../../ui/Chip";
 import { EmptyState } from "../../ui/EmptyState";
 import { SearchBox } from "../../ui/InputBox";
@@ -18,6 +19,8 @@ import { optionsOf } from "../../ui/options";
 import type { SectionRow } from "../../vehicles/section";
 import { createCategoryRows, createUnfittedRows } from "./recordRows";
 
+const SEARCH_DEBOUNCE_MS = 100;
+
 /** Searches the records of one vehicle in memory, so it also works offline. */
 export function BuildSearch({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const source = useCompleteLog(vehicle);
@@ -25,7 +28,8 @@ export function BuildSearch({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const listRef = useRef<FlashListRef<SectionRow>>(null);
   const [input, setInput] = useState("");
   const [state, setState] = useState<RecordState | null>(null);
-  const query = useDeferredValue(input);
+  // Not `useDeferredValue`: FlashList changes its layouts during render, so that render must not be interruptible.
+  const [query] = useDebounce(input, SEARCH_DEBOUNCE_MS);
 
   const searchRecords = useMemo(() => createRecordSearch(log?.records ?? []), [log]);
   const rows = useMemo(() => {
