@@ -16,7 +16,7 @@ import { readParts, searchCatalog } from "./searchCatalog";
 import { fetchVocabulary, useVocabulary } from "./vocabulary";
 
 /** How long typing must pause before a search is sent. */
-export const SEARCH_DEBOUNCE_MS = 120;
+export const SEARCH_DEBOUNCE_MS = 80;
 
 export interface PartSearchResults extends Paged<Part> {
   correctedText: string | null;
