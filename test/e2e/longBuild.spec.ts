@@ -4,6 +4,7 @@ import { expect, test } from "../support/browser";
 import { createRecord, runBulkWrite } from "../support/buildLog";
 import { getButton, getLink, getVisibleText, openTab } from "../support/locators";
 import { makeMember, type Member } from "../support/members";
+import { scrollUntilVisible } from "../support/scrolling";
 import { makeVehicle } from "../support/vehicles";
 
 const SECOND_PAGE_RECORD = {
@@ -50,10 +51,7 @@ test("a visitor's parts list loads its next page on scrolling", async ({ signIn 
   const page = await signIn(await makeMember(), vehiclePath);
   await getLink(page, "Bolt 0").hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(getLink(page, "Tow strap")).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(getLink(page, "Tow strap"), 2000);
 });
 
 test("a visitor's timeline includes a part beyond the first page", async ({ signIn }) => {

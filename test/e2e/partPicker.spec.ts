@@ -11,6 +11,7 @@ import { getButton } from "../support/locators";
 import { makeMember, createUniqueName, type Member } from "../support/members";
 import { getPartResult, getPartSearchBox } from "../support/partPicker";
 import { buildPartDetails, makePart } from "../support/parts";
+import { scrollUntilVisible } from "../support/scrolling";
 import { makeVehicle } from "../support/vehicles";
 
 let owner: Member;
@@ -56,10 +57,7 @@ test("the brand, category and model filters narrow results that load in pages of
   await page.getByRole("radio", { name: brand }).click();
   await expect(page.getByText("Showing 30")).toBeVisible();
   await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(page.getByText("35 parts")).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(page.getByText("35 parts"), 4000);
 
   await page.getByRole("radio", { name: "Brakes" }).click();
   await expect(page.getByText("2 parts", { exact: true })).toBeVisible();
