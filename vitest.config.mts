@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import firestorePackage from "@firebase/firestore/package.json" with { type: "json" };
 import { defineConfig } from "vitest/config";
 import tsconfig from "./tsconfig.base.json" with { type: "json" };
 
@@ -8,10 +9,22 @@ const alias = Object.entries(tsconfig.compilerOptions.paths).map(([pattern, [tar
   replacement: resolve(import.meta.dirname, target.replace("/*", "")),
 }));
 
+// The Firestore SDK's Node entry uses gRPC, and the emulator corrupts a gRPC listen stream when a write
+// overlaps a read (firebase/firebase-tools#8654). Its browser entry uses WebChannel, as the app does.
+const firestoreBrowserEntry = resolve(
+  import.meta.dirname,
+  "node_modules/@firebase/firestore",
+  firestorePackage.browser,
+);
+
 const createEmulatorProject = (name: string) => ({
   extends: true as const,
   test: {
     name,
+    alias: { "@firebase/firestore": firestoreBrowserEntry },
+    // An alias applies only to the imports of inlined modules.
+    server: { deps: { inline: [/firebase\/(compat\/)?firestore/, "@firebase/rules-unit-testing"] } },
+    setupFiles: ["test/support/configureWebChannel.ts"],
     include: [`test/${name}/**/*.test.ts`],
     testTimeout: 60_000,
     hookTimeout: 60_000,

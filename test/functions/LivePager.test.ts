@@ -5,7 +5,7 @@ import { collectionAt } from "@lib/data/firestore";
 import { range } from "es-toolkit";
 import { orderBy, query, where } from "firebase/firestore";
 import { getFirestore } from "firebase-admin/firestore";
-import { afterEach, beforeEach, describe, expect, test } from "vitest";
+import { afterEach, beforeEach, expect, test } from "vitest";
 import { docAt } from "../support/admin";
 import { connectAppAs } from "../support/appClient";
 import { makeMember } from "../support/members";
@@ -50,37 +50,31 @@ beforeEach(async () => {
 
 afterEach(() => pager.stop());
 
-// While other tests write, the emulator can corrupt a gRPC listen stream (firebase/firebase-tools#8654).
-// The SDK then backs off for a minute, so a failed test is retried with a new client.
-describe("LivePager", { retry: 2 }, () => {
-  test("repeated loadMore calls append the next page once", async () => {
-    pager.loadMore();
-    await loadSecondPage();
-    expect(getTimestamps()).toEqual(TIMESTAMPS);
-  });
+test("repeated loadMore calls append the next page once", async () => {
+  pager.loadMore();
+  await loadSecondPage();
+  expect(getTimestamps()).toEqual(TIMESTAMPS);
+});
 
-  test("an insertion leaves no gap between two pages", async () => {
-    await loadSecondPage();
-    await createItems([NEWEST_TIMESTAMP]);
-    await expect.poll(getTimestamps).toEqual([NEWEST_TIMESTAMP, ...TIMESTAMPS]);
-  });
+test("an insertion leaves no gap between two pages", async () => {
+  await loadSecondPage();
+  await createItems([NEWEST_TIMESTAMP]);
+  await expect.poll(getTimestamps).toEqual([NEWEST_TIMESTAMP, ...TIMESTAMPS]);
+});
 
-  test.each([
-    ["the cursor between the pages", 5],
-    ["an item of the second page", 2],
-  ])("deleting %s removes only that item", async (_description, deletedTimestamp) => {
-    await loadSecondPage();
-    await getItemReference(deletedTimestamp).delete();
-    await expect
-      .poll(getTimestamps)
-      .toEqual(TIMESTAMPS.filter((timestamp) => timestamp !== deletedTimestamp));
-  });
+test.each([
+  ["the cursor between the pages", 5],
+  ["an item of the second page", 2],
+])("deleting %s removes only that item", async (_description, deletedTimestamp) => {
+  await loadSecondPage();
+  await getItemReference(deletedTimestamp).delete();
+  await expect.poll(getTimestamps).toEqual(TIMESTAMPS.filter((timestamp) => timestamp !== deletedTimestamp));
+});
 
-  test("a denied query reports its error", async () => {
-    pager.stop();
-    startPager("another-user");
-    await expect
-      .poll(() => pager.store.getState())
-      .toMatchObject({ items: undefined, error: { code: "permission-denied" } });
-  });
+test("a denied query reports its error", async () => {
+  pager.stop();
+  startPager("another-user");
+  await expect
+    .poll(() => pager.store.getState())
+    .toMatchObject({ items: undefined, error: { code: "permission-denied" } });
 });
