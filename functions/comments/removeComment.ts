@@ -1,4 +1,4 @@
-import { REMOVED_COMMENT_FIELDS, type CommentKey } from "@domain/comments/comment";
+import { REMOVED_COMMENT_FIELDS, type Comment, type CommentKey } from "@domain/comments/comment";
 import { paths } from "@domain/store/paths";
 import { HttpsError } from "firebase-functions/https";
 import { docAt, readDoc, transact } from "../shared/firestore";
@@ -8,7 +8,11 @@ import { readVehicle } from "../vehicles/readVehicle";
 export function eraseComment({ vehicle_id, id }: CommentKey): Promise<void> {
   const path = paths.comment(vehicle_id, id);
   return transact(async (transaction) => {
-    if (await readDoc(path, transaction)) transaction.update(docAt(path), REMOVED_COMMENT_FIELDS);
+    const comment = await readDoc<Comment>(path, transaction);
+    if (!comment) return;
+    transaction.update(docAt(path), REMOVED_COMMENT_FIELDS);
+    // Otherwise lifting the author's suspension would restore the comment.
+    transaction.delete(docAt(paths.withheldComment(comment.author_id, vehicle_id, id)));
   });
 }
 

@@ -17,9 +17,11 @@ function removeFollowsAndComments({ ownerId, actorId }: UserPair): Promise<void>
   const comments = queryCommentsByAuthor(actorId);
   return forEachVehicleIdBatch(ownerId, async (vehicleIds) => {
     await deleteEach(follows.where("vehicle_id", "in", vehicleIds).select());
+    const vehicleComments = comments.where("vehicle_id", "in", vehicleIds).select("deleted", "vehicle_id");
     // Otherwise they would stay public on a vehicle whose owner can no longer see or remove them.
-    await writeEach(comments.where("vehicle_id", "in", vehicleIds).select("deleted"), (batch, comment) => {
+    await writeEach(vehicleComments, (batch, comment) => {
       if (!comment.get("deleted")) batch.update(comment.ref, REMOVED_COMMENT_FIELDS);
+      batch.delete(docAt(paths.withheldComment(actorId, comment.get("vehicle_id"), comment.id)));
     });
   });
 }

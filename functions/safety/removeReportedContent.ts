@@ -30,9 +30,7 @@ async function eraseTarget({ media }: RemovalServices, { target, owner_id }: Rep
     case "vehicle":
       return deleteVehicle(media, owner_id, target.id);
     case "comment":
-      await eraseComment(target);
-      // Otherwise lifting the author's suspension would restore the comment.
-      return docAt(paths.withheldComment(owner_id, target.vehicle_id, target.id)).delete();
+      return eraseComment(target);
     case "event":
       return redactEvent(target.id);
     case "profile":

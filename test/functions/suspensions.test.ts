@@ -4,6 +4,8 @@ import { liftSuspensionCall } from "@domain/safety/calls";
 import { paths } from "@domain/store/paths";
 import { syncVehicleVisibility } from "@functions/accounts/garageVisibility";
 import { handleCommentChange } from "@functions/comments/handleCommentChange";
+import { removeComment } from "@functions/comments/removeComment";
+import { blockUser } from "@functions/safety/blocks";
 import { upholdReport } from "@functions/safety/resolveReports";
 import { suspendUser, syncSuspension } from "@functions/safety/suspensions";
 import { deleteVehicle } from "@functions/vehicles/deleteVehicle";
@@ -112,6 +114,22 @@ describe("a suspended user's comment", () => {
   test("is not restored if a moderator removed it meanwhile", async () => {
     const { comment, report } = await createWithheldComment();
     await upholdReport({ media }, moderator, buildEnforcement(report));
+    await endSuspension();
+    await syncSuspension(user.id);
+    expect(await readComment(comment)).toMatchObject({ deleted: true, body: "" });
+  });
+
+  test("is not restored if the vehicle's owner removed it meanwhile", async () => {
+    const { comment } = await createWithheldComment();
+    await removeComment(otherUser, comment);
+    await endSuspension();
+    await syncSuspension(user.id);
+    expect(await readComment(comment)).toMatchObject({ deleted: true, body: "" });
+  });
+
+  test("is not restored if the vehicle's owner blocked its author meanwhile", async () => {
+    const { comment } = await createWithheldComment();
+    await blockUser(otherUser, { user_id: user.id });
     await endSuspension();
     await syncSuspension(user.id);
     expect(await readComment(comment)).toMatchObject({ deleted: true, body: "" });
