@@ -33,7 +33,7 @@ export async function sendFollowNotification(
   followerId: string,
 ): Promise<void> {
   const actor = await readDoc<Profile>(paths.profile(followerId));
-  if (!actor) return;
+  if (!actor || actor.suspended) return;
   await sendNotifications(services, [
     {
       user_id: vehicle.owner_id,

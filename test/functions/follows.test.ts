@@ -2,6 +2,7 @@ import type { Follow } from "@domain/discovery/follow";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { handleFollowChange } from "@functions/discovery/follows";
+import { suspendUser } from "@functions/safety/suspensions";
 import { range } from "es-toolkit";
 import { beforeEach, expect, test } from "vitest";
 import { docAt, readDoc } from "../support/admin";
@@ -62,6 +63,17 @@ test("follow, unfollow, follow notifies once", async () => {
   await deliverCreate(await createFollow(follower, vehicle));
 
   expect(await readNotifications(owner)).toEqual(expectedNotifications);
+});
+
+test("a trigger delivered after the follower's suspension does not notify", async () => {
+  const follow = await createFollow(follower, vehicle);
+  await expect.poll(() => readNotifications(owner)).toHaveLength(1);
+  await suspendUser(follower.id, "spam");
+  await expect.poll(() => readNotifications(owner)).toEqual([]);
+
+  await deliverCreate(follow);
+
+  expect(await readNotifications(owner)).toEqual([]);
 });
 
 test("a new follow takes the vehicle's activity_at", async () => {
