@@ -43,6 +43,7 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
   const { media } = getServices();
   const unreferencedUrls = new Set<string>();
   let pendingWork: Promise<unknown> = Promise.resolve();
+  let latestPick: Promise<void> = Promise.resolve();
 
   return createStore<PhotoDraft>((set, get) => {
     const setPhotos = (photos: DraftPhoto[]): void =>
@@ -93,6 +94,25 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
       await Promise.all(uploads);
     }
 
+    async function pickAssets(): Promise<void> {
+      // With a limit of 1, the picked photo replaces the current one.
+      const remainingCount = limit === 1 ? 1 : limit - get().photos.length;
+      const assets = await pickPhotos(remainingCount).catch(() => "failed" as const);
+      set({
+        permissionDenied: assets === "denied",
+        pickErrors: assets === "failed" ? ["That couldn't be opened as a photo."] : [],
+      });
+      if (typeof assets === "string") return;
+      if (assets.length > remainingCount) {
+        set({
+          pickErrors: [
+            `The limit is ${countOf(limit, "photo")}, so we left out ${assets.length - remainingCount}.`,
+          ],
+        });
+      }
+      trackWork(addAssets(assets.slice(0, remainingCount)));
+    }
+
     return {
       photos: savedUrls.map((url) => ({ id: url, url })),
       limit,
@@ -100,23 +120,9 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
       pickErrors: [],
       permissionDenied: false,
 
-      async pick() {
-        // With a limit of 1, the picked photo replaces the current one.
-        const remainingCount = limit === 1 ? 1 : limit - get().photos.length;
-        const assets = await pickPhotos(remainingCount).catch(() => "failed" as const);
-        set({
-          permissionDenied: assets === "denied",
-          pickErrors: assets === "failed" ? ["That couldn't be opened as a photo."] : [],
-        });
-        if (typeof assets === "string") return;
-        if (assets.length > remainingCount) {
-          set({
-            pickErrors: [
-              `The limit is ${countOf(limit, "photo")}, so we left out ${assets.length - remainingCount}.`,
-            ],
-          });
-        }
-        trackWork(addAssets(assets.slice(0, remainingCount)));
+      pick() {
+        latestPick = pickAssets();
+        return latestPick;
       },
       retry: (id) => trackWork(uploadPhoto(id)),
       remove: (id) => setPhotos(getOtherPhotos(id)),
@@ -125,6 +131,8 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
         if (photo) setPhotos([...others.slice(0, position), photo, ...others.slice(position)]);
       },
       async finish() {
+        // The picker closes before it returns its assets, which it may first download from the cloud.
+        await latestPick;
         for (const { id, failure } of get().photos) if (failure) get().retry(id);
         await pendingWork;
         const urls = get().photos.map(({ url, failure }) => {
