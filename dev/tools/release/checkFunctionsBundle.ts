@@ -15,7 +15,9 @@ export async function checkFunctionsBundle(): Promise<void> {
   onShutdown(() => rm(directory, { recursive: true, force: true }));
 
   await runCommand(["tsx", "release/scripts/buildFunctions.ts", directory]);
-  await runCommand(["npm", "install", "--no-audit", "--no-fund", "--loglevel=error"], { cwd: directory });
+  await runCommand(["npm", "ci", "--prefer-offline", "--no-audit", "--no-fund", "--loglevel=error"], {
+    cwd: directory,
+  });
 
   // No app is served in this check, so its port is free for the tests' SMTP server.
   const smtpPort = stack.ports.app;
@@ -23,6 +25,10 @@ export async function checkFunctionsBundle(): Promise<void> {
   // The emulator requests any secret that is missing from this file from Secret Manager.
   await writeFile(join(directory, ".secret.local"), `SMTP_URL=${getSmtpUrl(smtpPort)}\n`);
 
-  await startEmulators({ ...stack, functionsDirectory: directory }, LOOPBACK);
+  // A single process is reliable only with `disableKeepAlive`, which the release entry does not call.
+  await startEmulators(
+    { ...stack, functionsDirectory: directory },
+    { host: LOOPBACK, useSingleProcess: false },
+  );
   await runCommand(["vitest", "run", "--project=release"], { env: { SMTP_PORT: String(smtpPort) } });
 }

@@ -32,7 +32,7 @@ export async function startBackend(
   { host = LOOPBACK, functionsEntry = "dev/functions/index.ts" }: BackendOptions = {},
 ): Promise<FunctionsBuild> {
   const functionsBuild = await buildFunctions(stack, functionsEntry);
-  await startEmulators(stack, host);
+  await startEmulators(stack, { host, useSingleProcess: true });
   connectAdmin(stack);
   const photos = express().use(
     cors({ maxAge: 3600 }),

@@ -12,6 +12,9 @@ import { runCommand, startService } from "./processes";
 const FORWARDED_LOG_PATTERN =
   /^> (?!.*(Debugger |For help, see|verification passed))|^Error|^⬢(?!.*will drop support)|^⚠ .*(Error|ERROR|killed|timed out)/;
 
+/** The CLI's default for loading the functions bundle is 10 s, which a busy machine can exceed. */
+const DISCOVERY_TIMEOUT_SECONDS = 60;
+
 async function writeJson(file: string, value: object): Promise<void> {
   await mkdir(dirname(file), { recursive: true });
   await writeFile(file, JSON.stringify(value, null, 2));
@@ -57,7 +60,16 @@ function keepCliOffline(stack: Stack): Promise<void> {
   return writeJson(file, { motd: { fetched: Date.now() }, usage: false });
 }
 
-export async function startEmulators(stack: Stack, host: string): Promise<void> {
+interface EmulatorOptions {
+  host: string;
+  /** Runs all functions in one process, instead of one for each function and each concurrent call. */
+  useSingleProcess: boolean;
+}
+
+export async function startEmulators(
+  stack: Stack,
+  { host, useSingleProcess }: EmulatorOptions,
+): Promise<void> {
   const env = getCliEnvironment(stack);
   await rm(env.TMPDIR, { recursive: true, force: true });
   await mkdir(env.TMPDIR, { recursive: true });
@@ -70,12 +82,11 @@ export async function startEmulators(stack: Stack, host: string): Promise<void> 
       "emulators:start",
       "--only=auth,firestore,functions",
       `--project=${PROJECT_ID}`,
-      // One process for all the functions, in place of one for each function and each concurrent call.
-      `--inspect-functions=${stack.ports.inspector}`,
+      ...(useSingleProcess ? [`--inspect-functions=${stack.ports.inspector}`] : []),
       ...(existsSync(stack.snapshotDirectory) ? [`--import=${stack.snapshotDirectory}`] : []),
     ],
     cwd: stack.directory,
-    env,
+    env: { ...env, FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS) },
     logFile: join(stack.directory, "emulators.log"),
     readyPattern: /All emulators ready/,
     forwardedPattern: FORWARDED_LOG_PATTERN,
