@@ -2,6 +2,9 @@ import { defineConfig } from "@playwright/test";
 import { getChromiumOptions } from "./dev/tools/stack/chromium";
 import { PHONE } from "./test/support/phone";
 
+/** These tests' fixtures queue dozens of triggers, which the emulator runs before any later callable. */
+const BULK_TESTS = /@bulk|longBuild\.spec/;
+
 export default defineConfig({
   testDir: "test/e2e",
   tsconfig: "tsconfig.base.json",
@@ -12,6 +15,11 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: "list",
+  // Projects start in order, so that no other test's callable waits behind those triggers.
+  projects: [
+    { name: "main", grepInvert: BULK_TESTS },
+    { name: "bulk", grep: BULK_TESTS },
+  ],
   use: {
     ...PHONE,
     launchOptions: getChromiumOptions(),

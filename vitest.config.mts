@@ -26,9 +26,10 @@ const createEmulatorProject = (name: string) => ({
     server: { deps: { inline: [/firebase\/(compat\/)?firestore/, "@firebase/rules-unit-testing"] } },
     setupFiles: ["test/support/configureWebChannel.ts"],
     include: [`test/${name}/**/*.test.ts`],
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 30_000 } },
+    // The emulator runs one function at a time, so a trigger can wait behind hundreds from another file.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 50_000 } },
   },
 });
 

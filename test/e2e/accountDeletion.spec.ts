@@ -16,8 +16,8 @@ async function openFinalStep(page: Page, { password }: Login) {
 }
 
 async function expectAccountDeleted(page: Page, { id }: Login) {
-  await expect(getButton(page, "Start your garage")).toBeVisible();
   await expect(page.getByText("Your account is deleted")).toBeVisible();
+  await expect(getButton(page, "Start your garage")).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
   await expect(getAuth().getUser(id)).rejects.toMatchObject({ code: "auth/user-not-found" });
 }

@@ -97,29 +97,33 @@ test("a refused follow rolls back", async ({ signIn }) => {
   await expect(getButton(page, "Follow Shiro")).toBeVisible();
 });
 
-test("the feed loads its second page and keeps its scroll position on return", async ({ signIn }) => {
-  const [owner, follower] = await Promise.all([makeMember(), makeMember()]);
-  for (const index of range(32)) {
-    await createFollow(
-      follower,
-      await makeVehicle(owner, { nickname: `No. ${index}`, activity_at: Date.UTC(2024, 0, index + 1) }),
-    );
-  }
-  const page = await signIn(follower);
-  await openTab(page, "Following");
-  await getLink(page, "No. 31,").hover();
+test(
+  "the feed loads its second page and keeps its scroll position on return",
+  { tag: "@bulk" },
+  async ({ signIn }) => {
+    const [owner, follower] = await Promise.all([makeMember(), makeMember()]);
+    for (const index of range(32)) {
+      await createFollow(
+        follower,
+        await makeVehicle(owner, { nickname: `No. ${index}`, activity_at: Date.UTC(2024, 0, index + 1) }),
+      );
+    }
+    const page = await signIn(follower);
+    await openTab(page, "Following");
+    await getLink(page, "No. 31,").hover();
 
-  const oldestCard = getLink(page, "No. 0,");
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(oldestCard).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  await oldestCard.click();
-  await expect(page.getByRole("heading", { name: "No. 0" })).toBeVisible();
-  await getButton(page, "Back").click();
+    const oldestCard = getLink(page, "No. 0,");
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await expect(oldestCard).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await oldestCard.click();
+    await expect(page.getByRole("heading", { name: "No. 0" })).toBeVisible();
+    await getButton(page, "Back").click();
 
-  await expect(oldestCard).toBeInViewport();
-});
+    await expect(oldestCard).toBeInViewport();
+  },
+);
 
 test("deleting the latest milestone corrects the card, which is then readable offline", async ({
   signIn,

@@ -5,6 +5,7 @@ import type { PartRecord, RecordCost } from "@domain/build-log/record";
 import { photoDirectories } from "@domain/media/photos";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
+import { recountVehicle } from "@functions/build-log/recount";
 import type { Page } from "@playwright/test";
 import { omit, sortBy } from "es-toolkit";
 import { unzipSync } from "fflate";
@@ -188,6 +189,7 @@ test("the exported CSV imports into another vehicle as the same records", async 
     removed_on: "2023-05-06",
     earlier_periods: ["2020-01-02/"],
   });
+  await recountVehicle(vehicle.id);
   const otherVehicle = await makeVehicle(owner);
   const page = await signIn(owner, `/vehicles/${vehicle.id}/transfer`);
   const csv = await downloadFile(page, "Parts as CSV");
@@ -200,6 +202,7 @@ test("the exported CSV imports into another vehicle as the same records", async 
 
 test("the mod list is copied as plain text", async ({ signIn }) => {
   await createRecord(vehicle, { name: "Strut brace" }, { cost_cents: 4500 });
+  await recountVehicle(vehicle.id);
   const page = await signIn(owner, `/vehicles/${vehicle.id}/transfer`, {
     permissions: ["clipboard-read", "clipboard-write"],
   });
@@ -212,6 +215,7 @@ test("the mod list is copied as plain text", async ({ signIn }) => {
 
 test("the build sheet has the cover photo, and costs only once they are switched on", async ({ signIn }) => {
   await createRecord(vehicle, { name: "<i>Strut</i> brace" }, { cost_cents: 4500 });
+  await recountVehicle(vehicle.id);
   const page = await signIn(owner, `/vehicles/${vehicle.id}/transfer`);
   const sheet = page.frameLocator("#print-frame").locator("body");
   await getButton(page, "Build sheet").click();

@@ -76,8 +76,8 @@ describe("findEvents", () => {
 
   test("returns the distance in miles", async () => {
     const { id } = await storeEvent(buildProfile(), getDestination(CIRCLE, 10));
-    const { events } = await client.call(findEventsCall, CIRCLE);
-    expect(events.find((event) => event.id === id)?.distance_miles).toBeCloseTo(10);
+    const pages = await readAllPages((cursor) => client.call(findEventsCall, { ...CIRCLE, cursor }));
+    expect(pages.flat().find((event) => event.id === id)?.distance_miles).toBeCloseTo(10);
   });
 
   test.each([
@@ -176,7 +176,7 @@ describe.each(["host", "attendee"] as const)("listOwnEvents for the role %s", (r
       range(1, 33).map((days) => ({ ...getTimesInDays(days), is_public: false })),
     );
     pastEvents = await storeEvents(host, [
-      getTimesInDays(-1),
+      { ...getTimesInDays(-1), status: "ended" },
       { ...getTimesInDays(-2), status: "cancelled" },
     ]);
     if (role === "attendee") {

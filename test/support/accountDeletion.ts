@@ -6,11 +6,15 @@ import { docAt, media, readDoc } from "./admin";
 import { clientOf } from "./clients";
 import type { Member } from "./members";
 
+function waitUntilDeleted(documentPath: string) {
+  return vi.waitUntil(async () => !(await readDoc(documentPath)), { timeout: 50_000 });
+}
+
 /** Waits for the first pass, whose last step releases the handle. The returned client still holds its token. */
 export async function deleteAccountAndWait(member: Member) {
   const client = await clientOf(member);
   await client.call(deleteAccountCall, null);
-  await vi.waitUntil(async () => !(await readDoc(paths.handle(member.handle))), { timeout: 50_000 });
+  await waitUntilDeleted(paths.handle(member.handle));
   return client;
 }
 
@@ -20,4 +24,6 @@ export async function runFinalPass(uid: string) {
     requested_at: new Date(Date.now() - FINAL_PASS_DELAY_MS),
   });
   await finishAccountDeletions(media);
+  // A concurrent test file's run of the handler can be the one that completes this job.
+  await waitUntilDeleted(paths.accountDeletion(uid));
 }

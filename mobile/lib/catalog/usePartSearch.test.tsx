@@ -4,6 +4,7 @@ import { searchCatalog } from "./searchCatalog";
 import { usePartSearch } from "./usePartSearch";
 
 jest.mock("./searchCatalog");
+jest.useFakeTimers();
 
 test("a late response does not replace the results of a newer search", async () => {
   let resolveSlowSearch;
