@@ -36,6 +36,9 @@ export interface Milestone {
 /** The fields that the milestone form edits. */
 export type MilestoneFields = Omit<Milestone, "id" | "vehicle_id" | "created_at">;
 
+/** `type` and the measurements that depend on it. */
+export const MILESTONE_TYPE_KEYS = ["type", "power_hp", "torque_lbft", "time_kind", "time_ms"] as const;
+
 /** The vehicle fields that are derived from its milestones. */
 export interface MilestoneFigures {
   milestone_count: number;

@@ -8,7 +8,8 @@ export interface FittedPeriod {
 }
 
 /** The record fields that hold its lifecycle. */
-export type RecordHistory = Pick<PartRecord, "state" | "installed_on" | "removed_on" | "earlier_periods">;
+export const HISTORY_KEYS = ["state", "installed_on", "removed_on", "earlier_periods"] as const;
+export type RecordHistory = Pick<PartRecord, (typeof HISTORY_KEYS)[number]>;
 
 export interface FitEvent {
   action: "installed" | "removed" | "refitted";

@@ -80,9 +80,13 @@ export const createEventCall: Call<EventInput, CarEvent> = {
   limit: { calls: 50, per: "day" },
 };
 
-export const updateEventCall: Call<EventInput, CarEvent> = {
+/** An omitted field keeps its stored value. */
+const eventEditSchema = eventInputSchema.partial().required({ id: true });
+export type EventEdit = z.infer<typeof eventEditSchema>;
+
+export const updateEventCall: Call<EventEdit, CarEvent> = {
   name: "updateEvent",
-  input: eventInputSchema,
+  input: eventEditSchema,
   limit: { calls: 30, per: "hour" },
 };
 

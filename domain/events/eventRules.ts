@@ -10,6 +10,9 @@ const MAX_LEAD_TIME_MS = Duration.fromObject({ years: EVENT_LIMITS.yearsAhead })
 const TIME_FIELDS = ["starts_at", "ends_at"] as const;
 const PLACE_FIELDS = ["place_name", "place_state", "spot_name", "lat", "lng"] as const;
 
+/** Saved together, because the times are entered in the time zone of the place. */
+export const TIME_AND_PLACE_FIELDS = [...TIME_FIELDS, ...PLACE_FIELDS, "timezone"] as const;
+
 export const PHASE_MESSAGES: Record<Exclude<EventPhase, "upcoming">, string> = {
   started: "This event has already started.",
   ended: "This event has ended.",

@@ -1,5 +1,5 @@
 import type { Profile, ProfileSummary } from "@domain/accounts/profile";
-import type { EventInput } from "@domain/events/calls";
+import type { EventEdit, EventInput } from "@domain/events/calls";
 import { getEventPhase, isClosed, type CarEvent, type EventFields } from "@domain/events/event";
 import { findViolation, hasPlaceChanged, hasTimeChanged, PHASE_MESSAGES } from "@domain/events/eventRules";
 import { PLATE_RETENTION_DAYS } from "@domain/events/plate";
@@ -39,16 +39,17 @@ export function buildEvent(host: ProfileSummary, input: EventInput): CarEvent {
   };
 }
 
-/** Returns `existing` with `input` applied, or throws if `uid` may not make that change. */
-function applyEdit(existing: CarEvent, uid: string, input: EventInput): CarEvent {
+/** Returns `existing` with `edit` applied, or throws if `uid` may not make that change. */
+function applyEdit(existing: CarEvent, uid: string, edit: EventEdit): CarEvent {
   assertHost(existing, uid);
   const phase = getEventPhase(existing, Date.now());
   if (isClosed(phase)) throw new HttpsError("failed-precondition", PHASE_MESSAGES[phase]);
-  assertValid(input, existing);
+  const edited = { ...existing, ...edit };
+  assertValid(edited, existing);
 
-  const isRevised = hasTimeChanged(existing, input) || hasPlaceChanged(existing, input);
+  const isRevised = hasTimeChanged(existing, edited) || hasPlaceChanged(existing, edited);
   const revision = isRevised ? existing.revision + 1 : existing.revision;
-  return { ...existing, ...input, ...getDerivedFields(input), revision };
+  return { ...edited, ...getDerivedFields(edited), revision };
 }
 
 /** Idempotent: a retry with the same `input.id` updates the event that the first call created. */
@@ -62,9 +63,9 @@ export function createEvent(host: ProfileSummary, input: EventInput): Promise<Ca
   });
 }
 
-export function updateEvent(host: Pick<Profile, "id">, input: EventInput): Promise<CarEvent> {
+export function updateEvent(host: Pick<Profile, "id">, edit: EventEdit): Promise<CarEvent> {
   return transact(async (transaction) => {
-    const event = applyEdit(await requireEvent(input.id, transaction), host.id, input);
+    const event = applyEdit(await requireEvent(edit.id, transaction), host.id, edit);
     transaction.set(docAt(paths.event(event.id)), toEventDocument(event));
     return event;
   });

@@ -87,6 +87,23 @@ describe("updateEvent", () => {
     await expect(hostClient.call(updateEventCall, { ...event, ...changes })).rejects.toThrow(expectedMessage);
   });
 
+  test("keeps the fields that the input omits", async () => {
+    const event = await storeEvent(host, {
+      description: "Bring coffee",
+      spot_name: "North lot",
+      capacity: 20,
+    });
+    const updated = await hostClient.call(updateEventCall, { id: event.id, title: "Dawn patrol" });
+    expect(updated).toEqual({ ...event, title: "Dawn patrol" });
+  });
+
+  test("validates the input together with the stored fields", async () => {
+    const { id, starts_at } = await storeEvent(host);
+    await expect(hostClient.call(updateEventCall, { id, ends_at: starts_at - 1 })).rejects.toThrow(
+      "after the start",
+    );
+  });
+
   test("accepts an edit to an event in progress", async () => {
     const event = await storeEvent(host, getTimesInDays(-0.05));
     const updated = await hostClient.call(updateEventCall, { ...event, spot_name: "Overflow lot" });

@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 import { Button } from "../ui/Button";
 import { FormScreen } from "../ui/form/FormScreen";
 import { TextField } from "../ui/form/TextField";
+import { useEditFilter } from "../ui/form/useEditFilter";
 import { useExit } from "../ui/form/useExit";
 import { useForm } from "../ui/form/useForm";
 import { AvatarField } from "./AvatarField";
@@ -18,11 +19,12 @@ export function ProfileForm(): ReactElement {
   const me = useMe();
   const form = useForm(profileFormSchema, { bio: me.bio ?? "" });
   const avatar = usePhotoDraft(photoDirectories.avatar(me.id), compact([me.avatar_url]), 1);
+  const pickEdits = useEditFilter(me);
   const exit = useExit(form.changed || avatar.changed);
 
   const saveProfile = form.submit(async ({ bio }) => {
     const [avatar_url = null] = await avatar.finish();
-    await updateOwnProfile(me, { bio, avatar_url });
+    await updateOwnProfile(me, pickEdits({ bio, avatar_url }));
     toastDone("Profile saved");
     exit.leave();
   });

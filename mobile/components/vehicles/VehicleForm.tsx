@@ -17,6 +17,7 @@ import { SegmentedField, SwitchField } from "../ui/form/ChoiceFields";
 import { FormScreen } from "../ui/form/FormScreen";
 import { PhotosField } from "../ui/form/PhotosField";
 import { TextField } from "../ui/form/TextField";
+import { useEditFilter } from "../ui/form/useEditFilter";
 import { useExit, type Exit } from "../ui/form/useExit";
 import { useForm, useRecordId } from "../ui/form/useForm";
 
@@ -63,13 +64,14 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
     vehicle?.photo_urls ?? [],
     VEHICLE_LIMITS.photos,
   );
+  const pickEdits = useEditFilter(vehicle);
   const exit = useExit(form.changed || photos.changed);
   const { control } = form;
   const [make, model] = useWatch({ control, name: ["make", "model"] });
 
   const saveVehicle = form.submit(async (values) => {
     const fields = { ...values, photo_urls: await photos.finish() };
-    await (vehicle ? editVehicle(vehicle, fields) : addVehicle(me, id, fields));
+    await (vehicle ? editVehicle(vehicle, pickEdits(fields)) : addVehicle(me, id, fields));
     exit.leave(() => (vehicle ? router.dismissTo : router.replace)(`/vehicles/${id}`));
   });
 

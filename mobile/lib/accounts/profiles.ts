@@ -27,7 +27,7 @@ export function useProfileByHandle(handle: string): Loadable<Profile | null> {
 
 export async function updateOwnProfile(
   me: Profile,
-  fields: Pick<Profile, "bio" | "avatar_url">,
+  fields: Partial<Pick<Profile, "bio" | "avatar_url">>,
 ): Promise<void> {
   await commit((batch) => batch.update(docAt(paths.profile(me.id)), fields));
   cacheOwnProfile({ ...me, ...fields });

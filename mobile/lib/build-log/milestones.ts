@@ -12,7 +12,7 @@ export async function addMilestone(vehicleId: string, id: string, fields: Milest
   cacheEntry(vehicleId, { id, milestone: { ...milestone, created_at: Date.now() } });
 }
 
-export async function updateMilestone(milestone: Milestone, fields: MilestoneFields): Promise<void> {
+export async function updateMilestone(milestone: Milestone, fields: Partial<MilestoneFields>): Promise<void> {
   const { id, vehicle_id } = milestone;
   await commit((batch) => batch.update(docAt(paths.milestone(vehicle_id, id)), fields));
   cacheEntry(vehicle_id, { id, milestone: { ...milestone, ...fields } });

@@ -5,6 +5,7 @@ import {
   leaveEventCall,
   removeAttendeeCall,
   updateEventCall,
+  type EventEdit,
   type EventInput,
 } from "@domain/events/calls";
 import type { Plate } from "@domain/events/plate";
@@ -16,8 +17,8 @@ export async function createEvent(input: EventInput): Promise<void> {
   cacheEventDetail({ event: await callFunction(createEventCall, input), role: "host" });
 }
 
-export async function updateEvent(input: EventInput): Promise<void> {
-  cacheEventDetail({ event: await callFunction(updateEventCall, input), role: "host" });
+export async function updateEvent(edit: EventEdit): Promise<void> {
+  cacheEventDetail({ event: await callFunction(updateEventCall, edit), role: "host" });
 }
 
 export async function cancelEvent(eventId: string): Promise<void> {

@@ -74,7 +74,7 @@ export async function addVehicle(me: Profile, id: string, fields: VehicleFields)
   cacheOwnVehicle(withFigures({ ...vehicle, owner_handle: me.handle, created_at: now, updated_at: now }));
 }
 
-export async function editVehicle(vehicle: Vehicle, fields: VehicleFields): Promise<void> {
+export async function editVehicle(vehicle: Vehicle, fields: Partial<VehicleFields>): Promise<void> {
   await commit((batch) =>
     batch.update(docAt(paths.vehicle(vehicle.id)), { ...fields, updated_at: serverTimestamp() }),
   );

@@ -1,5 +1,10 @@
 import { MILESTONE_STYLES, TIME_KIND_STYLES } from "@constants/milestones";
-import { MILESTONE_LIMITS, type Milestone, type MilestoneType } from "@domain/build-log/milestone";
+import {
+  MILESTONE_LIMITS,
+  MILESTONE_TYPE_KEYS,
+  type Milestone,
+  type MilestoneType,
+} from "@domain/build-log/milestone";
 import { getMilestoneDefaults, milestoneFormSchema } from "@domain/build-log/milestoneForm";
 import { photoDirectories } from "@domain/media/photos";
 import { formatCount } from "@domain/values/numbers";
@@ -21,6 +26,7 @@ import { FormScreen } from "../../ui/form/FormScreen";
 import { PhotosField } from "../../ui/form/PhotosField";
 import { SelectField } from "../../ui/form/SelectField";
 import { TextField } from "../../ui/form/TextField";
+import { useEditFilter } from "../../ui/form/useEditFilter";
 import { useExit, type Exit } from "../../ui/form/useExit";
 import { useForm, useRecordId } from "../../ui/form/useForm";
 import { optionsOf } from "../../ui/options";
@@ -67,6 +73,7 @@ export function MilestoneForm({
     compact([milestone?.photo_url]),
     1,
   );
+  const pickEdits = useEditFilter(milestone, MILESTONE_TYPE_KEYS);
   const exit = useExit(form.changed || photo.changed);
   const { control } = form;
   const [type, timeKind] = useWatch({ control, name: ["type", "time_kind"] });
@@ -74,7 +81,7 @@ export function MilestoneForm({
   const saveMilestone = form.submit(async (result) => {
     const [photo_url = null] = await photo.finish();
     const fields = { ...result, photo_url };
-    await (milestone ? updateMilestone(milestone, fields) : addMilestone(vehicle.id, id, fields));
+    await (milestone ? updateMilestone(milestone, pickEdits(fields)) : addMilestone(vehicle.id, id, fields));
     exit.leave(milestone ? goBack : () => returnToTimeline(vehicle.id));
     toastDone("Milestone saved");
   });

@@ -1,6 +1,6 @@
 import { getOneOffFields } from "@domain/build-log/createRecord";
 import { formatPartTitle } from "@domain/build-log/partList";
-import { createHistory, getPeriods } from "@domain/build-log/periods";
+import { createHistory, getPeriods, HISTORY_KEYS } from "@domain/build-log/periods";
 import { RECORD_LIMITS, type PartRecord } from "@domain/build-log/record";
 import {
   getRecordDefaults,
@@ -11,6 +11,7 @@ import {
 import { photoDirectories } from "@domain/media/photos";
 import { updateRecord } from "@lib/build-log/records";
 import { usePhotoDraft } from "@lib/media/usePhotoDraft";
+import { Refusal } from "@utils/Refusal";
 import { compact, isEqual } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import type { Control } from "react-hook-form";
@@ -19,6 +20,7 @@ import { Row } from "../../ui/Layout";
 import { FormScreen } from "../../ui/form/FormScreen";
 import { PhotosField } from "../../ui/form/PhotosField";
 import { TextField } from "../../ui/form/TextField";
+import { useEditFilter } from "../../ui/form/useEditFilter";
 import { useExit } from "../../ui/form/useExit";
 import { useForm } from "../../ui/form/useForm";
 import type { LogProps } from "../RouteEntry";
@@ -61,20 +63,28 @@ export function RecordForm({ vehicle, log, record }: LogProps & { record: PartRe
     compact([cost?.receipt_url]),
     1,
   );
+  const pickRecordEdits = useEditFilter(record, HISTORY_KEYS);
+  const pickCostEdits = useEditFilter(cost);
   const exit = useExit(form.changed || photos.changed || receipt.changed);
   const { control } = form;
   const isOneOff = record.status === "one_off";
+  const isHistoryOutdated =
+    record.state !== initialRecord.state ||
+    record.earlier_periods.length !== initialRecord.earlier_periods.length;
 
   const saveRecord = form.submit(async ({ part, periods, quantity, notes, cost_cents, private_note }) => {
+    if (isHistoryOutdated && !isEqual(periods, getPeriods(initialRecord))) {
+      throw new Refusal("This part's history changed on another device. Open it again to change its dates.");
+    }
     const [photo_urls, [receipt_url = null]] = await Promise.all([photos.finish(), receipt.finish()]);
-    const recordFields = {
+    const recordFields = pickRecordEdits({
       ...(isOneOff && getOneOffFields(part)),
-      ...(!isEqual(periods, getPeriods(initialRecord)) && createHistory(initialRecord.state, periods)),
+      ...createHistory(initialRecord.state, periods),
       quantity,
       notes,
       photo_urls,
-    };
-    await updateRecord(record, recordFields, { cost_cents, receipt_url, private_note });
+    });
+    await updateRecord(record, recordFields, pickCostEdits({ cost_cents, receipt_url, private_note }));
     exit.leave();
   });
 

@@ -1,6 +1,7 @@
 import { EVENT_TYPE_STYLES } from "@constants/events";
 import { EVENT_LIMITS, type CarEvent } from "@domain/events/event";
 import { createEventFormSchema, type EventFormValues } from "@domain/events/eventForm";
+import { TIME_AND_PLACE_FIELDS } from "@domain/events/eventRules";
 import { formatCount } from "@domain/values/numbers";
 import { createEvent, updateEvent } from "@lib/events/eventActions";
 import { toastDone } from "@utils/toast";
@@ -14,6 +15,7 @@ import { FormScreen } from "../../ui/form/FormScreen";
 import { SelectField } from "../../ui/form/SelectField";
 import { TextField } from "../../ui/form/TextField";
 import { TilesField } from "../../ui/form/TilesField";
+import { useEditFilter } from "../../ui/form/useEditFilter";
 import { useExit } from "../../ui/form/useExit";
 import { useForm, useRecordId } from "../../ui/form/useForm";
 import { optionsOf } from "../../ui/options";
@@ -43,6 +45,7 @@ export function EventForm({ initialValues, event }: Props): ReactElement {
   const id = useRecordId(event);
   const schema = useMemo(() => createEventFormSchema(event ?? null), [event]);
   const form = useForm(schema, initialValues);
+  const pickEdits = useEditFilter(event, TIME_AND_PLACE_FIELDS);
   const exit = useExit(form.changed);
   const { control } = form;
   const attendeeCount = event?.attendee_count ?? 0;
@@ -52,7 +55,7 @@ export function EventForm({ initialValues, event }: Props): ReactElement {
 
   const saveEvent = form.submit(async (fields) => {
     if (event) {
-      await updateEvent({ ...fields, id });
+      await updateEvent({ ...pickEdits(fields), id });
       exit.leave(() => router.dismissTo(`/events/${id}`));
     } else {
       await createEvent({ ...fields, id });
