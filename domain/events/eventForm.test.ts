@@ -8,6 +8,7 @@ import {
   getEditValues,
   getHostAgainValues,
   NEW_EVENT_VALUES,
+  shiftEndDay,
   type EventFormValues,
 } from "./eventForm";
 
@@ -142,4 +143,13 @@ test.each([
     end_day: null,
     end_time: "08:00",
   });
+});
+
+test.each([
+  ["moves an overnight end", "2027-01-30", "2027-01-31", "2027-01-24"],
+  ["keeps a same-day end", "2027-01-30", null, null],
+  ["keeps an end that was chosen before any start", "", "2027-01-31", "2027-01-31"],
+  ["keeps an end that was already moved before the start", "2027-01-30", "2027-01-24", "2027-01-24"],
+])("shiftEndDay %s", (_description, start_day, end_day, expected) => {
+  expect(shiftEndDay({ ...VALID_VALUES, start_day, end_day }, "2027-01-23")).toBe(expected);
 });

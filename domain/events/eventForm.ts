@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Instant } from "../store/documents";
-import { addDays, daySchema } from "../values/days";
+import { addDays, countDaysBetween, daySchema, type Day } from "../values/days";
 import { eventFieldsSchema, getEventPlace, type CarEvent, type EventFields } from "./event";
 import { findViolation, type EventRuleViolation } from "./eventRules";
 import { placeSchema, type Place } from "./place";
@@ -91,15 +91,17 @@ export function getEditValues(event: EventFields): EventFormValues {
   };
 }
 
+/** Returns the `end_day` that keeps the event's length when it starts on `newStartDay` instead. */
+export function shiftEndDay({ start_day, end_day }: EventFormValues, newStartDay: Day): Day | null {
+  if (!end_day || !start_day || !newStartDay || end_day < start_day) return end_day;
+  return addDays(end_day, countDaysBetween(start_day, newStartDay));
+}
+
 /** Copies `event` to the first date on the same weekday that is after both the original and `now`. */
 export function getHostAgainValues(event: EventFields, now: Instant): EventFormValues {
   const values = getEditValues(event);
   const start = toDateTime(event.starts_at, event.timezone);
   const elapsedWeeks = Math.max(0, toDateTime(now, event.timezone).diff(start, "weeks").weeks);
-  const offsetDays = 7 * (Math.floor(elapsedWeeks) + 1);
-  return {
-    ...values,
-    start_day: addDays(values.start_day, offsetDays),
-    end_day: values.end_day && addDays(values.end_day, offsetDays),
-  };
+  const start_day = addDays(values.start_day, 7 * (Math.floor(elapsedWeeks) + 1));
+  return { ...values, start_day, end_day: shiftEndDay(values, start_day) };
 }

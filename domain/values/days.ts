@@ -1,5 +1,6 @@
 import { DateTime } from "luxon";
 import { z } from "zod";
+import { DAY_MS } from "./durations";
 
 /** A calendar day as YYYY-MM-DD. It has no time zone, so it reads the same everywhere and sorts as text. */
 export type Day = string;
@@ -21,6 +22,11 @@ export function today(): Day {
 
 export function addDays(day: Day, days: number): Day {
   return DateTime.fromISO(day, { zone: "utc", locale: "en-US" }).plus({ days }).toFormat("yyyy-MM-dd");
+}
+
+/** Returns the number of days from `fromDay` to `toDay`, which is negative if `toDay` is earlier. */
+export function countDaysBetween(fromDay: Day, toDay: Day): number {
+  return (Date.parse(toDay) - Date.parse(fromDay)) / DAY_MS;
 }
 
 /** Local noon, which every day has whatever daylight saving does. */

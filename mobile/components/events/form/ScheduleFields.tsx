@@ -1,9 +1,9 @@
 import type { EventFields } from "@domain/events/event";
-import type { EventFormValues } from "@domain/events/eventForm";
+import { shiftEndDay, type EventFormValues } from "@domain/events/eventForm";
 import type { Place } from "@domain/events/place";
 import { formatZoneName } from "@domain/events/schedule";
 import { today, type Day } from "@domain/values/days";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../ui/Icon";
@@ -18,11 +18,13 @@ function getZoneHint(place: Place | null, startDay: Day): string {
 }
 
 export function ScheduleFields({
-  form: { control, trigger },
+  form: { control, getValues, setValue, trigger },
 }: {
   form: Form<EventFormValues, EventFields>;
 }): ReactElement {
   const { isSubmitted } = useFormState({ control });
+  // The end date follows the start date until the host picks one.
+  const [isEndDayPicked, setIsEndDayPicked] = useState(false);
   const [place, startDay, startTime, endDay, endTime] = useWatch({
     control,
     name: ["place", "start_day", "start_time", "end_day", "end_time"],
@@ -33,16 +35,31 @@ export function ScheduleFields({
     if (isSubmitted) void trigger(["start_day", "end_day"]);
   }, [isSubmitted, trigger, place?.timezone, startDay, startTime, endDay, endTime]);
 
+  const moveEndDay = (newStartDay: Day): void => setValue("end_day", shiftEndDay(getValues(), newStartDay));
+
   return (
     <Column gap={12}>
       <Row align="flex-start">
-        <DateField control={control} name="start_day" label="Start date" grow />
+        <DateField
+          control={control}
+          name="start_day"
+          label="Start date"
+          grow
+          onBeforeChange={isEndDayPicked ? undefined : moveEndDay}
+        />
         <Column style={styles.time}>
           <DateField control={control} name="start_time" label="Start time" mode="time" />
         </Column>
       </Row>
       <Row align="flex-start">
-        <DateField control={control} name="end_day" label="End date" placeholder="Same day" grow />
+        <DateField
+          control={control}
+          name="end_day"
+          label="End date"
+          placeholder="Same day"
+          grow
+          onBeforeChange={() => setIsEndDayPicked(true)}
+        />
         <Column style={styles.time}>
           <DateField control={control} name="end_time" label="End time" mode="time" />
         </Column>

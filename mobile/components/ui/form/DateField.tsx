@@ -14,6 +14,8 @@ const MODES = {
 interface Props<Typed extends FieldValues, Value> extends Bound<Typed, Value>, FieldLook {
   mode?: keyof typeof MODES;
   placeholder?: string;
+  /** Called with the picked value while the form still holds the previous one. */
+  onBeforeChange?(value: string): void;
 }
 
 /** Holds a day as YYYY-MM-DD, or a time as HH:mm. */
@@ -22,6 +24,7 @@ export function DateField<Typed extends FieldValues, Value>({
   name,
   mode = "date",
   placeholder,
+  onBeforeChange,
   ...look
 }: Props<Typed, Value>): ReactElement {
   const { DatePicker } = getServices();
@@ -30,9 +33,13 @@ export function DateField<Typed extends FieldValues, Value>({
   // On a narrow screen, a half-width field cannot fit both the icon and a date.
   const hasIcon = !useIsNarrow();
   const value: string | null = field.value || null;
+  const changeValue = (pickedValue: string): void => {
+    onBeforeChange?.(pickedValue);
+    field.onChange(pickedValue);
+  };
   return (
     <Field {...look} error={fieldState.error?.message}>
-      <DatePicker label={look.label} mode={mode} value={value} onChange={field.onChange}>
+      <DatePicker label={look.label} mode={mode} value={value} onChange={changeValue}>
         <PickedValue
           icon={hasIcon ? icon : undefined}
           text={value && format(value)}
