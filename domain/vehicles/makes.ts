@@ -6,8 +6,12 @@ const BY_SPELLING = new Map(
   MAKES.flatMap((make) => [make.name, ...make.aliases].map((name) => [squash(name), make])),
 );
 
-/** The maker's own spelling of a make or its nickname ("chevy"). An unknown make stays as typed. */
+/** Aliases that also name another make: Mercury, Navistar's International and Healey. */
+const AMBIGUOUS_ALIASES = ["merc", "international", "healey"];
+
+/** The maker's own spelling of a make or its nickname ("chevy"). An unknown or ambiguous make stays as typed. */
 export function spellMake(typed: string): string {
+  if (AMBIGUOUS_ALIASES.includes(squash(typed))) return typed;
   return BY_SPELLING.get(squash(typed))?.name ?? typed;
 }
 
@@ -23,7 +27,10 @@ function modelsOf(make: string): string[] {
 
 /** The maker's own spelling of a model ("rx7"). An unknown model stays as typed. */
 export function spellModel(make: string, typed: string): string {
-  return modelsOf(make).find((model) => sameModel(model, typed)) ?? typed;
+  const models = modelsOf(make);
+  // A dash can distinguish two models: the Saab 95 and 9-5.
+  if (models.includes(typed)) return typed;
+  return models.find((model) => sameModel(model, typed)) ?? typed;
 }
 
 function begins(name: string, typed: string): boolean {

@@ -42,6 +42,16 @@ test.each([
   expect(parseForm(input)).toMatchObject(expected);
 });
 
+test.each([
+  { make: "Merc", model: "Cougar" },
+  { make: "International", model: "CXT" },
+  { make: "Healey", model: "Silverstone" },
+  { make: "Saab", model: "95" },
+  { make: "Saab", model: "9-5" },
+])("vehicleFormSchema does not turn $make $model into another vehicle", (input) => {
+  expect(parseForm(input)).toMatchObject(input);
+});
+
 describe("suggestions", () => {
   test("suggestMakes resolves an alias", () => {
     expect(suggestMakes("chevy")).toEqual(["Chevrolet"]);
