@@ -114,6 +114,21 @@ test("a part submitted despite its duplicate is merged by a moderator", async ({
     .toMatchObject([{ part_id: existing.id }]);
 });
 
+test("a pending part that is approved while its sheet is open can be added", async ({ signIn }) => {
+  const { owner, part } = await createPendingPart();
+  const vehicle = await makeVehicle(owner);
+  const page = await signIn(owner, `/vehicles/${vehicle.id}/parts/add`);
+  await getPartSearchBox(page).fill(part.brand);
+  await getPartResult(page, part).click();
+  await reviewPart({}, await createModerator(), buildReview(part));
+
+  await getButton(page, "Add").click();
+
+  await expect
+    .poll(() => readDocs(collectionAt(paths.records(vehicle.id))))
+    .toMatchObject([{ part_id: part.id, status: "verified" }]);
+});
+
 test("a moderator is told when another has reviewed the part first", async ({ signIn }) => {
   const { part } = await createPendingPart();
   const page = await signIn(await createModerator(), "/moderation");

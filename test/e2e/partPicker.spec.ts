@@ -82,6 +82,20 @@ test("Add and pick another keeps the date, and the next part takes two taps", as
   expect(records.map(({ installed_on }) => installed_on)).toEqual(["2023-04-05", "2023-04-05"]);
 });
 
+test("Add and pick another keeps the Planned choice", async ({ signIn }) => {
+  const [first, second] = await addBrandParts({ name: "Front Bar" }, { name: "Rear Bar" });
+  const page = await signIn(owner, pickerPath);
+  await getPartSearchBox(page).fill(brand);
+  await getPartResult(page, first).click();
+  await page.getByRole("tab", { name: "Planned" }).click();
+  await getButton(page, "Add and pick another").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await getPartResult(page, second).click();
+
+  await expect(page.getByRole("tab", { name: "Planned", selected: true })).toBeVisible();
+});
+
 test("a search that led to a part is offered again after a restart", async ({ signIn }) => {
   const part = await makePart({ brand });
   const page = await signIn(owner, pickerPath);

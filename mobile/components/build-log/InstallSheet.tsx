@@ -5,6 +5,8 @@ import type { Day } from "@domain/values/days";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { useBuildLog } from "@lib/build-log/log";
 import { addRecord } from "@lib/build-log/records";
+import { readPart } from "@lib/discovery/part";
+import { Refusal } from "@utils/Refusal";
 import { toastDone } from "@utils/toast";
 import type { ReactElement } from "react";
 import { z } from "zod";
@@ -17,6 +19,12 @@ import { PartHeading } from "./PartHeading";
 
 const schema = z.object({ install: installFormSchema });
 
+export interface InstallResult {
+  install: InstallDetails;
+  /** True after "Add and pick another". */
+  another: boolean;
+}
+
 interface Props {
   vehicle: Vehicle;
   part: Part;
@@ -24,7 +32,7 @@ interface Props {
   initialDay?: Day;
   offerAnother?: boolean;
   /** Called after the save and its toast. The parent closes the sheet. */
-  onAdded(result: { day: Day | null; another: boolean }): void;
+  onAdded(result: InstallResult): void;
   onClose(): void;
 }
 
@@ -46,9 +54,13 @@ export function InstallSheet({
 
   const createSubmitHandler = (another: boolean): (() => void) =>
     form.submit(async ({ install }) => {
-      await addRecord(vehicle, id, getPartFields(part), install);
+      // The rules reject a record whose copy of `part` predates its review.
+      const currentPart = part.status === "pending" ? await readPart(part.id) : part;
+      if (!currentPart)
+        throw new Refusal("This part is now in the catalog under another name. Search for it again.");
+      await addRecord(vehicle, id, getPartFields(currentPart), install);
       toastDone(`${install.state === "planned" ? "Planned for" : "Added to"} ${vehicleName(vehicle)}`);
-      onAdded({ day: install.installed_on, another });
+      onAdded({ install, another });
     });
 
   const footer = (

@@ -1,5 +1,6 @@
 import type { Notification } from "@domain/notifications/notification";
 import { noop } from "es-toolkit";
+import { invalidateCatalog } from "../catalog/cache";
 import { revalidateEvents } from "../events/revalidateEvents";
 import { invalidateGarage } from "../vehicles/garage";
 import { refreshOwnVehicle } from "../vehicles/vehicle";
@@ -9,6 +10,11 @@ export function revalidateTarget({ kind, user_id, target_id }: Notification): vo
   switch (kind) {
     case "follow":
       refreshOwnVehicle(target_id).catch(noop);
+      break;
+    case "part_approved":
+    case "part_merged":
+    case "part_rejected":
+      invalidateCatalog();
       break;
     case "event_changed":
     case "event_cancelled":

@@ -1,3 +1,4 @@
+import type { InstallDetails } from "@domain/build-log/install";
 import type { Part } from "@domain/catalog/part";
 import type { Day } from "@domain/values/days";
 import type { Vehicle } from "@domain/vehicles/vehicle";
@@ -5,7 +6,7 @@ import { goBack } from "@utils/navigation";
 import { router } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import type { TextInput } from "react-native";
-import { InstallSheet } from "../../build-log/InstallSheet";
+import { InstallSheet, type InstallResult } from "../../build-log/InstallSheet";
 import { Button } from "../../ui/Button";
 import { Column, Row } from "../../ui/Layout";
 import { BottomBar, PushedHeader, Screen } from "../../ui/Screen";
@@ -16,20 +17,27 @@ import { formatVehicleLabel } from "../formatVehicleLabel";
 import { PartPicker } from "./PartPicker";
 import { usePickerState } from "./usePickerState";
 
+interface PreviousInstall {
+  state: InstallDetails["state"];
+  /** The date of the last installed part: blank if unknown, and undefined if every part was planned. */
+  day: Day | undefined;
+}
+
 export function AddPartScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const state = usePickerState();
   const inputRef = useRef<TextInput>(null);
   const [selectedPart, setSelectedPart] = useState<Part | null>(null);
-  const [previousInstall, setPreviousInstall] = useState<{ day: Day } | null>(null);
+  const [previousInstall, setPreviousInstall] = useState<PreviousInstall | null>(null);
 
   // After "Add and pick another" the results stay, and typing replaces the search text.
   useEffect(() => {
     if (previousInstall) inputRef.current?.focus();
   }, [previousInstall]);
 
-  const handleAdded = ({ day, another }: { day: Day | null; another: boolean }): void => {
+  const handleAdded = ({ install, another }: InstallResult): void => {
     setSelectedPart(null);
-    if (another) setPreviousInstall({ day: day ?? "" });
+    const day = install.state === "planned" ? previousInstall?.day : (install.installed_on ?? "");
+    if (another) setPreviousInstall({ state: install.state, day });
     else goBack();
   };
 
@@ -78,6 +86,7 @@ export function AddPartScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
           offerAnother
           vehicle={vehicle}
           part={selectedPart}
+          initialState={previousInstall?.state}
           initialDay={previousInstall?.day}
           onAdded={handleAdded}
           onClose={() => setSelectedPart(null)}
