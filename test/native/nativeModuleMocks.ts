@@ -31,7 +31,8 @@ jest.mock("react-native-maps", () => {
     animateToRegion() {}
   }
   class Circle extends View {}
-  return { __esModule: true, default: MapView, Circle, Marker: View, PROVIDER_GOOGLE: "google" };
+  class Marker extends View {}
+  return { __esModule: true, default: MapView, Circle, Marker, PROVIDER_GOOGLE: "google" };
 });
 
 jest.mock("expo-notifications", () => ({

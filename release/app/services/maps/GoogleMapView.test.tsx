@@ -1,7 +1,7 @@
 import type { MapViewProps } from "@context/maps";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { View } from "react-native";
-import MapView, { Circle } from "react-native-maps";
+import MapView, { Circle, Marker } from "react-native-maps";
 import { GoogleMapView } from "./GoogleMapView";
 
 jest.useFakeTimers();
@@ -66,4 +66,29 @@ test("a marker stops tracking view changes after its first paint", () => {
   renderReadyMap();
   act(() => jest.runOnlyPendingTimers());
   expect(screen.getByLabelText(MARKER.label).props.tracksViewChanges).toBe(false);
+});
+
+test("a marker that becomes selected is repainted without a remount", () => {
+  renderReadyMap();
+  act(() => jest.runOnlyPendingTimers());
+  const { instance } = screen.UNSAFE_getByType(Marker);
+  screen.rerender(buildMap({ markers: [{ ...MARKER, isSelected: true }] }));
+  expect(instance.props.tracksViewChanges).toBe(true);
+});
+
+test("a new first marker remounts the markers after it", () => {
+  renderReadyMap();
+  const { instance } = screen.UNSAFE_getByType(Marker);
+  screen.rerender(buildMap({ markers: [{ ...MARKER, id: "show" }, MARKER] }));
+  expect(screen.UNSAFE_getAllByType(Marker)[1].instance).not.toBe(instance);
+});
+
+test("a selected marker is raised as the last child", () => {
+  renderReadyMap({
+    markers: [
+      { ...MARKER, isSelected: true },
+      { ...MARKER, id: "show" },
+    ],
+  });
+  expect(screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.zIndex)).toEqual([0, 0, 1]);
 });

@@ -8,7 +8,7 @@ import {
   type Coordinates,
 } from "@domain/events/geo";
 import { isEqual } from "es-toolkit";
-import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { Fragment, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, {
   Circle as MapCircle,
@@ -44,20 +44,24 @@ function toRegion(circle: Circle): Region {
 
 /**
  * Google Maps renders a marker's view to a bitmap on every frame while `tracksViewChanges` is set.
- * This marker stops after the first paint, so it needs a new `key` whenever its appearance changes.
+ * This marker sets it only until a change of selection or color scheme is painted.
  */
-function SnapshotMarker({ marker }: { marker: MapMarker }): ReactElement {
-  const [isTracking, setIsTracking] = useState(true);
+function SnapshotMarker({ marker, zIndex }: { marker: MapMarker; zIndex: number }): ReactElement {
+  const appearance = `${marker.isSelected}:${useScheme()}`;
+  const [paintedAppearance, setPaintedAppearance] = useState<string | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setIsTracking(false), MARKER_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    const timer = setTimeout(() => setPaintedAppearance(appearance), MARKER_PAINT_MS);
+    return () => {
+      clearTimeout(timer);
+      setPaintedAppearance(null);
+    };
+  }, [appearance]);
   return (
     <Marker
       coordinate={toLatLng(marker)}
       accessibilityLabel={marker.label}
-      zIndex={marker.isSelected ? 1 : 0}
-      tracksViewChanges={isTracking}
+      zIndex={zIndex}
+      tracksViewChanges={appearance !== paintedAppearance}
       onPress={marker.onPress}
     >
       {marker.element}
@@ -74,7 +78,6 @@ export function GoogleMapView({
   onPress,
 }: MapViewProps): ReactElement {
   const colors = useColors();
-  const scheme = useScheme();
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -89,6 +92,11 @@ export function GoogleMapView({
     appliedRegion.current = region;
     mapRef.current?.animateToRegion(region, animationMs);
   }, [isReady, lat, lng, radius_miles, animationMs]);
+
+  // On Android, react-native-maps 1.27 loses a child when another is inserted before it
+  // (react-native-maps/react-native-maps#5977). This key remounts all children when their list changes.
+  const childrenKey = [Boolean(circle), ...markers.map(({ id }) => id)].join();
+  const selectedMarker = markers.find(({ isSelected }) => isSelected);
 
   return (
     <View accessible={isStatic} aria-label={label} style={[styles.fill, isStatic && styles.static]}>
@@ -107,18 +115,21 @@ export function GoogleMapView({
         onPoiClick={({ nativeEvent }) => onPress?.(toCoordinates(nativeEvent.coordinate))}
         style={styles.fill}
       >
-        {circle && (
-          <MapCircle
-            center={toLatLng(circle)}
-            radius={circle.radius_miles * METERS_PER_MILE}
-            strokeColor={colors.blue}
-            fillColor={colors.accent + CIRCLE_FILL_ALPHA}
-          />
-        )}
-        {isReady &&
-          markers.map((marker) => (
-            <SnapshotMarker key={`${marker.id}:${marker.isSelected}:${scheme}`} marker={marker} />
-          ))}
+        <Fragment key={childrenKey}>
+          {circle && (
+            <MapCircle
+              center={toLatLng(circle)}
+              radius={circle.radius_miles * METERS_PER_MILE}
+              strokeColor={colors.blue}
+              fillColor={colors.accent + CIRCLE_FILL_ALPHA}
+            />
+          )}
+          {isReady && markers.map((marker) => <SnapshotMarker key={marker.id} marker={marker} zIndex={0} />)}
+          {/* A copy is raised, because a change of `zIndex` would reinsert the marker among its siblings. */}
+          {isReady && selectedMarker && (
+            <SnapshotMarker key={selectedMarker.id} marker={selectedMarker} zIndex={1} />
+          )}
+        </Fragment>
       </MapView>
     </View>
   );
