@@ -58,7 +58,8 @@ export function createNativeConfig(appId: string, assetsDirectory: string): Expo
             "Wrenchfolio uses your location to find events near you, only while Events is open.",
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links Core Motion, so App Store Connect requires this text although no prompt shows it.
+          motionUsagePermission: "Wrenchfolio doesn't read your motion or fitness activity.",
         },
       ],
       [
