@@ -84,6 +84,6 @@ test("a member saves an event's calendar file", async ({ signIn }) => {
   const page = await signIn(await makeMember(), `/events/${event.id}`);
 
   const download = page.waitForEvent("download");
-  await getButton(page, "Add to calendar").click();
+  await getButton(page, "Share calendar file").click();
   expect(await readFile(await (await download).path(), "utf8")).toContain(`UID:${event.id}@wrenchfolio`);
 });

@@ -64,7 +64,7 @@ export function PlanningMenu({
   );
   return (
     <Menu>
-      <MenuRow icon="calendar-plus" label="Add to calendar" onPress={() => calendarExport.mutate()} />
+      <MenuRow icon="calendar-plus" label="Share calendar file" onPress={() => calendarExport.mutate()} />
       {hasReminder && leadOptions.length > 0 && <ReminderRow event={event} options={leadOptions} />}
     </Menu>
   );
