@@ -9,6 +9,7 @@ import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
+import { getSelectionColors } from "./getSelectionColors";
 import { useWellColor } from "./surface";
 
 interface FrameProps {
@@ -71,7 +72,7 @@ export function InputBox({
       )}
       <TextInput
         placeholderTextColor={colors.text3}
-        selectionColor={colors.blue}
+        {...getSelectionColors(colors.blue)}
         keyboardAppearance={useScheme()}
         maxFontSizeMultiplier={2}
         onFocus={(event) => {

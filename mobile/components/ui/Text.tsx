@@ -18,7 +18,14 @@ export function Text({ variant = "body", tone = "text", centered, style, ...prop
     <NativeText
       // Titles are large already, and at full scale would leave no room for what they name.
       maxFontSizeMultiplier={TITLES.includes(variant) ? 1.3 : 2}
-      style={[TYPE[variant], { color, flexShrink: 1 }, centered && { textAlign: "center" }, style]}
+      style={[
+        TYPE[variant],
+        { color, flexShrink: 1 },
+        centered && { textAlign: "center" },
+        // With a fixed lineHeight, iOS can shrink such text to its minimum size (facebook/react-native#52642).
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
+        style,
+      ]}
       {...props}
     />
   );

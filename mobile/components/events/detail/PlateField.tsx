@@ -17,6 +17,7 @@ import { Icon } from "../../ui/Icon";
 import { Column, Row } from "../../ui/Layout";
 import { Tap } from "../../ui/Tap";
 import { Text } from "../../ui/Text";
+import { getSelectionColors } from "../../ui/getSelectionColors";
 import { PlateRegionSheet } from "./PlateRegionSheet";
 
 const PLATE_MASK = Array<RegExp>(PLATE_LENGTH.max).fill(PLATE_CHARACTER);
@@ -90,7 +91,7 @@ export function PlateField({ control }: Props): ReactElement {
             onChangeText={(masked) => onChange(masked.toUpperCase())}
             placeholder={PLACEHOLDER}
             placeholderTextColor={colors.platePlaceholder}
-            selectionColor={colors.accent}
+            {...getSelectionColors(colors.accent)}
             keyboardAppearance={useScheme()}
             autoCapitalize="characters"
             autoComplete="off"
