@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { expect, test } from "../support/browser";
+import { holdRequest, isPhotoUpload } from "../support/faults";
 import { getButton, getTextField } from "../support/locators";
 import { makeMember, type Member } from "../support/members";
 import { createImage } from "../support/photos";
@@ -74,6 +75,14 @@ test("an eleventh photo is rejected and the first ten are kept", async () => {
   await addPhotos(page, await createJpegFiles(11));
   await expect(page.getByText("The limit is 10 photos, so we left out 1.")).toBeVisible();
   await expect(page.getByText("10 / 10")).toBeVisible();
+});
+
+test("the fields accept no input while a save waits for an upload", async () => {
+  await holdRequest(page, isPhotoUpload, async () => addPhotos(page, await createJpegFiles(1)));
+
+  await getButton(page, "Save").click();
+
+  await expect(getTextField(page, "Year")).toHaveCSS("pointer-events", "none");
 });
 
 test("a failed upload blocks the save until it is retried", async () => {

@@ -35,6 +35,7 @@ export function ProfileForm(): ReactElement {
       subtitle={`@${me.handle}`}
       exit={exit}
       problem={form.problem}
+      isSaving={form.saving}
       footer={<Button label="Save" busy={form.saving} onPress={saveProfile} />}
     >
       <AvatarField handle={me.handle} draft={avatar} />

@@ -81,6 +81,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
       subtitle={vehicle ? vehicleName(vehicle) : "Year, make and model are all it takes"}
       exit={exit}
       problem={form.problem}
+      isSaving={form.saving}
       footer={<Button label="Save" busy={form.saving} onPress={saveVehicle} />}
     >
       <PhotosField label="Photos" optional hasCover draft={photos} />

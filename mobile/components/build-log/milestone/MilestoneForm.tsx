@@ -92,6 +92,7 @@ export function MilestoneForm({
       subtitle={vehicleName(vehicle)}
       exit={exit}
       problem={form.problem}
+      isSaving={form.saving}
       footer={<Button label="Save" busy={form.saving} onPress={saveMilestone} />}
     >
       <TextField

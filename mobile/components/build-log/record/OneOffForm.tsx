@@ -40,6 +40,7 @@ export function OneOffForm({
       subtitle={`to ${vehicleName(vehicle)}`}
       exit={exit}
       problem={form.problem}
+      isSaving={form.saving}
       footer={<Button label="Add" busy={form.saving} onPress={saveRecord} />}
     >
       <Notice

@@ -94,6 +94,7 @@ export function RecordForm({ vehicle, log, record }: LogProps & { record: PartRe
       subtitle={formatPartTitle(record)}
       exit={exit}
       problem={form.problem}
+      isSaving={form.saving}
       footer={<Button label="Save" busy={form.saving} onPress={saveRecord} />}
     >
       {isOneOff && <PartDescriptionFields control={control} />}

@@ -93,6 +93,7 @@ export function CustomPartForm({ vehicle, record, initialDetails }: Props): Reac
       subtitle={`for ${formatVehicleLabel(vehicle)}`}
       exit={exit}
       problem={form.problem}
+      isSaving={form.saving}
       footer={footer}
     >
       {record?.reject_reason && (

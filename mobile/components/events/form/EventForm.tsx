@@ -70,6 +70,7 @@ export function EventForm({ initialValues, event }: Props): ReactElement {
       subtitle={attendeeCount > 0 ? "Attendees are told of a new time or place" : undefined}
       exit={exit}
       problem={summarizeErrors(errors) ?? form.problem}
+      isSaving={form.saving}
       footer={<Button label={event ? "Save" : "Create event"} busy={form.saving} onPress={saveEvent} />}
     >
       <TextField
