@@ -9,9 +9,8 @@ const BY_SPELLING = new Map(
 /** Aliases that also name another make: Mercury, Navistar's International and Healey. */
 const AMBIGUOUS_ALIASES = ["merc", "international", "healey"];
 
-/** The maker's own spelling of a make or its nickname ("chevy"). An unknown or ambiguous make stays as typed. */
+/** The maker's own spelling of a make or its nickname ("chevy"). An unknown make stays as typed. */
 export function spellMake(typed: string): string {
-  if (AMBIGUOUS_ALIASES.includes(squash(typed))) return typed;
   return BY_SPELLING.get(squash(typed))?.name ?? typed;
 }
 
@@ -31,6 +30,12 @@ export function spellModel(make: string, typed: string): string {
   // A dash can distinguish two models: the Saab 95 and 9-5.
   if (models.includes(typed)) return typed;
   return models.find((model) => sameModel(model, typed)) ?? typed;
+}
+
+/** Like `spellMake`, but expands an ambiguous alias only if `model` belongs to the expanded make. */
+export function spellMakeOfModel(typed: string, model: string): string {
+  const isKnownModel = modelsOf(typed).some((knownModel) => sameModel(knownModel, model));
+  return isKnownModel || !AMBIGUOUS_ALIASES.includes(squash(typed)) ? spellMake(typed) : typed;
 }
 
 function begins(name: string, typed: string): boolean {

@@ -31,6 +31,10 @@ test.each([
     { make: "Chevrolet", model: "C10" },
   ],
   [
+    { make: "international", model: "scout ii" },
+    { make: "International Harvester", model: "Scout II" },
+  ],
+  [
     { make: "MAZDA", model: "rx7" },
     { make: "Mazda", model: "RX-7" },
   ],

@@ -6,7 +6,7 @@ import { FIRST_YEAR } from "../values/days";
 import { formatCount } from "../values/numbers";
 import { parsedField, type Parsed } from "../values/parsed";
 import { optionalText, requiredText } from "../values/text";
-import { spellMake, spellModel } from "./makes";
+import { spellMakeOfModel, spellModel } from "./makes";
 
 export const VEHICLE_LIMITS = {
   make: 40,
@@ -28,7 +28,7 @@ export function parseYear(typed: string): Parsed<number> {
 export const vehicleFormSchema = z
   .object({
     year: parsedField(parseYear),
-    make: requiredText(VEHICLE_LIMITS.make, "Enter the make").transform(spellMake),
+    make: requiredText(VEHICLE_LIMITS.make, "Enter the make"),
     model: requiredText(VEHICLE_LIMITS.model, "Enter the model"),
     trim: optionalText(VEHICLE_LIMITS.trim),
     nickname: optionalText(VEHICLE_LIMITS.nickname),
@@ -36,7 +36,11 @@ export const vehicleFormSchema = z
     odometer_unit: z.enum(["mi", "km"]),
     previously_owned: z.boolean(),
   })
-  .transform((fields) => ({ ...fields, model: spellModel(fields.make, fields.model) }));
+  .transform((fields) => ({
+    ...fields,
+    make: spellMakeOfModel(fields.make, fields.model),
+    model: spellModel(fields.make, fields.model),
+  }));
 
 /** What the owner writes. The first photo is the cover. */
 export type VehicleFields = z.output<typeof vehicleFormSchema> & { photo_urls: string[] };
