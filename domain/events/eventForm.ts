@@ -94,6 +94,8 @@ export function getEditValues(event: EventFields): EventFormValues {
 /** Returns the `end_day` that keeps the event's length when it starts on `newStartDay` instead. */
 export function shiftEndDay({ start_day, end_day }: EventFormValues, newStartDay: Day): Day | null {
   if (!end_day || !start_day || !newStartDay || end_day < start_day) return end_day;
+  // The host has moved the end first, or is shortening the event.
+  if (start_day < newStartDay && newStartDay < end_day) return end_day;
   return addDays(end_day, countDaysBetween(start_day, newStartDay));
 }
 
@@ -102,6 +104,10 @@ export function getHostAgainValues(event: EventFields, now: Instant): EventFormV
   const values = getEditValues(event);
   const start = toDateTime(event.starts_at, event.timezone);
   const elapsedWeeks = Math.max(0, toDateTime(now, event.timezone).diff(start, "weeks").weeks);
-  const start_day = addDays(values.start_day, 7 * (Math.floor(elapsedWeeks) + 1));
-  return { ...values, start_day, end_day: shiftEndDay(values, start_day) };
+  const offsetDays = 7 * (Math.floor(elapsedWeeks) + 1);
+  return {
+    ...values,
+    start_day: addDays(values.start_day, offsetDays),
+    end_day: values.end_day && addDays(values.end_day, offsetDays),
+  };
 }

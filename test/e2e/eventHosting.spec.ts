@@ -119,3 +119,15 @@ test("a host copies a past event with Host again", async ({ signIn }) => {
   expect(copy).toMatchObject({ title: "Dyno Day", capacity: 12, status: "scheduled" });
   expect(copy?.id).not.toBe(pastEvent.id);
 });
+
+test("the end date moves with the start date", async ({ signIn }) => {
+  const page = await signIn(await makeMember(), "/events/new");
+  const startDate = page.getByLabel("Start date", { exact: true });
+  const endDate = page.getByLabel("End date", { exact: true });
+  await startDate.fill("2027-01-30");
+  await endDate.fill("2027-01-31");
+
+  await startDate.fill("2027-01-23");
+
+  await expect(endDate).toHaveValue("2027-01-24");
+});

@@ -3,7 +3,7 @@ import { shiftEndDay, type EventFormValues } from "@domain/events/eventForm";
 import type { Place } from "@domain/events/place";
 import { formatZoneName } from "@domain/events/schedule";
 import { today, type Day } from "@domain/values/days";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../ui/Icon";
@@ -23,8 +23,6 @@ export function ScheduleFields({
   form: Form<EventFormValues, EventFields>;
 }): ReactElement {
   const { isSubmitted } = useFormState({ control });
-  // The end date follows the start date until the host picks one.
-  const [isEndDayPicked, setIsEndDayPicked] = useState(false);
   const [place, startDay, startTime, endDay, endTime] = useWatch({
     control,
     name: ["place", "start_day", "start_time", "end_day", "end_time"],
@@ -40,26 +38,13 @@ export function ScheduleFields({
   return (
     <Column gap={12}>
       <Row align="flex-start">
-        <DateField
-          control={control}
-          name="start_day"
-          label="Start date"
-          grow
-          onBeforeChange={isEndDayPicked ? undefined : moveEndDay}
-        />
+        <DateField control={control} name="start_day" label="Start date" grow onBeforeChange={moveEndDay} />
         <Column style={styles.time}>
           <DateField control={control} name="start_time" label="Start time" mode="time" />
         </Column>
       </Row>
       <Row align="flex-start">
-        <DateField
-          control={control}
-          name="end_day"
-          label="End date"
-          placeholder="Same day"
-          grow
-          onBeforeChange={() => setIsEndDayPicked(true)}
-        />
+        <DateField control={control} name="end_day" label="End date" placeholder="Same day" grow />
         <Column style={styles.time}>
           <DateField control={control} name="end_time" label="End time" mode="time" />
         </Column>
