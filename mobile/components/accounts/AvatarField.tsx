@@ -30,7 +30,7 @@ export function AvatarField({ handle, draft }: { handle: string; draft: PhotoDra
             icon="camera-outline"
             label={photo ? "Change photo" : "Add photo"}
             busy={isUploading}
-            onPress={() => void draft.pick()}
+            onPress={() => draft.pick()}
           />
           {photo?.failure && (
             <Button kind="danger" size="pill" label="Retry" onPress={() => draft.retry(photo.id)} />

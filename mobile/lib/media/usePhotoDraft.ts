@@ -1,7 +1,7 @@
 import { getServices, type PhotoFile } from "@context/services";
 import { countOf } from "@domain/values/numbers";
 import { Refusal } from "@utils/Refusal";
-import { isEqual, noop } from "es-toolkit";
+import { delay, difference, isEqual, noop } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import type { ImagePickerAsset } from "expo-image-picker";
 import { useEffect, useState } from "react";
@@ -9,6 +9,9 @@ import { createStore, useStore, type StoreApi } from "zustand";
 import { describeProblem } from "../data/problems";
 import { requireOnline } from "../data/request";
 import { pickPhotos, preparePhoto } from "./pickPhotos";
+
+const PICK_TIMEOUT_MS = 15_000;
+const PICK_TIMEOUT_MESSAGE = "Your photos are still loading. Wait for them, or save again to leave them out.";
 
 export interface DraftPhoto {
   id: string;
@@ -29,11 +32,11 @@ export interface PhotoDraft {
   /** One message for each rejected asset of the latest pick. */
   pickErrors: string[];
   permissionDenied: boolean;
-  pick(): Promise<void>;
+  pick(): void;
   retry(id: string): void;
   remove(id: string): void;
   move(id: string, position: number): void;
-  /** Retries failed uploads, awaits all uploads and returns the URLs in order. Throws if an upload fails. */
+  /** Retries failed uploads, awaits all uploads and returns the URLs in order. Throws if a photo fails. */
   finish(): Promise<string[]>;
   /** Deletes the uploads that `finish` has not returned. */
   abandon(): void;
@@ -43,7 +46,7 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
   const { media } = getServices();
   const unreferencedUrls = new Set<string>();
   let pendingWork: Promise<unknown> = Promise.resolve();
-  let latestPick: Promise<void> = Promise.resolve();
+  let pendingPicks: Promise<unknown> = Promise.resolve();
 
   return createStore<PhotoDraft>((set, get) => {
     const setPhotos = (photos: DraftPhoto[]): void =>
@@ -113,6 +116,13 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
       trackWork(addAssets(assets.slice(0, remainingCount)));
     }
 
+    /** The picker closes before it returns its assets, which it may first download from the cloud. */
+    async function waitForPicks(): Promise<void> {
+      const result = await Promise.race([pendingPicks, delay(PICK_TIMEOUT_MS).then(() => "timeout")]);
+      pendingPicks = Promise.resolve();
+      if (result === "timeout") throw new Refusal(PICK_TIMEOUT_MESSAGE);
+    }
+
     return {
       photos: savedUrls.map((url) => ({ id: url, url })),
       limit,
@@ -121,8 +131,7 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
       permissionDenied: false,
 
       pick() {
-        latestPick = pickAssets();
-        return latestPick;
+        pendingPicks = Promise.all([pendingPicks, pickAssets()]);
       },
       retry: (id) => trackWork(uploadPhoto(id)),
       remove: (id) => setPhotos(getOtherPhotos(id)),
@@ -131,10 +140,12 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
         if (photo) setPhotos([...others.slice(0, position), photo, ...others.slice(position)]);
       },
       async finish() {
-        // The picker closes before it returns its assets, which it may first download from the cloud.
-        await latestPick;
+        const shownErrors = get().pickErrors;
+        await waitForPicks();
         for (const { id, failure } of get().photos) if (failure) get().retry(id);
         await pendingWork;
+        const [newError] = difference(get().pickErrors, shownErrors);
+        if (newError) throw new Refusal(newError);
         const urls = get().photos.map(({ url, failure }) => {
           if (!url) throw new Refusal(failure ?? "A photo is still uploading.");
           return url;

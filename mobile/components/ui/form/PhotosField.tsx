@@ -58,7 +58,7 @@ export function PhotosField({
         ))}
         {photos.length < limit && (
           <View style={photos.length > 0 ? styles.cell : [styles.wholeRow, hasCover && styles.coverRow]}>
-            <Tap aria-label={addLabel} style={styles.add} onPress={() => void draft.pick()}>
+            <Tap aria-label={addLabel} style={styles.add} onPress={() => draft.pick()}>
               <Icon name="camera-plus-outline" size={24} tone="blue" />
               <Text variant="detailStrong" tone="blue">
                 {addLabel}
