@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Problem } from "../Notice";
 import { PushedHeader, Screen, type HeaderProps } from "../Screen";
 import { StickyBottomBar } from "../StickyBottomBar";
+import { FormFields } from "./FormFields";
 import type { Exit } from "./useExit";
 
 interface Props extends HeaderProps {
@@ -12,12 +13,21 @@ interface Props extends HeaderProps {
   header?: ReactNode;
   exit?: Exit;
   problem: string | null;
+  isSaving?: boolean;
   /** The save button. It rides above the keyboard. */
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function FormScreen({ header, exit, problem, footer, children, ...titles }: Props): ReactElement {
+export function FormScreen({
+  header,
+  exit,
+  problem,
+  isSaving,
+  footer,
+  children,
+  ...titles
+}: Props): ReactElement {
   const [barHeight, setBarHeight] = useState(0);
   return (
     <Screen>
@@ -27,7 +37,7 @@ export function FormScreen({ header, exit, problem, footer, children, ...titles 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >
-        {children}
+        <FormFields isSaving={isSaving}>{children}</FormFields>
       </KeyboardAwareScrollView>
       <StickyBottomBar onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
         <Problem message={problem} />
@@ -39,5 +49,5 @@ export function FormScreen({ header, exit, problem, footer, children, ...titles 
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 16, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 24 },
+  fields: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 24 },
 });

@@ -3,6 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { Problem } from "../Notice";
 import { Sheet, type SheetProps } from "../Sheet";
 import { DiscardSheet } from "./DiscardSheet";
+import { FormFields } from "./FormFields";
 import type { Form } from "./useForm";
 
 interface Props extends SheetProps {
@@ -27,7 +28,7 @@ export function FormSheet({ form, footer, onClose, children, ...sheet }: Props):
   );
   return (
     <Sheet {...sheet} footer={bottom} onClose={requestClose}>
-      {children}
+      <FormFields isSaving={form.saving}>{children}</FormFields>
     </Sheet>
   );
 }
