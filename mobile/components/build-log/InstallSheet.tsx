@@ -5,8 +5,7 @@ import type { Day } from "@domain/values/days";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { useBuildLog } from "@lib/build-log/log";
 import { addRecord } from "@lib/build-log/records";
-import { readPart } from "@lib/discovery/part";
-import { Refusal } from "@utils/Refusal";
+import { readCurrentPart } from "@lib/catalog/readCurrentPart";
 import { toastDone } from "@utils/toast";
 import type { ReactElement } from "react";
 import { z } from "zod";
@@ -54,11 +53,7 @@ export function InstallSheet({
 
   const createSubmitHandler = (another: boolean): (() => void) =>
     form.submit(async ({ install }) => {
-      // The rules reject a record whose copy of `part` predates its review.
-      const currentPart = part.status === "pending" ? await readPart(part.id) : part;
-      if (!currentPart)
-        throw new Refusal("This part is now in the catalog under another name. Search for it again.");
-      await addRecord(vehicle, id, getPartFields(currentPart), install);
+      await addRecord(vehicle, id, getPartFields(await readCurrentPart(part)), install);
       toastDone(`${install.state === "planned" ? "Planned for" : "Added to"} ${vehicleName(vehicle)}`);
       onAdded({ install, another });
     });

@@ -10,6 +10,7 @@ import type { Part } from "@domain/catalog/part";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import { serverTimestamp } from "firebase/firestore";
+import { readCurrentPart } from "../catalog/readCurrentPart";
 import { commit, docAt } from "../data/firestore";
 import { cacheEntry, getCachedLog } from "./logCache";
 import { readEntry } from "./readLog";
@@ -59,8 +60,8 @@ export async function updateRecord(
 }
 
 /** Links a one-off or rejected record to a catalog part. Its dates, cost, notes and photos are kept. */
-export function matchRecord(record: PartRecord, part: Part): Promise<void> {
-  return updateRecord(record, getPartFields(part));
+export async function matchRecord(record: PartRecord, part: Part): Promise<void> {
+  await updateRecord(record, getPartFields(await readCurrentPart(part)));
 }
 
 /** Unlinks a record from its rejected part, which makes it visible to visitors as a one-off. */

@@ -6,6 +6,7 @@ import type { Part } from "@domain/catalog/part";
 import { partFormSchema, toPartFormValues, type PartFormValues } from "@domain/catalog/partForm";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { addRecord, matchRecord } from "@lib/build-log/records";
+import { readCurrentPart } from "@lib/catalog/readCurrentPart";
 import { submitPart } from "@lib/catalog/submissions";
 import { goBack } from "@utils/navigation";
 import { toastDone } from "@utils/toast";
@@ -68,7 +69,7 @@ export function CustomPartForm({ vehicle, record, initialDetails }: Props): Reac
     if (selection) {
       await (record
         ? matchRecord(record, selection.part)
-        : addRecord(vehicle, recordId, getPartFields(selection.part), install));
+        : addRecord(vehicle, recordId, getPartFields(await readCurrentPart(selection.part)), install));
       return closeForm(`Added to ${vehicleName(vehicle)}`);
     }
     const isStored = await submitPart({
