@@ -30,7 +30,7 @@ async function buildDrafts(vehicle: Vehicle, commentPath: string): Promise<Notif
     readDoc<Profile>(paths.profile(comment.author_id)),
     comment.reply_to_id ? readDoc<Comment>(paths.comment(vehicle.id, comment.reply_to_id)) : null,
   ]);
-  if (!actor) return [];
+  if (!actor || actor.suspended) return [];
 
   const sharedFields = {
     cause: commentPath,
