@@ -10,7 +10,7 @@ import {
   type NotificationDraft,
   type NotificationServices,
 } from "../notifications/sendNotifications";
-import { eachPage } from "../shared/eachPage";
+import { deleteEach, eachPage } from "../shared/eachPage";
 import { collectionAt, readDoc } from "../shared/firestore";
 import { forEachVehicleIdBatch } from "../vehicles/forEachVehicleIdBatch";
 
@@ -79,4 +79,15 @@ export async function announcePublicEvent(services: NotificationServices, eventI
     const follows = collectionAt(paths.follows).where("vehicle_id", "in", vehicleIds);
     return notifyRecipients(services, event, message, { query: follows, uidField: "follower_id" });
   });
+}
+
+/** Deletes the followers' notifications if the event is private, because they contain its invite code. */
+export async function withdrawAnnouncement(eventId: string): Promise<void> {
+  if ((await readDoc<CarEvent>(paths.event(eventId)))?.is_public) return;
+  await deleteEach(
+    collectionAt(paths.notifications)
+      .where("target_id", "==", eventId)
+      .where("kind", "==", "event_new")
+      .select(),
+  );
 }

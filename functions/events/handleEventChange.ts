@@ -4,7 +4,12 @@ import type { NotificationServices } from "../notifications/sendNotifications";
 import { collectionAt, docAt } from "../shared/firestore";
 import { syncField } from "../shared/syncField";
 import type { Change } from "../shared/triggers";
-import { announceCancellation, announcePublicEvent, announceRevision } from "./eventNotifications";
+import {
+  announceCancellation,
+  announcePublicEvent,
+  announceRevision,
+  withdrawAnnouncement,
+} from "./eventNotifications";
 
 function syncAttendanceEndTimes(eventId: string): Promise<void> {
   const attendances = collectionAt(paths.attendances).where("event_id", "==", eventId);
@@ -20,6 +25,8 @@ export async function handleEventChange(
 ): Promise<void> {
   if (!after) return;
   if (after.is_public && !before?.is_public) await announcePublicEvent(services, after.id);
+  // This also follows an announcement, during which the event can have become private.
+  if (after.is_public !== before?.is_public) await withdrawAnnouncement(after.id);
   if (!before) return;
   if (after.status === "cancelled" && before.status !== "cancelled")
     await announceCancellation(services, after);

@@ -3,10 +3,10 @@ import { VIOLATION_LABELS, type Violation } from "@domain/safety/violations";
 import { paths } from "@domain/store/paths";
 import { eraseComment } from "../comments/removeComment";
 import { cancelEvent } from "../events/cancelEvent";
+import { withdrawAnnouncement } from "../events/eventNotifications";
 import { sendNotifications, type NotificationDraft } from "../notifications/sendNotifications";
 import type { ServerServices } from "../services";
-import { deleteEach } from "../shared/eachPage";
-import { collectionAt, docAt } from "../shared/firestore";
+import { docAt } from "../shared/firestore";
 import { deleteVehicle } from "../vehicles/deleteVehicle";
 
 export type RemovalServices = Pick<ServerServices, "media" | "push">;
@@ -20,9 +20,7 @@ async function redactEvent(id: string): Promise<void> {
     spot_name: null,
     is_public: false,
   });
-  await deleteEach(
-    collectionAt(paths.notifications).where("target_id", "==", id).where("kind", "==", "event_new").select(),
-  );
+  await withdrawAnnouncement(id);
 }
 
 async function eraseTarget({ media }: RemovalServices, { target, owner_id }: Report): Promise<unknown> {

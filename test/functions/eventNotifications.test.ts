@@ -133,6 +133,14 @@ describe("followers of the host's vehicles", () => {
     expect(await readRecipientIds(event.id)).toEqual([]);
   });
 
+  test("lose their notification when the event becomes private", async () => {
+    const { host, followerIds } = await createFollowedHost();
+    const event = await storeEvent(host);
+    await expect.poll(() => readRecipientIds(event.id)).toEqual(followerIds);
+    await editEvent(event, { is_public: false });
+    await expect.poll(() => readRecipientIds(event.id)).toEqual([]);
+  });
+
   test("are not notified if the event became private before the trigger ran", async () => {
     const { host } = await createFollowedHost();
     const event = await storeEvent(host, { is_public: false });
