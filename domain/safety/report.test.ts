@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { groupReports, reportFormSchema, type Report } from "./report";
+import { getReportedVersions, groupReports, reportFormSchema, type Report } from "./report";
 
 const reportsArbitrary = fc
   .array(fc.constantFrom("vehicles/a", "events/b", "profiles/c"))
@@ -25,6 +25,12 @@ test("a group holds every report about its target", () => {
       }
     }),
   );
+});
+
+test("getReportedVersions returns each distinct content once", () => {
+  const reports = ["Mild", "Abusive", "Mild"].map((text) => ({ target_path: "profiles/a", text }) as Report);
+  const [group] = groupReports(reports);
+  expect(getReportedVersions(group).map(({ text }) => text)).toEqual(["Mild", "Abusive"]);
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit";
 import { z } from "zod";
 import { idSchema, type Instant } from "../store/documents";
 import { paths } from "../store/paths";
@@ -85,4 +86,9 @@ export function groupReports(reports: Report[]): ReportGroup[] {
     else groupsByTarget.set(report.target_path, { ...report, reports: [report] });
   }
   return [...groupsByTarget.values()];
+}
+
+/** Returns the first report of each version of the target, which its owner can edit between two reports. */
+export function getReportedVersions({ reports }: ReportGroup): Report[] {
+  return uniqBy(reports, ({ title, text, photo_urls }) => JSON.stringify([title, text, photo_urls]));
 }

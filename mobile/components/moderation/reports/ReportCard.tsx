@@ -1,7 +1,13 @@
 import { RADIUS, TAP_SIZE } from "@constants/layout";
 import { REPORT_TARGET_STYLES } from "@constants/reports";
 import { themedStyles } from "@context/theme";
-import { getTargetRoute, REPORT_REASON_LABELS, type Report, type ReportGroup } from "@domain/safety/report";
+import {
+  getReportedVersions,
+  getTargetRoute,
+  REPORT_REASON_LABELS,
+  type Report,
+  type ReportGroup,
+} from "@domain/safety/report";
 import { useAction } from "@lib/data/useAction";
 import { dismissReports } from "@lib/moderation/reportQueue";
 import { capitalize, compact, countBy, uniq } from "es-toolkit";
@@ -43,12 +49,14 @@ function TargetLink({ report }: { report: Report }): ReactElement {
   );
 }
 
-/** The target's text and photos at the time of the report. */
-function ContentSnapshot({ report: { text, photo_urls } }: { report: Report }): ReactElement | null {
+/** The target's content at the time of `report`. */
+function ContentSnapshot({ report, showTitle }: { report: Report; showTitle: boolean }): ReactElement | null {
   const styles = useStyles();
-  if (text === null && photo_urls.length === 0) return null;
+  const { title, text, photo_urls } = report;
+  if (!showTitle && text === null && photo_urls.length === 0) return null;
   return (
     <Column gap={10} style={styles.snapshot}>
+      {showTitle && <Text variant="strong">{title}</Text>}
       {photo_urls.length > 0 && (
         <Row wrap gap={6}>
           {photo_urls.map((url) => (
@@ -100,7 +108,9 @@ export function ReportCard({ group, onEnforce }: Props): ReactElement {
   return (
     <Card role="group" aria-label={label} gap={10}>
       <TargetLink report={group} />
-      <ContentSnapshot report={group} />
+      {getReportedVersions(group).map((report) => (
+        <ContentSnapshot key={report.id} report={report} showTitle={report.title !== group.title} />
+      ))}
       <ReportReasons reports={group.reports} />
       <ReportActions group={group} onEnforce={onEnforce} />
     </Card>
