@@ -1,10 +1,11 @@
 import { readFile } from "node:fs/promises";
 import { paths } from "@domain/store/paths";
 import { readDoc } from "../support/admin";
-import { expect, test } from "../support/browser";
+import { expect, goOffline, test } from "../support/browser";
 import { buildProfile, buildProfiles } from "../support/eventFixtures";
 import { storeAttendees, storeEvent } from "../support/events";
-import { getButton, getTextField } from "../support/locators";
+import { readDeviceStorage } from "../support/faults";
+import { getButton, getTextField, openTab } from "../support/locators";
 import { makeMember } from "../support/members";
 
 test("acceptance check 7: plate privacy", async ({ signIn }) => {
@@ -86,4 +87,17 @@ test("a member saves an event's calendar file", async ({ signIn }) => {
   const download = page.waitForEvent("download");
   await getButton(page, "Share calendar file").click();
   expect(await readFile(await (await download).path(), "utf8")).toContain(`UID:${event.id}@wrenchfolio`);
+});
+
+test("an event that was joined by its link is listed offline", async ({ signIn }) => {
+  const event = await storeEvent(buildProfile(), { title: "Garage Night", is_public: false });
+  const page = await signIn(await makeMember(), `/events/${event.id}`);
+  await getButton(page, "Join").click();
+  await expect.poll(() => readDeviceStorage(page)).toContain(event.title);
+
+  await goOffline(page);
+  await page.goto("/events");
+  await openTab(page, "Mine");
+
+  await expect(page.getByText(event.title)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import type { Coordinates } from "@domain/events/geo";
+import { cancelEvent } from "@functions/events/cancelEvent";
 import type { Page } from "@playwright/test";
 import { expect, goOffline, test } from "../support/browser";
 import { buildProfile, getDestination, getTimesInDays } from "../support/eventFixtures";
@@ -11,6 +12,7 @@ const ATLANTA = { lat: 33.749, lng: -84.388 };
 const ST_LOUIS = { lat: 38.6273, lng: -90.1979 };
 const DALLAS = { lat: 32.7831, lng: -96.8067 };
 const BOSTON = { lat: 42.3584, lng: -71.0598 };
+const MIAMI = { lat: 25.7743, lng: -80.1937 };
 
 function grantLocation({ lat, lng }: Coordinates) {
   return { geolocation: { latitude: lat, longitude: lng }, permissions: ["geolocation"] };
@@ -101,4 +103,18 @@ test("after a cold start offline, the last results open and joining is refused",
   await getEventCard(page, event).click();
   await getButton(page, "Join").click();
   await expect(page.getByText("You're offline — try again")).toBeVisible();
+});
+
+test("the list drops an event whose screen showed it as cancelled", async ({ signIn }) => {
+  const event = await storeEventNear(MIAMI, 5);
+  const page = await signIn(await makeMember(), "/events", grantLocation(MIAMI));
+  await selectNearMe(page);
+  await expect(getEventCard(page, event)).toContainText("5 mi");
+  await cancelEvent(event.id);
+
+  await getEventCard(page, event).click();
+  await expect(page.getByText("This event was cancelled.")).toBeVisible();
+  await getButton(page, "Back").click();
+
+  await expect(page.getByText("No events here yet")).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { uniqBy } from "es-toolkit";
 import { useMemo } from "react";
 import type { Page } from "./firestore";
 import { isDenied } from "./problems";
+import { queryClient } from "./queryClient";
 
 /** What a screen needs to know of anything that it loads. A `useQuery` result is one. */
 export interface Loadable<Data> {
@@ -28,20 +29,40 @@ interface PagingOptions {
   placeholderData?: typeof keepPreviousData;
 }
 
-/** The loaded pages of a list, for a caller that needs more of a page than its items. */
-export function usePageQuery<LoadedPage extends { readNext?: () => Promise<LoadedPage> }>(
+type PageReader<LoadedPage> = () => Promise<LoadedPage>;
+
+interface PageQuery<LoadedPage> {
+  queryKey: QueryKey;
+  queryFn(context: { pageParam: PageReader<LoadedPage> | null }): Promise<LoadedPage>;
+  initialPageParam: PageReader<LoadedPage> | null;
+  getNextPageParam(page: LoadedPage): PageReader<LoadedPage> | undefined;
+}
+
+function createPageQuery<LoadedPage extends { readNext?: PageReader<LoadedPage> }>(
   queryKey: QueryKey,
-  readFirst: () => Promise<LoadedPage>,
+  readFirst: PageReader<LoadedPage>,
+): PageQuery<LoadedPage> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => (pageParam ?? readFirst)(),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.readNext,
+  };
+}
+
+/** Loads a list of `usePages` that no screen shows, unless its cached copy is fresh. */
+export function prefetchPages<Item>(queryKey: QueryKey, readFirst: PageReader<Page<Item>>): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(createPageQuery(queryKey, readFirst));
+}
+
+/** The loaded pages of a list, for a caller that needs more of a page than its items. */
+export function usePageQuery<LoadedPage extends { readNext?: PageReader<LoadedPage> }>(
+  queryKey: QueryKey,
+  readFirst: PageReader<LoadedPage>,
   options: PagingOptions,
 ): Paged<LoadedPage> & { isPlaceholderData: boolean } {
   const { data, error, refetch, hasNextPage, fetchNextPage, isRefetching, isPlaceholderData } =
-    useInfiniteQuery({
-      ...options,
-      queryKey,
-      queryFn: ({ pageParam }) => (pageParam ?? readFirst)(),
-      initialPageParam: null as (() => Promise<LoadedPage>) | null,
-      getNextPageParam: (page: LoadedPage) => page.readNext,
-    });
+    useInfiniteQuery({ ...options, ...createPageQuery(queryKey, readFirst) });
   const loadNextPage = async (): Promise<void> => {
     // During a refetch, `fetchNextPage` would only wait for it and load nothing.
     if (isRefetching) await refetch({ cancelRefetch: false });

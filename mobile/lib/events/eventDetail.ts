@@ -7,10 +7,21 @@ import { useQuery, type FetchQueryOptions, type QueryKey } from "@tanstack/react
 import { readDoc } from "../data/firestore";
 import type { Loadable } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
-import { findListedEvent, invalidateEventLists } from "./eventLists";
+import { findListedEvent, invalidateEventLists, prefetchUpcomingEvents } from "./eventLists";
 import { discardReminder, syncReminders } from "./reminders";
 
 const DETAILS_KEY = ["event"];
+
+/** The fields that decide how a list shows an event. `revision` stands for its time and place. */
+const LISTED_FIELDS = [
+  "title",
+  "type",
+  "revision",
+  "status",
+  "is_public",
+  "capacity",
+  "attendee_count",
+] as const;
 
 /** The signed-in member's relation to an event. */
 export type EventRole = "host" | "attendee" | "removed" | "visitor";
@@ -46,6 +57,11 @@ function updateReminder({ event, role }: EventDetail): void {
   void (isParticipant(role) ? syncReminders([event]) : discardReminder(event.id));
 }
 
+function isListedCopyOutdated(event: CarEvent): boolean {
+  const listed = findListedEvent(event.id);
+  return listed !== undefined && LISTED_FIELDS.some((field) => listed[field] !== event[field]);
+}
+
 async function readEventDetail(eventId: string, uid: string): Promise<EventDetail | null> {
   if (!idSchema.safeParse(eventId).success) return null;
   const [event, attendance, removal] = await Promise.all([
@@ -54,6 +70,7 @@ async function readEventDetail(eventId: string, uid: string): Promise<EventDetai
     readDoc(paths.removal(eventId, uid)),
   ]);
   if (!event) return null;
+  if (isListedCopyOutdated(event)) invalidateEventLists();
   const role = getRole(event, uid, { isAttending: attendance !== null, isRemoved: removal !== null });
   updateReminder({ event, role });
   return { event, role };
@@ -82,6 +99,7 @@ export function cacheEventDetail(detail: EventDetail): void {
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, detail);
   invalidateEventLists();
+  void prefetchUpcomingEvents(detail.role === "host" ? "host" : "attendee");
   updateReminder(detail);
 }
 

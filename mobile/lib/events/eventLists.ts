@@ -11,11 +11,11 @@ import { DEFAULT_FILTER, type EventFilter, type SearchArea, type SearchCircle } 
 import type { Call } from "@domain/store/calls";
 import { PAGE_SIZE } from "@domain/store/documents";
 import { today } from "@domain/values/days";
-import { skipToken, useQuery, type InfiniteData } from "@tanstack/react-query";
+import { skipToken, useQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import { useEffect } from "react";
 import type { Page } from "../data/firestore";
-import { usePages, type Paged } from "../data/loadable";
+import { prefetchPages, usePages, type Paged } from "../data/loadable";
 import { mirroredKey } from "../data/mirror";
 import { queryClient } from "../data/queryClient";
 import { callFunction, sendRead } from "../data/request";
@@ -73,13 +73,28 @@ export function useEventResults(filter: EventFilter, circle: SearchCircle | null
   return { ...results, data: useVisibleItems(events ?? savedEvents, "host_id") };
 }
 
+function getOwnEventsKey({ role, period }: OwnEventsQuery): QueryKey {
+  return [...OWN_EVENTS_KEY, role, period];
+}
+
+async function readOwnEvents(query: OwnEventsQuery): Promise<Page<ListedEvent>> {
+  const page = await readEventPage(listOwnEventsCall, query);
+  void syncReminders(page.items);
+  return page;
+}
+
+/** Updates the offline copy of the member's upcoming events. */
+export async function prefetchUpcomingEvents(role: OwnEventsQuery["role"]): Promise<void> {
+  const query: OwnEventsQuery = { role, period: "upcoming" };
+  const queryKey = getOwnEventsKey(query);
+  // A read in progress can predate the caller's write.
+  await queryClient.cancelQueries({ queryKey, type: "inactive" });
+  await prefetchPages(queryKey, () => readOwnEvents(query));
+}
+
 /** Returns the events that the member attends or hosts, private ones included. */
 export function useOwnEvents(query: OwnEventsQuery): Paged<ListedEvent> {
-  const events = usePages([...OWN_EVENTS_KEY, query.role, query.period], async () => {
-    const page = await readEventPage(listOwnEventsCall, query);
-    void syncReminders(page.items);
-    return page;
-  });
+  const events = usePages(getOwnEventsKey(query), () => readOwnEvents(query));
   return { ...events, data: useVisibleItems(events.data, "host_id") };
 }
 
