@@ -168,3 +168,14 @@ test("a part's page lists the builds that run it and adds it to the user's plan"
     { part_id: part.id, state: "planned" },
   ]);
 });
+
+test("a part's page lists the user's build once the part is added to it", async ({ signIn }) => {
+  const [member, part] = await Promise.all([makeMember(), makePart()]);
+  await makeVehicle(member);
+  const page = await signIn(member, `/parts/${part.id}`);
+
+  await getButton(page, "Add to my build").click();
+  await getButton(page, "Add").click();
+
+  await expect(getLink(page, member.handle)).toBeVisible();
+});

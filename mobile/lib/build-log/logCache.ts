@@ -4,6 +4,7 @@ import { getChangedEntries, type BuildTotals } from "@domain/build-log/totals";
 import { paths } from "@domain/store/paths";
 import type { Vehicle } from "@domain/vehicles/vehicle";
 import type { QueryKey } from "@tanstack/react-query";
+import { pick } from "es-toolkit";
 import { readDoc } from "../data/firestore";
 import { mirroredKey, mirrorRestored } from "../data/mirror";
 import { amendQuery, queryClient, showEarly } from "../data/queryClient";
@@ -35,13 +36,23 @@ async function readCurrentLog(vehicleId: string, totals: BuildTotals | null): Pr
   return updates.reduce(applyEntryUpdate, cachedLog);
 }
 
+/** Updates the fields of the cached vehicle that the server derives from the public entries of its log. */
+async function refreshPublicFigures(vehicleId: string): Promise<void> {
+  const vehicle = await readDoc<Vehicle>(paths.vehicle(vehicleId));
+  if (vehicle)
+    updateCachedVehicle(vehicleId, pick(vehicle, ["part_count", "part_ids", "activity", "activity_at"]));
+}
+
 async function syncLog({ id, owner_id }: Vehicle): Promise<BuildLog> {
   await mirrorRestored();
   // Read before the entries, so that the log is at least as new as the revision it is stored with.
   const totals = await readDoc<BuildTotals>(paths.totals(owner_id, id));
-  const log = await readCurrentLog(id, totals);
+  const revision = totals?.revision ?? 0;
+  const cachedLog = getCachedLog(id);
+  const hasNewRevision = cachedLog !== undefined && revision > cachedLog.revision;
+  const [log] = await Promise.all([readCurrentLog(id, totals), hasNewRevision && refreshPublicFigures(id)]);
   updateCachedVehicle(id, getMilestoneFigures(log.milestones));
-  return { ...log, revision: totals?.revision ?? 0 };
+  return { ...log, revision };
 }
 
 export function createOwnerLogQuery(vehicle: Vehicle): LogQuery {

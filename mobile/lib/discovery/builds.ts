@@ -10,6 +10,7 @@ import { useEffect, useEffectEvent } from "react";
 import type { Page } from "../data/firestore";
 import { usePages, type Paged } from "../data/loadable";
 import { queryClient } from "../data/queryClient";
+import { useGarage } from "../vehicles/garage";
 import { BUILD_LIST_KEY, FOLLOWED_LIST_KEY } from "./buildCache";
 import {
   countBuildsByPart,
@@ -55,10 +56,14 @@ export function useSimilarBuilds(vehicle: Vehicle): BuildSummary[] {
 }
 
 export function useBuildsByPart(partId: string): Paged<BuildSummary> & { totalCount: number | undefined } {
-  const list = useBuildList([...BUILD_LIST_KEY, "part", partId], () => readBuildsByPart(partId));
+  // Part of both keys, so that they reload when the member adds this part to a build.
+  const ownBuildCount = useGarage().data?.filter(({ part_ids }) => part_ids.includes(partId)).length ?? 0;
+  const list = useBuildList([...BUILD_LIST_KEY, "part", partId, ownBuildCount], () =>
+    readBuildsByPart(partId),
+  );
   const hasMore = list.loadMore !== undefined;
   const serverCount = useQuery({
-    queryKey: ["part-build-count", partId],
+    queryKey: ["part-build-count", partId, ownBuildCount],
     queryFn: () => countBuildsByPart(partId),
     enabled: hasMore,
     gcTime: 0,
