@@ -1,5 +1,6 @@
 import type { Notification } from "@domain/notifications/notification";
 import { noop } from "es-toolkit";
+import { invalidateOwnProfile } from "../accounts/ownProfile";
 import { invalidateCatalog } from "../catalog/cache";
 import { revalidateEvents } from "../events/revalidateEvents";
 import { invalidateGarage } from "../vehicles/garage";
@@ -22,6 +23,7 @@ export function revalidateTarget({ kind, user_id, target_id }: Notification): vo
       revalidateEvents(user_id);
       break;
     case "content_removed":
+      void invalidateOwnProfile(user_id);
       invalidateGarage();
       revalidateEvents(user_id);
       break;
