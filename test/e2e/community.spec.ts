@@ -1,9 +1,11 @@
+import { PAGE_SIZE } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { sendNotifications } from "@functions/notifications/sendNotifications";
 import type { Page } from "@playwright/test";
-import { readDoc } from "../support/admin";
+import { range } from "es-toolkit";
+import { docAt, readDoc } from "../support/admin";
 import { expect, goOffline, goOnline, test } from "../support/browser";
-import { buildNotificationDraft, createComment, createFollow } from "../support/community";
+import { buildNotificationDraft, createComment, createFollow, readNotifications } from "../support/community";
 import { getButton, getTextField } from "../support/locators";
 import { makeMember } from "../support/members";
 import { createJpegFiles } from "../support/vehicleForm";
@@ -75,6 +77,22 @@ test("a notification says that its target is gone, and Mark all read clears the 
   await getButton(page, "Mark all read").click();
   await expect(page.getByRole("tab", { name: "Notifications", exact: true })).toBeVisible();
   await expect(page.getByRole("link", { name: "Unread" })).toHaveCount(0);
+});
+
+test("an unread notification is listed first although a page of read ones is newer", async ({ signIn }) => {
+  const member = await makeMember();
+  await sendNotifications({}, [buildNotificationDraft(member, { subject: "Tow hook" })]);
+  await sendNotifications(
+    {},
+    range(PAGE_SIZE).map(() => buildNotificationDraft(member)),
+  );
+  for (const { id, subject } of await readNotifications(member)) {
+    await docAt(paths.notification(id)).update({ read: subject !== "Tow hook" });
+  }
+
+  const page = await signIn(member, "/notifications");
+
+  await expect(page.getByRole("link", { name: /Unread.*Tow hook/ })).toBeInViewport();
 });
 
 test("a device with permission receives pushes until sign-out clears its token", async ({ signIn }) => {

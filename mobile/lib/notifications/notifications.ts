@@ -5,7 +5,7 @@ import type { Notification } from "@domain/notifications/notification";
 import { PAGE_SIZE, type Instant } from "@domain/store/documents";
 import { paths } from "@domain/store/paths";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { noop } from "es-toolkit";
+import { noop, unionBy } from "es-toolkit";
 import {
   limit,
   orderBy,
@@ -15,7 +15,7 @@ import {
   type QueryConstraint,
   type Unsubscribe,
 } from "firebase/firestore";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { collectionAt, commit, docAt } from "../data/firestore";
 import { listenToQuery, parseSnapshot } from "../data/listenToQuery";
 import type { Paged } from "../data/loadable";
@@ -29,9 +29,15 @@ import { revalidateTarget } from "./revalidateTarget";
 const MAX_BADGE_COUNT = 9;
 
 const OFFLINE_COPY_KEY = mirroredKey("browsing", "notifications");
+const UNREAD_KEY = "unread-notifications";
 
 function queryNotifications(uid: string, ...constraints: QueryConstraint[]): Query {
   return query(collectionAt(paths.notifications), where("user_id", "==", uid), ...constraints);
+}
+
+/** Returns the newest unread notifications, which `listenToUnread` supplies. */
+function useNewestUnread(uid: string): Notification[] | undefined {
+  return useQuery<Notification[]>({ queryKey: [UNREAD_KEY, uid], queryFn: skipToken }).data;
 }
 
 /** Returns the user's notifications, live and newest first. The first page is also readable offline. */
@@ -46,11 +52,18 @@ export function useNotifications(): Paged<Notification> {
     if (live.data) queryClient.setQueryData(OFFLINE_COPY_KEY, live.data.slice(0, PAGE_SIZE));
   }, [live.data]);
 
-  return { ...live, data: useVisibleItems(live.data ?? offlineCopy.data, "actor_id") };
+  // The badge also counts unread notifications that are older than the loaded pages.
+  const unread = useNewestUnread(uid);
+  const notifications = useMemo(
+    () => live.data && unionBy(live.data, unread ?? [], ({ id }) => id),
+    [live.data, unread],
+  );
+
+  return { ...live, data: useVisibleItems(notifications ?? offlineCopy.data, "actor_id") };
 }
 
-/** Reports the unread count, and revalidates the target of each notification that arrives after the first result. */
-function listenToUnread(uid: string, onCount: (unreadCount: number) => void): Unsubscribe {
+/** Caches the newest unread notifications, and revalidates the target of each that arrives after the first result. */
+function listenToUnread(uid: string): Unsubscribe {
   let latestCreatedAt: Instant | undefined;
   return listenToQuery(
     queryNotifications(
@@ -61,7 +74,7 @@ function listenToUnread(uid: string, onCount: (unreadCount: number) => void): Un
     ),
     (snapshots) => {
       const unread = snapshots.map(parseSnapshot<Notification>);
-      onCount(unread.length);
+      queryClient.setQueryData([UNREAD_KEY, uid], unread);
       for (const notification of unread) {
         if (latestCreatedAt !== undefined && notification.created_at > latestCreatedAt)
           revalidateTarget(notification);
@@ -76,9 +89,9 @@ function listenToUnread(uid: string, onCount: (unreadCount: number) => void): Un
 /** Returns the unread count as badge text, or undefined when it is zero. */
 export function useUnreadBadge(): string | undefined {
   const uid = useMe().id;
-  const [unreadCount, setUnreadCount] = useState(0);
+  const unreadCount = useNewestUnread(uid)?.length ?? 0;
 
-  useEffect(() => listenToUnread(uid, setUnreadCount), [uid]);
+  useEffect(() => listenToUnread(uid), [uid]);
 
   if (unreadCount === 0) return undefined;
   return unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount);
