@@ -1,8 +1,10 @@
 import { CARD_PADDING } from "@constants/layout";
 import type { ProfileSummary } from "@domain/accounts/profile";
+import type { FollowableBuild } from "@domain/discovery/build";
 import { useSearchResults } from "@lib/discovery/search";
+import type { FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { EmptyState } from "../ui/EmptyState";
 import { Icon } from "../ui/Icon";
@@ -31,6 +33,8 @@ function PersonRow({ person: { handle, avatar_url } }: { person: ProfileSummary 
 export function SearchResults({ searchText }: { searchText: string }): ReactElement {
   const { builds, people } = useSearchResults(searchText);
   const hasPeople = people.length > 0;
+  const listRef = useRef<FlashListRef<FollowableBuild>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 
   const header = (
     <Column gap={16} style={styles.header}>
@@ -59,6 +63,7 @@ export function SearchResults({ searchText }: { searchText: string }): ReactElem
   );
   return (
     <List
+      ref={listRef}
       source={builds}
       header={header}
       empty={empty}
