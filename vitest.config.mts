@@ -17,19 +17,23 @@ const firestoreBrowserEntry = resolve(
   firestorePackage.browser,
 );
 
-const createEmulatorProject = (name: string) => ({
+const WEB_CHANNEL_OPTIONS = {
+  alias: { "@firebase/firestore": firestoreBrowserEntry },
+  // An alias applies only to the imports of inlined modules.
+  server: { deps: { inline: [/firebase\/firestore/] } },
+  setupFiles: ["test/support/configureWebChannel.ts"],
+};
+
+const createEmulatorProject = (name: string, options = {}) => ({
   extends: true as const,
   test: {
     name,
-    alias: { "@firebase/firestore": firestoreBrowserEntry },
-    // An alias applies only to the imports of inlined modules.
-    server: { deps: { inline: [/firebase\/(compat\/)?firestore/, "@firebase/rules-unit-testing"] } },
-    setupFiles: ["test/support/configureWebChannel.ts"],
     include: [`test/${name}/**/*.test.ts`],
     // The emulator runs one function at a time, so a trigger can wait behind hundreds from another file.
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 50_000 } },
+    ...options,
   },
 });
 
@@ -49,8 +53,9 @@ export default defineConfig({
           testTimeout: 30_000,
         },
       },
+      // These tests open over a thousand clients, and the emulator keeps a thread for each WebChannel session.
       createEmulatorProject("rules"),
-      createEmulatorProject("functions"),
+      createEmulatorProject("functions", WEB_CHANNEL_OPTIONS),
       createEmulatorProject("release"),
     ],
   },

@@ -22,8 +22,8 @@ beforeAll(async () => {
   // The SDK logs every refused write.
   setLogLevel("silent");
   environment = await initializeTestEnvironment({
-    // No function listens to this project, so its documents stay as a test wrote them.
-    projectId: `${PROJECT_ID}-rules`,
+    // Neither a function nor another worker writes to this project, so no write overlaps a test's reads.
+    projectId: `${PROJECT_ID}-rules-${process.env.VITEST_POOL_ID}`,
     firestore: {
       host: LOOPBACK,
       port: stack.ports.firestore,
