@@ -20,3 +20,10 @@ test.each([
 test("listEras is newest first", () => {
   expect(listEras(1971)).toEqual([1970, 1960, 1950, 1940]);
 });
+
+test.each([
+  ["Cougar", "merc:cougar"],
+  ["190E", "mercedesbenz:190e"],
+])("the model key of a Merc %s is %s", (model, expected) => {
+  expect(buildModelKey({ make: "Merc", model })).toBe(expected);
+});

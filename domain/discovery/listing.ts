@@ -1,5 +1,5 @@
 import { fold, squash } from "../values/text";
-import { spellMake } from "../vehicles/makes";
+import { spellMakeOfModel } from "../vehicles/makes";
 import type { Vehicle } from "../vehicles/vehicle";
 import { buildSearchKeys, type SearchableFields } from "./search";
 
@@ -16,13 +16,13 @@ export interface Listing {
   search_keys: Record<string, true>;
 }
 
-export function buildMakeKey(make: string): string {
-  return squash(spellMake(make)) || fold(make);
+export function buildMakeKey(make: string, model = ""): string {
+  return squash(spellMakeOfModel(make, model)) || fold(make);
 }
 
 /** The same for every spelling of one model: "Chevy C-10" and "chevrolet c10". */
 export function buildModelKey({ make, model }: Pick<Vehicle, "make" | "model">): string {
-  return `${buildMakeKey(make)}:${squash(model) || fold(model)}`;
+  return `${buildMakeKey(make, model)}:${squash(model) || fold(model)}`;
 }
 
 export function getEra(year: number): Era {
@@ -41,7 +41,7 @@ export function formatEra(era: Era): string {
 
 export function buildListing(vehicle: SearchableFields): Listing {
   return {
-    make_key: buildMakeKey(vehicle.make),
+    make_key: buildMakeKey(vehicle.make, vehicle.model),
     model_key: buildModelKey(vehicle),
     era: getEra(vehicle.year),
     search_keys: Object.fromEntries(buildSearchKeys(vehicle).map((key) => [key, true])),

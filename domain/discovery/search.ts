@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 import { HANDLE_LENGTH } from "../accounts/profile";
 import { listTokenPrefixes, squash, tokenizeName } from "../values/text";
-import { spellMake } from "../vehicles/makes";
+import { spellMakeOfModel } from "../vehicles/makes";
 import modelsByMake from "../vehicles/modelsByMake.json";
 import type { Vehicle } from "../vehicles/vehicle";
 
@@ -48,7 +48,7 @@ export function buildSearchKeys({
   nickname,
   owner_handle,
 }: SearchableFields): string[] {
-  const canonicalMake = spellMake(make);
+  const canonicalMake = spellMakeOfModel(make, model);
   const names = [make, canonicalMake, ...(ALIASES_BY_MAKE.get(canonicalMake) ?? []), model, trim, nickname];
   return uniq([
     ...buildYearKeys(year),
