@@ -151,6 +151,7 @@ test.each([
   ["keeps an end that was chosen before any start", "", "2027-01-31", "2027-01-31"],
   ["keeps an end that was already moved before the start", "2027-01-30", "2027-01-24", "2027-01-24"],
   ["keeps an end that was already moved past the new start", "2027-01-16", "2027-01-24", "2027-01-24"],
+  ["keeps an end that was already moved to the new start", "2027-01-16", "2027-01-23", "2027-01-23"],
 ])("shiftEndDay %s", (_description, start_day, end_day, expected) => {
   expect(shiftEndDay({ ...VALID_VALUES, start_day, end_day }, "2027-01-23")).toBe(expected);
 });

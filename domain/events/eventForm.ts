@@ -95,7 +95,7 @@ export function getEditValues(event: EventFields): EventFormValues {
 export function shiftEndDay({ start_day, end_day }: EventFormValues, newStartDay: Day): Day | null {
   if (!end_day || !start_day || !newStartDay || end_day < start_day) return end_day;
   // The host has moved the end first, or is shortening the event.
-  if (start_day < newStartDay && newStartDay < end_day) return end_day;
+  if (start_day < newStartDay && newStartDay <= end_day) return end_day;
   return addDays(end_day, countDaysBetween(start_day, newStartDay));
 }
 
