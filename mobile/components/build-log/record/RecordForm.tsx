@@ -12,7 +12,7 @@ import { photoDirectories } from "@domain/media/photos";
 import { updateRecord } from "@lib/build-log/records";
 import { usePhotoDraft } from "@lib/media/usePhotoDraft";
 import { Refusal } from "@utils/Refusal";
-import { compact } from "es-toolkit";
+import { compact, isEqual } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import type { Control } from "react-hook-form";
 import { Button } from "../../ui/Button";
@@ -73,17 +73,17 @@ export function RecordForm({ vehicle, log, record }: LogProps & { record: PartRe
     record.earlier_periods.length !== initialRecord.earlier_periods.length;
 
   const saveRecord = form.submit(async ({ part, periods, quantity, notes, cost_cents, private_note }) => {
+    if (isHistoryOutdated && !isEqual(periods, getPeriods(initialRecord))) {
+      throw new Refusal("This part's history changed on another device. Open it again to change its dates.");
+    }
     const [photo_urls, [receipt_url = null]] = await Promise.all([photos.finish(), receipt.finish()]);
     const recordFields = pickRecordEdits({
       ...(isOneOff && getOneOffFields(part)),
-      ...createHistory(initialRecord.state, periods),
+      ...(!isHistoryOutdated && createHistory(initialRecord.state, periods)),
       quantity,
       notes,
       photo_urls,
     });
-    if (isHistoryOutdated && "state" in recordFields) {
-      throw new Refusal("This part's history changed on another device. Open it again to change its dates.");
-    }
     await updateRecord(record, recordFields, pickCostEdits({ cost_cents, receipt_url, private_note }));
     exit.leave();
   });
