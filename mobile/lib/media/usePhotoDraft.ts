@@ -1,7 +1,7 @@
 import { getServices, type PhotoFile } from "@context/services";
 import { countOf } from "@domain/values/numbers";
 import { Refusal } from "@utils/Refusal";
-import { delay, difference, isEqual, noop } from "es-toolkit";
+import { delay, isEqual, noop } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import type { ImagePickerAsset } from "expo-image-picker";
 import { useEffect, useState } from "react";
@@ -144,7 +144,8 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
         await waitForPicks();
         for (const { id, failure } of get().photos) if (failure) get().retry(id);
         await pendingWork;
-        const [newError] = difference(get().pickErrors, shownErrors);
+        const { pickErrors } = get();
+        const newError = pickErrors !== shownErrors && pickErrors.at(-1);
         if (newError) throw new Refusal(newError);
         const urls = get().photos.map(({ url, failure }) => {
           if (!url) throw new Refusal(failure ?? "A photo is still uploading.");
