@@ -42,8 +42,10 @@ export async function handleCostChange(
 ): Promise<void> {
   const vehicle = await readVehicle(vehicleId);
   if (!vehicle) return;
-  // A cost is created and deleted together with its record, whose trigger recounts.
-  if (before && after) await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, null);
+  // A cost is created, deleted and given a new state together with its record, whose trigger recounts.
+  if (before && after && before.state === after.state) {
+    await recountChange(vehicle, { kind: "record", id, committed_at: committedAt }, null);
+  }
 
   const directory = photoDirectories.receipt(vehicle.owner_id, vehicleId);
   await removeDroppedPhotos(media, directory, [before?.receipt_url], [after?.receipt_url]);
