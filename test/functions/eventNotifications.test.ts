@@ -4,7 +4,7 @@ import { cancelEvent } from "@functions/events/cancelEvent";
 import { handleEventChange } from "@functions/events/handleEventChange";
 import { updateEvent } from "@functions/events/saveEvent";
 import { deleteEach } from "@functions/shared/eachPage";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { collectionAt, docAt, readDoc } from "../support/admin";
 import { buildProfile, buildProfiles, getTimesInDays } from "../support/eventFixtures";
 import { readEventNotifications, storeAttendees, storeEvent } from "../support/events";
@@ -109,6 +109,13 @@ describe("followers of the host's vehicles", () => {
     return { host, followerIds };
   }
 
+  /** Runs the handler for a new `event`, and returns the mock of `PushSender.send` that it used. */
+  async function deliverCreation(event: CarEvent) {
+    const send = vi.fn();
+    await handleEventChange({ push: { send } }, { before: null, after: event });
+    return send;
+  }
+
   test("are each notified once of a new public event", async () => {
     const { host, followerIds } = await createFollowedHost();
     const event = await storeEvent(host);
@@ -129,8 +136,7 @@ describe("followers of the host's vehicles", () => {
   ])("are not notified if %s", async (_name, hostOverrides, eventOverrides) => {
     const { host } = await createFollowedHost(hostOverrides);
     const event = await storeEvent(host, eventOverrides);
-    await deliverChange(null, event);
-    expect(await readRecipientIds(event.id)).toEqual([]);
+    expect(await deliverCreation(event)).not.toHaveBeenCalled();
   });
 
   test("lose their notification when the event becomes private", async () => {
@@ -144,7 +150,6 @@ describe("followers of the host's vehicles", () => {
   test("are not notified if the event became private before the trigger ran", async () => {
     const { host } = await createFollowedHost();
     const event = await storeEvent(host, { is_public: false });
-    await deliverChange(null, { ...event, is_public: true });
-    expect(await readRecipientIds(event.id)).toEqual([]);
+    expect(await deliverCreation({ ...event, is_public: true })).not.toHaveBeenCalled();
   });
 });
