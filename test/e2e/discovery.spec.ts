@@ -102,12 +102,13 @@ test(
   { tag: "@bulk" },
   async ({ signIn }) => {
     const [owner, follower] = await Promise.all([makeMember(), makeMember()]);
-    for (const index of range(32)) {
-      await createFollow(
-        follower,
-        await makeVehicle(owner, { nickname: `No. ${index}`, activity_at: Date.UTC(2024, 0, index + 1) }),
-      );
-    }
+    const vehicles = await Promise.all(
+      range(32).map((index) =>
+        makeVehicle(owner, { nickname: `No. ${index}`, activity_at: Date.UTC(2024, 0, index + 1) }),
+      ),
+    );
+    // Written concurrently, because each would otherwise wait for the locks of the previous one's trigger.
+    await Promise.all(vehicles.map((vehicle) => createFollow(follower, vehicle)));
     const page = await signIn(follower);
     await openTab(page, "Following");
     await getLink(page, "No. 31,").hover();

@@ -12,7 +12,7 @@ const ATLANTA = { lat: 33.749, lng: -84.388 };
 const ST_LOUIS = { lat: 38.6273, lng: -90.1979 };
 const DALLAS = { lat: 32.7831, lng: -96.8067 };
 const BOSTON = { lat: 42.3584, lng: -71.0598 };
-const MIAMI = { lat: 25.7743, lng: -80.1937 };
+const NEW_ORLEANS = { lat: 29.9547, lng: -90.0751 };
 
 function grantLocation({ lat, lng }: Coordinates) {
   return { geolocation: { latitude: lat, longitude: lng }, permissions: ["geolocation"] };
@@ -106,8 +106,8 @@ test("after a cold start offline, the last results open and joining is refused",
 });
 
 test("the list drops an event whose screen showed it as cancelled", async ({ signIn }) => {
-  const event = await storeEventNear(MIAMI, 5);
-  const page = await signIn(await makeMember(), "/events", grantLocation(MIAMI));
+  const event = await storeEventNear(NEW_ORLEANS, 5);
+  const page = await signIn(await makeMember(), "/events", grantLocation(NEW_ORLEANS));
   await selectNearMe(page);
   await expect(getEventCard(page, event)).toContainText("5 mi");
   await cancelEvent(event.id);
