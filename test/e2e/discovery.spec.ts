@@ -107,7 +107,6 @@ test(
         makeVehicle(owner, { nickname: `No. ${index}`, activity_at: Date.UTC(2024, 0, index + 1) }),
       ),
     );
-    // Written concurrently, because each would otherwise wait for the locks of the previous one's trigger.
     await Promise.all(vehicles.map((vehicle) => createFollow(follower, vehicle)));
     const page = await signIn(follower);
     await openTab(page, "Following");

@@ -7,6 +7,7 @@ import {
 } from "@playwright/test";
 import type { Login } from "./members";
 import { createStorageState } from "./pages";
+import { trackFirestoreListeners } from "./trackFirestoreListeners";
 
 export { expect };
 export { goOffline, goOnline } from "./pages";
@@ -41,20 +42,24 @@ export const test = base.extend<Fixtures>({
   },
 
   context: async ({ context, watchErrors }, provide) => {
+    const removeListeners = trackFirestoreListeners(context);
     watchErrors(context);
     await provide(context);
+    await context.close();
+    await removeListeners();
   },
 
   signIn: async ({ browser, watchErrors }, provide) => {
-    const contexts: BrowserContext[] = [];
+    const teardowns: (() => Promise<unknown>)[] = [];
     await provide(async (login, path = "/", options = {}) => {
       const context = await browser.newContext({ storageState: await createStorageState(login), ...options });
-      contexts.push(context);
+      const removeListeners = trackFirestoreListeners(context);
+      teardowns.push(() => context.close().then(removeListeners));
       watchErrors(context);
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(teardowns.map((tearDown) => tearDown()));
   },
 });
