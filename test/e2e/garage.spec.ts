@@ -27,7 +27,7 @@ test("acceptance check 1: empty garage", async ({ signIn }) => {
   await expect(page.getByText("1 vehicle · 0 parts")).toBeVisible();
 });
 
-test("acceptance check 2: no vehicle cap", { tag: "@bulk" }, async ({ signIn }) => {
+test("acceptance check 2: no vehicle cap", async ({ signIn }) => {
   const member = await makeMember();
   await Promise.all(range(25).map(() => makeVehicle(member, { model: "Corolla" })));
   const page = await signIn(member, "/garage");
