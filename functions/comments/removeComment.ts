@@ -10,9 +10,9 @@ export function eraseComment({ vehicle_id, id }: CommentKey): Promise<void> {
   return transact(async (transaction) => {
     const comment = await readDoc<Comment>(path, transaction);
     if (!comment) return;
-    transaction.update(docAt(path), REMOVED_COMMENT_FIELDS);
-    // Otherwise lifting the author's suspension would restore the comment.
-    transaction.delete(docAt(paths.withheldComment(comment.author_id, vehicle_id, id)));
+    // A deleted comment may only be withheld, and lifting the author's suspension would restore it.
+    if (comment.deleted) transaction.delete(docAt(paths.withheldComment(comment.author_id, vehicle_id, id)));
+    else transaction.update(docAt(path), REMOVED_COMMENT_FIELDS);
   });
 }
 

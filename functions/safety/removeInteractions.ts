@@ -21,7 +21,7 @@ function removeFollowsAndComments({ ownerId, actorId }: UserPair): Promise<void>
     // Otherwise they would stay public on a vehicle whose owner can no longer see or remove them.
     await writeEach(vehicleComments, (batch, comment) => {
       if (!comment.get("deleted")) batch.update(comment.ref, REMOVED_COMMENT_FIELDS);
-      batch.delete(docAt(paths.withheldComment(actorId, comment.get("vehicle_id"), comment.id)));
+      else batch.delete(docAt(paths.withheldComment(actorId, comment.get("vehicle_id"), comment.id)));
     });
   });
 }
