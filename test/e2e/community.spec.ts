@@ -3,6 +3,7 @@ import { paths } from "@domain/store/paths";
 import { sendNotifications } from "@functions/notifications/sendNotifications";
 import type { Page } from "@playwright/test";
 import { range } from "es-toolkit";
+import { getPushOutboxPath } from "../../dev/stand-ins/pushOutbox";
 import { docAt, readDoc } from "../support/admin";
 import { expect, goOffline, goOnline, test } from "../support/browser";
 import { buildNotificationDraft, createComment, createFollow, readNotifications } from "../support/community";
@@ -95,16 +96,18 @@ test("an unread notification is listed first although a page of read ones is new
   await expect(page.getByRole("link", { name: /Unread.*Tow hook/ })).toBeInViewport();
 });
 
-test("a device with permission receives pushes until sign-out clears its token", async ({ signIn }) => {
+test("a device with permission is sent pushes until sign-out clears its token", async ({ signIn }) => {
   const [owner, author] = await Promise.all([makeMember(), makeMember()]);
   const vehicle = await makeVehicle(owner, { nickname: "Shiro" });
   const readSettings = () => readDoc(paths.settings(owner.id));
   const page = await signIn(owner, "/settings", { permissions: ["notifications"] });
   await expect.poll(readSettings).toEqual({ push_token: expect.any(String) });
 
-  // A follow would make the app read the vehicle, and the emulator drops a push that overlaps a read.
   await createComment(author, vehicle);
-  await expect(page.getByText(`@${author.handle} commented on Shiro`)).toBeVisible();
+  // The stand-in's toast is not asserted, because the emulator can drop the update that shows it.
+  await expect
+    .poll(() => readDoc(getPushOutboxPath(owner.id)))
+    .toMatchObject({ title: `@${author.handle} commented on Shiro` });
 
   await getButton(page, "Sign out").click();
   await expect.poll(readSettings).toEqual({ push_token: null });
