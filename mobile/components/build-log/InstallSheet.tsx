@@ -1,11 +1,9 @@
-import { getPartFields } from "@domain/build-log/createRecord";
 import { getInstallDefaults, installFormSchema, type InstallDetails } from "@domain/build-log/install";
 import type { Part } from "@domain/catalog/part";
 import type { Day } from "@domain/values/days";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { useBuildLog } from "@lib/build-log/log";
-import { addRecord } from "@lib/build-log/records";
-import { readCurrentPart } from "@lib/catalog/readCurrentPart";
+import { addCatalogRecord } from "@lib/build-log/records";
 import { toastDone } from "@utils/toast";
 import type { ReactElement } from "react";
 import { z } from "zod";
@@ -53,7 +51,7 @@ export function InstallSheet({
 
   const createSubmitHandler = (another: boolean): (() => void) =>
     form.submit(async ({ install }) => {
-      await addRecord(vehicle, id, getPartFields(await readCurrentPart(part)), install);
+      await addCatalogRecord(vehicle, id, part, install);
       toastDone(`${install.state === "planned" ? "Planned for" : "Added to"} ${vehicleName(vehicle)}`);
       onAdded({ install, another });
     });

@@ -29,6 +29,15 @@ export async function addRecord(
   cacheEntry(vehicle.id, { id, ...createRecordDocuments(ids, part, details, Date.now()) });
 }
 
+export async function addCatalogRecord(
+  vehicle: Vehicle,
+  id: string,
+  part: Part,
+  details: InstallDetails,
+): Promise<void> {
+  await addRecord(vehicle, id, getPartFields(await readCurrentPart(part)), details);
+}
+
 /** Writes only the given fields, so that a concurrent review result or edit of other fields is preserved. */
 export async function updateRecord(
   record: PartRecord,

@@ -1,12 +1,10 @@
-import { getPartFields } from "@domain/build-log/createRecord";
 import { getInstallDefaults, installFormSchema } from "@domain/build-log/install";
 import type { PartRecord } from "@domain/build-log/record";
 import { SUBMISSION_LIMIT } from "@domain/catalog/calls";
 import type { Part } from "@domain/catalog/part";
 import { partFormSchema, toPartFormValues, type PartFormValues } from "@domain/catalog/partForm";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
-import { addRecord, matchRecord } from "@lib/build-log/records";
-import { readCurrentPart } from "@lib/catalog/readCurrentPart";
+import { addCatalogRecord, matchRecord } from "@lib/build-log/records";
 import { submitPart } from "@lib/catalog/submissions";
 import { goBack } from "@utils/navigation";
 import { toastDone } from "@utils/toast";
@@ -69,7 +67,7 @@ export function CustomPartForm({ vehicle, record, initialDetails }: Props): Reac
     if (selection) {
       await (record
         ? matchRecord(record, selection.part)
-        : addRecord(vehicle, recordId, getPartFields(await readCurrentPart(selection.part)), install));
+        : addCatalogRecord(vehicle, recordId, selection.part, install));
       return closeForm(`Added to ${vehicleName(vehicle)}`);
     }
     const isStored = await submitPart({
