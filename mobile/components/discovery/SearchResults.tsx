@@ -2,9 +2,8 @@ import { CARD_PADDING } from "@constants/layout";
 import type { ProfileSummary } from "@domain/accounts/profile";
 import type { FollowableBuild } from "@domain/discovery/build";
 import { useSearchResults } from "@lib/discovery/search";
-import type { FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { useEffect, useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { EmptyState } from "../ui/EmptyState";
 import { Icon } from "../ui/Icon";
@@ -16,6 +15,7 @@ import { Avatar } from "../ui/Photo";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
+import { useScrollReset } from "../ui/useScrollReset";
 import { BuildRow } from "./BuildRow";
 
 function PersonRow({ person: { handle, avatar_url } }: { person: ProfileSummary }): ReactElement {
@@ -33,8 +33,7 @@ function PersonRow({ person: { handle, avatar_url } }: { person: ProfileSummary 
 export function SearchResults({ searchText }: { searchText: string }): ReactElement {
   const { builds, people } = useSearchResults(searchText);
   const hasPeople = people.length > 0;
-  const listRef = useRef<FlashListRef<FollowableBuild>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
+  const listRef = useScrollReset<FollowableBuild>(searchText);
 
   const header = (
     <Column gap={16} style={styles.header}>

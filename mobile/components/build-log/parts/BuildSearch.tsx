@@ -4,8 +4,7 @@ import { createRecordSearch, filterByState } from "@domain/build-log/partList";
 import type { RecordState } from "@domain/build-log/record";
 import { vehicleName, type Vehicle } from "@domain/vehicles/vehicle";
 import { useCompleteLog } from "@lib/build-log/log";
-import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useDebounce } from "use-debounce";
 import { ChipChoice } from "../../ui/Chip";
@@ -16,6 +15,7 @@ import { List } from "../../ui/List";
 import { ConnectionBanner } from "../../ui/Notice";
 import { PushedHeader, Screen } from "../../ui/Screen";
 import { optionsOf } from "../../ui/options";
+import { useScrollReset } from "../../ui/useScrollReset";
 import type { SectionRow } from "../../vehicles/section";
 import { createCategoryRows, createUnfittedRows } from "./recordRows";
 
@@ -25,7 +25,6 @@ const SEARCH_DEBOUNCE_MS = 100;
 export function BuildSearch({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const source = useCompleteLog(vehicle);
   const log = source.data;
-  const listRef = useRef<FlashListRef<SectionRow>>(null);
   const [input, setInput] = useState("");
   const [state, setState] = useState<RecordState | null>(null);
   // Not `useDeferredValue`: FlashList changes its layouts during render, so that render must not be interruptible.
@@ -40,7 +39,7 @@ export function BuildSearch({ vehicle }: { vehicle: Vehicle }): ReactElement {
       ...createUnfittedRows(log, matches),
     ];
   }, [log, searchRecords, query, state]);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, state]);
+  const listRef = useScrollReset<SectionRow>(`${state}:${query}`);
 
   const stateOptions = optionsOf(RECORD_STATE_STYLES).filter(({ value }) =>
     log?.records.some((record) => record.state === value),

@@ -1,12 +1,12 @@
 import type { Part } from "@domain/catalog/part";
 import { useRelaxedSearch, type PartSearchResults } from "@lib/catalog/usePartSearch";
-import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { RowsSkeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
+import { useScrollReset } from "../../ui/useScrollReset";
 import { PartList, type PartSelectionProps } from "./PartList";
 import { NO_FILTERS, type PickerState } from "./usePickerState";
 
@@ -47,8 +47,7 @@ interface Props extends PartSelectionProps {
 }
 
 export function SearchResults({ state, results, fallbackAction, ...selectionProps }: Props): ReactElement {
-  const listRef = useRef<FlashListRef<Part>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [state.search]);
+  const listRef = useScrollReset<Part>(state.search);
 
   const correction = (
     <Text role="status" aria-live="polite" tone="text2" style={styles.correction}>
