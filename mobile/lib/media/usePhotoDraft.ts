@@ -1,7 +1,7 @@
 import { getServices, type PhotoFile } from "@context/services";
 import { countOf } from "@domain/values/numbers";
 import { Refusal } from "@utils/Refusal";
-import { delay, isEqual, noop } from "es-toolkit";
+import { isEqual, noop, withTimeout } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import type { ImagePickerAsset } from "expo-image-picker";
 import { useEffect, useState } from "react";
@@ -118,9 +118,13 @@ function createDraft(directory: string, savedUrls: string[], limit: number): Sto
 
     /** The picker closes before it returns its assets, which it may first download from the cloud. */
     async function waitForPicks(): Promise<void> {
-      const result = await Promise.race([pendingPicks, delay(PICK_TIMEOUT_MS).then(() => "timeout")]);
-      pendingPicks = Promise.resolve();
-      if (result === "timeout") throw new Refusal(PICK_TIMEOUT_MESSAGE);
+      try {
+        await withTimeout(() => pendingPicks, PICK_TIMEOUT_MS);
+      } catch {
+        throw new Refusal(PICK_TIMEOUT_MESSAGE);
+      } finally {
+        pendingPicks = Promise.resolve();
+      }
     }
 
     return {
