@@ -27,6 +27,12 @@ interface Fixtures {
   signIn(login: Login, path?: string, options?: BrowserContextOptions): Promise<Page>;
 }
 
+/** Call it before `context` opens a page. The returned function closes `context` and removes its listeners. */
+function createTeardown(context: BrowserContext) {
+  const removeListeners = trackFirestoreListeners(context);
+  return () => context.close().then(removeListeners);
+}
+
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   expectedErrors: ({}, provide) => provide([...NETWORK_NOTICES]),
@@ -42,19 +48,17 @@ export const test = base.extend<Fixtures>({
   },
 
   context: async ({ context, watchErrors }, provide) => {
-    const removeListeners = trackFirestoreListeners(context);
+    const tearDown = createTeardown(context);
     watchErrors(context);
     await provide(context);
-    await context.close();
-    await removeListeners();
+    await tearDown();
   },
 
   signIn: async ({ browser, watchErrors }, provide) => {
     const teardowns: (() => Promise<unknown>)[] = [];
     await provide(async (login, path = "/", options = {}) => {
       const context = await browser.newContext({ storageState: await createStorageState(login), ...options });
-      const removeListeners = trackFirestoreListeners(context);
-      teardowns.push(() => context.close().then(removeListeners));
+      teardowns.push(createTeardown(context));
       watchErrors(context);
       const page = await context.newPage();
       await page.goto(path);
